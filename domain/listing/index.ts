@@ -1,0 +1,2 @@
+export * from './aliases';
+export * from './table';
