@@ -1,0 +1,141 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { LRUCache } from 'lru-cache';
+
+import { SECOND } from '@/domain/time';
+
+import type { Clock } from '../clock';
+import { HttpError, messageOf } from '../errors';
+import type { Health, Warn } from '../health';
+import type { Held, Store } from '../store/types';
+import { backOff, isWaiting, type Backoff } from './backoff';
+import { within } from './within';
+
+/** Leaves time to answer inside the app's 5 s. */
+export const WAIT_WITH_NOTHING = 3.5 * SECOND;
+export const WAIT_WITH_OLD_VALUE = 1.5 * SECOND;
+
+/** How long other relays leave a load to the one that claimed it. */
+const CLAIM_MS = 4 * SECOND;
+const PEER_POLL_MS = 100;
+
+export interface CacheOptions<T> {
+  /** Its name in `/health` and in the store: letters, digits and dashes. */
+  name: string;
+  /** Raise it when `T` changes shape. */
+  version?: number;
+  /** The most keys kept; 16 unless set. */
+  max?: number;
+  /** Milliseconds, or a rule. */
+  fresh: number | ((held: Held<T>, now: number, key: string) => boolean);
+  /** Returns plain JSON. A throw keeps the last good value. */
+  load(key: string, tools: { previous: Held<T> | undefined; warn: Warn }): Promise<T>;
+  /** Awaited before each load, to pace the calls. A throw puts the load off without counting as a failure. */
+  admit?(key: string): Promise<void>;
+}
+
+/** A cache of one thing leaves the key out. */
+export interface LastGood<T> {
+  /** What is in memory, however old. */
+  peek(key?: string): Held<T> | undefined;
+  /** Whether `get` would start or join a load. */
+  isDue(key?: string): boolean;
+  /** Loads if due, waits a bounded time for it, and gives the last good value. Never rejects. */
+  get(key?: string, waitMs?: number): Promise<Held<T> | undefined>;
+  /** As `get`, but a 503 when nothing is held. */
+  require(key?: string, waitMs?: number): Promise<Held<T>>;
+  /** Loads if due, and waits to the end. Never rejects. */
+  refresh(key?: string): Promise<void>;
+}
+
+export interface CacheDependencies {
+  clock: Clock;
+  store: Store;
+  health: Health;
+}
+
+/** Merges loads of one key, also between relays, backs off after a failure, and keeps what it loaded in the store. */
+export function createLastGood<T>({ clock, store, health }: CacheDependencies, options: CacheOptions<T>): LastGood<T> {
+  const { name, version = 1, max = 16, fresh } = options;
+  const table = store.table<T>(`${name}.v${version}`, max);
+  const source = health.source(name);
+  const loads = new Map<string, Promise<void>>();
+  const backoffs = new LRUCache<string, Backoff>({ max });
+
+  function isFresh(key: string): boolean {
+    const held = table.get(key);
+    if (!held) return false;
+    const now = clock.now();
+    return typeof fresh === 'number' ? now - held.fetchedAt < fresh : fresh(held, now, key);
+  }
+
+  function isDue(key = ''): boolean {
+    return !isFresh(key) && !isWaiting(backoffs.get(key), clock.now());
+  }
+
+  async function load(key: string): Promise<void> {
+    const fetchedAt = clock.now();
+    const warnings: string[] = [];
+    try {
+      const value = await options.load(key, { previous: table.get(key), warn: (problem) => warnings.push(problem) });
+      backoffs.delete(key);
+      source.succeeded(warnings);
+      await table.put([[key, { value, fetchedAt }]]);
+    } catch (error) {
+      backoffs.set(key, backOff(backoffs.get(key), error, clock.now()));
+      source.failed(messageOf(error));
+    }
+  }
+
+  async function peerHasLoaded(key: string): Promise<boolean> {
+    await table.pull([key]);
+    return isFresh(key);
+  }
+
+  async function loadUnlessPeerDoes(key: string): Promise<void> {
+    if (await peerHasLoaded(key)) return;
+    await options.admit?.(key);
+    const claim = `${name}:${key}`;
+    while (!(await store.peers.claim(claim, CLAIM_MS))) {
+      await sleep(PEER_POLL_MS);
+      if (await peerHasLoaded(key)) return;
+    }
+    const extend = setInterval(() => void store.peers.extend(claim, CLAIM_MS), CLAIM_MS / 2);
+    if (!(await peerHasLoaded(key))) await load(key);
+    clearInterval(extend);
+    await store.peers.release(claim);
+  }
+
+  function refresh(key = ''): Promise<void> {
+    let running = loads.get(key);
+    if (!running && isDue(key)) {
+      running = loadUnlessPeerDoes(key)
+        .catch(() => undefined)
+        .finally(() => loads.delete(key));
+      loads.set(key, running);
+    }
+    return running ?? Promise.resolve();
+  }
+
+  async function get(key = '', waitMs?: number): Promise<Held<T> | undefined> {
+    if (isDue(key)) await within(waitMs ?? (table.get(key) ? WAIT_WITH_OLD_VALUE : WAIT_WITH_NOTHING), refresh(key));
+    return table.get(key);
+  }
+
+  return {
+    peek: (key = '') => table.get(key),
+    isDue,
+    get,
+    refresh,
+    async require(key = '', waitMs) {
+      const held = await get(key, waitMs);
+      if (held) return held;
+      throw unavailable(name, backoffs.get(key));
+    },
+  };
+}
+
+export function unavailable(sourceName: string, backoff?: Backoff): HttpError {
+  const reason = backoff?.reason ?? 'no answer yet';
+  return new HttpError(503, `The source "${sourceName}" is unavailable (${reason}), and nothing is held from it.`);
+}

@@ -1,0 +1,20 @@
+import * as z from 'zod/mini';
+
+import { stockSchema } from '@/domain/contract';
+import { MINUTE } from '@/domain/time';
+
+import type { RelayPlugin } from '../context';
+import { errorResponses } from './errors';
+import { sendCached } from './send';
+
+export const listingRoute: RelayPlugin = async (app, { context: { every, listing } }) => {
+  const schema = {
+    summary: 'Every KOSPI and KOSDAQ share and ETF',
+    response: { 200: z.array(stockSchema), ...errorResponses },
+  };
+
+  every('listing', MINUTE / 2, () => listing.refresh());
+  app.get('/listing', { schema }, async (_request, reply) =>
+    sendCached(reply, (listing.peek() ?? (await listing.require())).value),
+  );
+};

@@ -1,0 +1,21 @@
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyInstance } from 'fastify';
+
+import { MINUTE } from '@/domain/time';
+
+import { HttpError } from '../errors';
+import type { Plumbing } from '../plumbing';
+
+const NO_COUNT_HEADERS = { 'x-ratelimit-limit': false, 'x-ratelimit-remaining': false, 'x-ratelimit-reset': false };
+
+export async function addRateLimit(app: FastifyInstance, { settings, store }: Plumbing): Promise<void> {
+  await app.register(rateLimit, {
+    max: settings.rateLimit,
+    timeWindow: MINUTE,
+    redis: store.redis,
+    skipOnError: true,
+    addHeadersOnExceeding: NO_COUNT_HEADERS,
+    errorResponseBuilder: (_request, { max, after }) =>
+      new HttpError(429, `More than ${max} requests a minute from this address. Try again in ${after}.`),
+  });
+}

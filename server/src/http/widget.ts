@@ -1,0 +1,3 @@
+import type { RelayPlugin } from '../context';
+
+export const widgetRoute: RelayPlugin = async () => {};

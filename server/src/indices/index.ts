@@ -1,0 +1,3 @@
+import type { RelayPlugin } from '../context';
+
+export const indices: RelayPlugin = async () => {};

@@ -1,0 +1,53 @@
+import compress from '@fastify/compress';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { SECOND } from '@/domain/time';
+
+import { createContext } from './context';
+import { sendError } from './http/errors';
+import { addCommonHeaders } from './http/headers';
+import { healthRoute } from './http/health';
+import { listingRoute } from './http/listing';
+import { addOpenApi } from './http/openapi';
+import { addRateLimit } from './http/rateLimit';
+import { GZIP_FROM_BYTES } from './http/send';
+import { widgetRoute } from './http/widget';
+import { indices } from './indices';
+import { news } from './news';
+import { createPlumbing, type RelayOptions } from './plumbing';
+
+const FEATURES = [listingRoute, indices, news, widgetRoute, healthRoute];
+
+/**
+ * The relay, not yet listening: the caller can still add hooks, routes and a not-found handler.
+ * Jobs start when it is ready. `close()` stops them and writes what is unwritten.
+ */
+export async function createRelay(options: RelayOptions): Promise<FastifyInstance> {
+  const { settings, logStream } = options;
+  const app = Fastify({
+    logger: { level: settings.logLevel, stream: logStream },
+    // A request's log line would tie an address to the stocks that it watches.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (logger) => logger,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    requestTimeout: 10 * SECOND,
+    bodyLimit: 1024,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+
+  const context = createContext(await createPlumbing(app, options));
+  try {
+    await addCommonHeaders(app, context);
+    await addRateLimit(app, context);
+    await app.register(compress, { encodings: ['gzip'], threshold: GZIP_FROM_BYTES, globalDecompression: false });
+    await addOpenApi(app);
+    for (const feature of FEATURES) await app.register(feature, { context });
+  } catch (error) {
+    await context.store.close();
+    throw error;
+  }
+  return app;
+}

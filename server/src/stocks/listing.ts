@@ -1,0 +1,51 @@
+import type { Stock } from '@/domain/contract';
+import { DAY, kstDate, kstInstant } from '@/domain/time';
+
+import type { LastGood } from '../cache/lastGood';
+import type { Plumbing } from '../plumbing';
+import { SourceError } from '../errors';
+import { fetchListing } from '../providers/portal/listing';
+
+/** Trading is over by then, so the order holds still while the pages are read. */
+const RENEWAL_TIME = '20:30';
+/** A table that shrinks by more than this overnight is a fault of the source. */
+const LEAST_SHARE_OF_PREVIOUS = 0.9;
+/** After this long the smaller table is the truth. */
+const DOUBT_FOR = 7 * DAY;
+
+export interface Listing extends LastGood<Stock[]> {
+  /** From the table in memory. A stock listed today is not in it yet. */
+  find(code: string): Stock | undefined;
+}
+
+function latestRenewal(now: number): number {
+  const tonight = kstInstant(kstDate(now), RENEWAL_TIME);
+  return now >= tonight ? tonight : tonight - DAY;
+}
+
+export function createListing({ cache, clock, portal }: Plumbing): Listing {
+  const table = cache<Stock[]>({
+    name: 'listing',
+    max: 1,
+    fresh: ({ fetchedAt }, now) => fetchedAt >= latestRenewal(now),
+    async load(_key, { previous, warn }) {
+      const stocks = await fetchListing(portal, warn);
+      const known = previous && clock.now() - previous.fetchedAt < DOUBT_FOR ? previous.value.length : 0;
+      if (stocks.length < known * LEAST_SHARE_OF_PREVIOUS) {
+        throw new SourceError(`the listing shrank from ${known} to ${stocks.length} stocks`);
+      }
+      return stocks;
+    },
+  });
+
+  let indexed: Stock[] | undefined;
+  let byCode = new Map<string, Stock>();
+
+  function find(code: string): Stock | undefined {
+    const stocks = table.peek()?.value;
+    if (stocks !== indexed) [indexed, byCode] = [stocks, new Map(stocks?.map((stock) => [stock.code, stock]))];
+    return byCode.get(code);
+  }
+
+  return { ...table, find };
+}

@@ -1,0 +1,90 @@
+import { once } from 'node:events';
+
+import { Redis } from 'ioredis';
+
+import { DAY, SECOND } from '@/domain/time';
+
+import { within } from '../cache/within';
+import type { Clock } from '../clock';
+import { messageOf } from '../errors';
+import type { SourceHealth } from '../health';
+import { memoryTable } from './memory';
+import type { Entry, Held, Store, Table } from './types';
+
+/** Longer than the longest market holiday. Expiry is what bounds the keys. */
+const KEEP_FOR = 14 * DAY;
+const QUEUE_LIFE = 10 * SECOND;
+
+/** Memory in front of a Redis or Valkey. While that is away, each relay carries on by itself. */
+export async function redisStore(url: string, clock: Clock, health: SourceHealth): Promise<Store> {
+  const redis = new Redis(url, {
+    keyPrefix: 'stock-quote-widget:',
+    enableOfflineQueue: false,
+    maxRetriesPerRequest: 0,
+    commandTimeout: SECOND / 2,
+    // A server that hangs is dropped, so commands fail at once until it is back.
+    socketTimeout: SECOND,
+    retryStrategy: () => SECOND,
+  });
+  redis.on('error', (error: NodeJS.ErrnoException) => health.failed(`Redis: ${error.code ?? error.message}`));
+  redis.on('ready', () => health.succeeded());
+  await within(2 * SECOND, once(redis, 'ready'));
+
+  async function attempt<T>(command: () => Promise<T>, whenAway: T): Promise<T> {
+    if (redis.status !== 'ready') return whenAway;
+    try {
+      const result = await command();
+      health.succeeded();
+      return result;
+    } catch (error) {
+      health.failed(`Redis: ${messageOf(error)}`);
+      return whenAway;
+    }
+  }
+
+  async function send(commands: (string | number)[][]): Promise<void> {
+    await attempt(async () => {
+      const failure = (await redis.pipeline(commands).exec())?.find(([error]) => error);
+      if (failure) throw failure[0];
+    }, undefined);
+  }
+
+  return {
+    redis,
+    table<T>(name: string, max: number): Table<T> {
+      const memory = memoryTable<T>(clock, max);
+      return {
+        get: memory.get,
+        async put(entries) {
+          void memory.put(entries);
+          await send(entries.map(([key, held]) => ['set', `${name}:${key}`, JSON.stringify(held), 'PX', KEEP_FOR]));
+        },
+        async pull(keys) {
+          if (keys.length === 0) return;
+          const found = await attempt(async () => {
+            const texts = await redis.mget(keys.map((key) => `${name}:${key}`));
+            return texts.flatMap((text, at): Entry<T>[] => (text ? [[keys[at]!, JSON.parse(text) as Held<T>]] : []));
+          }, []);
+          memory.merge(found);
+        },
+      };
+    },
+    peers: {
+      claim: async (name, ms) => (await attempt(() => redis.set(`claim:${name}`, 1, 'PX', ms, 'NX'), 'OK')) === 'OK',
+      extend: (name, ms) => send([['pexpire', `claim:${name}`, ms]]),
+      release: (name) => send([['del', `claim:${name}`]]),
+      offer: (queue, items) =>
+        send([
+          ['zadd', `queue:${queue}`, ...items.flat()],
+          ['pexpire', `queue:${queue}`, QUEUE_LIFE],
+        ]),
+      async take(queue, count) {
+        const flat = await attempt(() => redis.zpopmin(`queue:${queue}`, count), []);
+        return flat.flatMap((item, at): [number, string][] => (at % 2 === 0 ? [[Number(flat[at + 1]), item]] : []));
+      },
+    },
+    async close() {
+      redis.disconnect();
+    },
+  };
+}
