@@ -1,0 +1,35 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { FastifyReply } from 'fastify';
+
+/** A way for the sample market to misbehave. A delay combines with any of the others. */
+export interface Fault {
+  /** Milliseconds of real time. `Infinity` never answers. */
+  delay?: number;
+  status?: number;
+  /** Seconds, sent with `status`. */
+  retryAfter?: number;
+  /** A 200 with an HTML page, with half the body, or with nothing. */
+  body?: 'html' | 'cut-off' | 'empty';
+  /** Edits the parsed JSON in place, or returns what to send instead. */
+  rewrite?: (json: never, url: URL) => unknown;
+}
+
+export const HTML_PAGE = '<!doctype html><html lang="ko"><title>안내</title><p>페이지를 찾을 수 없습니다.</p></html>';
+
+const LONGEST_TIMER = 2 ** 31 - 1;
+
+/** What to send in place of `payload`. */
+export async function spoil(reply: FastifyReply, payload: string, url: URL, fault: Fault): Promise<string> {
+  const { delay, status, retryAfter, body, rewrite } = fault;
+  if (delay) await sleep(Math.min(delay, LONGEST_TIMER), null, { ref: false });
+  if (retryAfter !== undefined) reply.header('Retry-After', retryAfter);
+  if (status || body === 'html') {
+    reply.code(status ?? 200).type('text/html');
+    return HTML_PAGE;
+  }
+  if (body) return payload.slice(0, body === 'empty' ? 0 : payload.length / 2);
+  if (!rewrite || reply.statusCode !== 200) return payload;
+  const json: unknown = JSON.parse(payload);
+  return JSON.stringify(rewrite(json as never, url) ?? json);
+}

@@ -1,0 +1,94 @@
+import { clamp, percentChange } from '@/domain/numbers';
+import type { IsoDate } from '@/domain/time';
+
+import { trait } from '../model/noise';
+import { compactDate, signed, type Call, type Json } from './wire';
+
+const HUNDRED_MILLION = 1e8;
+const KOSPI_SHARES = 930;
+
+interface DayFlows {
+  kospiPct: number;
+  /** Net buying, in KRW 100 million. The four add up to zero. */
+  foreign: number;
+  institution: number;
+  individual: number;
+  corporate: number;
+}
+
+/** Foreigners buy on the days that the index rises, and the sums build up through the session. */
+function flowsOn({ world, at }: Call, date: IsoDate): DayFlows {
+  const kospi = world.instruments.KOSPI!;
+  const [opens, closes] = kospi.hours(date);
+  const progress = clamp((at - opens) / (closes - opens), 0, 1);
+  const kospiPct = percentChange(kospi.closeOn(kospi.calendar.before(date)), kospi.barOn(date, at)!.close);
+  const net = (who: string, perPercent: number, spread: number): number =>
+    Math.round((kospiPct * perPercent + trait(who + date, -spread, spread)) * Math.sqrt(progress));
+  const [foreign, institution, corporate] = [
+    net('foreign', 5_200, 3_000),
+    net('funds', 1_400, 3_500),
+    net('firms', 0, 900),
+  ];
+  return { kospiPct, foreign, institution, corporate, individual: -(foreign + institution + corporate) };
+}
+
+/** Until the open, the latest day with flows is the one before. */
+function latestDate({ world, at }: Call): IsoDate {
+  const { calendar, hours } = world.instruments.KOSPI!;
+  const date = calendar.current(at);
+  return at < hours(date)[0] ? calendar.before(date) : date;
+}
+
+export function kospiOverview(call: Call): Json {
+  const date = latestDate(call);
+  const bizdate = compactDate(date);
+  const { kospiPct, foreign, institution, individual } = flowsOn(call, date);
+  const [arbitrage, basket] = [Math.round(institution * 0.21), Math.round(foreign * 0.64)];
+  const steady = Math.round(trait(`steady ${date}`, 25, 70));
+  const rising = Math.round((KOSPI_SHARES - steady) * (0.5 + Math.tanh(kospiPct / 1.5) * 0.38));
+  return {
+    stockEndType: 'index',
+    itemCode: 'KOSPI',
+    dealTrendInfo: {
+      bizdate,
+      personalValue: signed(individual),
+      foreignValue: signed(foreign),
+      institutionalValue: signed(institution),
+    },
+    programTrendInfo: {
+      bizdate,
+      indexDifferenceReal: signed(arbitrage),
+      indexBiDifferenceReal: signed(basket),
+      indexTotalReal: signed(arbitrage + basket),
+    },
+    upDownStockInfo: {
+      upperCount: '0',
+      riseCount: String(rising),
+      lowerCount: '0',
+      fallCount: String(KOSPI_SHARES - steady - rising),
+      steadyCount: String(steady),
+    },
+  };
+}
+
+/** Newest first, in won, by the portal's investor codes. */
+export function investorTrend(call: Call): Json {
+  const size = clamp(Number(call.query.get('pageSize')) || 20, 1, 200);
+  const content = call.world.calendar.back(latestDate(call), size).map((date) => {
+    const { foreign, institution, individual, corporate } = flowsOn(call, date);
+    const otherForeign = Math.round(foreign / 50);
+    const amounts = {
+      9001: otherForeign,
+      9000: foreign - otherForeign,
+      8000: individual,
+      7100: corporate,
+      1000: institution,
+    };
+    const netAmounts = Object.entries(amounts).map(([investorGubun, net]) => ({
+      investorGubun,
+      diffValue: String(net * HUNDRED_MILLION),
+    }));
+    return { bizdate: compactDate(date), time: '', netAmounts };
+  });
+  return { content };
+}

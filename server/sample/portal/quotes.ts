@@ -1,0 +1,107 @@
+import { percentChange } from '@/domain/numbers';
+import { kstIso, MINUTE } from '@/domain/time';
+
+import { koreanHours } from '../model/days';
+import { stockDay, type SampleStock, type StockDay } from '../model/stocks';
+import { joinBars, type Span } from '../model/tape';
+import {
+  direction,
+  exchangeType,
+  grouped,
+  pollReply,
+  priceFields,
+  Refusal,
+  withRaw,
+  type Call,
+  type Json,
+} from './wire';
+
+const MAX_CODES = 1000;
+const NXT_SHARE = 0.45;
+
+function tradability({ halted }: StockDay): Json {
+  return halted
+    ? { tradeStopType: { code: '2', text: '정지.Halted', name: 'HALTED' }, tradableStatus: 'halt' }
+    : { tradeStopType: { code: '1', text: '운영.Trading', name: 'TRADING' }, tradableStatus: 'tradable' };
+}
+
+function krxStatus(stock: SampleStock, day: StockDay, at: number): Json {
+  const { regular, after } = koreanHours(day.date);
+  const status = (marketStatus: string, detail: string, session: string, tradedAt: number): Json => ({
+    marketStatus,
+    marketStatusDetailType: detail,
+    marketSessionType: session,
+    localTradedAt: kstIso(tradedAt),
+  });
+  if (at < regular[0]) return status('PREOPEN', 'preopen', 'regularMarket', at);
+  if (at < regular[1]) return status('OPEN', 'open', 'regularMarket', at);
+  if (stock.isEtf) return status('CLOSE', 'close', 'regularMarket', regular[1]);
+  if (at < regular[1] + 30 * MINUTE) return status('OPEN', 'break', 'regularMarket', regular[1]);
+  return at < after[1] ? status('OPEN', 'open', 'afterMarket', at) : status('CLOSE', 'close', 'afterMarket', after[1]);
+}
+
+function nxtStatus(day: StockDay, at: number): Json {
+  const { pre, regular, after } = koreanHours(day.date);
+  const [tradingSessionType, [, end]]: [string, Span] =
+    pre && at < regular[0]
+      ? ['PRE_MARKET', pre]
+      : at < regular[1]
+        ? ['REGULAR_MARKET', regular]
+        : ['AFTER_MARKET', after];
+  return {
+    tradingSessionType,
+    overMarketStatus: at < end ? 'OPEN' : 'CLOSE',
+    localTradedAt: kstIso(Math.min(at, end)),
+  };
+}
+
+function quoteRow(stock: SampleStock, day: StockDay, at: number): Json {
+  const krx = day.trades(day.krx, at);
+  const nxt = day.trades(day.nxt, at, 'NXT');
+  const nxtVolume = Math.ceil((nxt?.volume ?? 0) * NXT_SHARE);
+  const both = joinBars([nxt, krx].filter((trades) => trades !== null));
+
+  return {
+    itemCode: stock.code,
+    symbolCode: stock.code,
+    stockName: stock.name,
+    stockExchangeType: exchangeType(stock.market),
+    ...priceFields(day.base, krx, 0),
+    compareToPreviousPrice: direction(day.base, krx?.close ?? day.base, day.limits),
+    ...withRaw({ accumulatedTradingVolume: krx?.volume }),
+    ...tradability(day),
+    ...krxStatus(stock, day, at),
+    overMarketPriceInfo: nxt && {
+      ...nxtStatus(day, at),
+      overPrice: grouped(nxt.close),
+      openPrice: grouped(nxt.open),
+      highPrice: grouped(nxt.high),
+      lowPrice: grouped(nxt.low),
+      compareToPreviousPrice: direction(day.base, nxt.close, day.limits),
+      compareToPreviousClosePrice: grouped(nxt.close - day.base),
+      fluctuationsRatio: grouped(percentChange(day.base, nxt.close), 2),
+      ...withRaw({ accumulatedTradingVolume: nxtVolume }),
+      ...tradability(day),
+    },
+    integratedPriceInfo: nxt &&
+      both && {
+        openPrice: grouped(both.open),
+        highPrice: grouped(both.high),
+        lowPrice: grouped(both.low),
+        ...withRaw({ accumulatedTradingVolume: nxtVolume + (krx?.volume ?? 0) }),
+      },
+  };
+}
+
+/** Unknown codes are left out in silence. */
+export function stockQuotes({ world, at, name }: Call): Json {
+  const codes = name.split(',');
+  if (codes.length > MAX_CODES) throw new Refusal(400);
+  const date = world.calendar.current(at);
+  const rows = codes.flatMap((code) => {
+    const stock = world.stocks.get(code);
+    const day = stock && stockDay(world, stock, date);
+    return day ? [quoteRow(stock, day, at)] : [];
+  });
+  return pollReply(at, rows);
+}

@@ -1,0 +1,92 @@
+import Fastify from 'fastify';
+
+import type { Stock } from '@/domain/contract';
+import type { IsoDate } from '@/domain/time';
+
+import { HTML_PAGE, spoil, type Fault } from './faults';
+import { koreanCalendar } from './model/days';
+import { createInstruments } from './model/instruments';
+import { defaultListing, describeStock } from './model/listing';
+import type { Scenario } from './model/stocks';
+import { portalReply, Refusal, type World } from './portal';
+
+export interface SampleOptions {
+  /** Epoch milliseconds. */
+  now: () => number;
+  listing?: readonly Stock[];
+  /** By stock code. */
+  scenarios?: Record<string, Scenario>;
+  /** Closures that the calendar does not know of. */
+  holidays?: IsoDate[];
+  /** Off for a long run, where the log would only grow. */
+  logCalls?: boolean;
+}
+
+export interface SampleCall {
+  /** By the injected clock. */
+  at: number;
+  /** With its query. */
+  path: string;
+}
+
+/** A part of a path and query, or a pattern for them. The empty string matches every call. */
+export type PathMatch = string | RegExp;
+
+export interface SampleMarket {
+  /** The origin that stands for all of the portal's hosts. */
+  url: string;
+  calls: SampleCall[];
+  callsTo(path: PathMatch): SampleCall[];
+  /** The newest matching fault applies. Returns a function that lifts it. */
+  fail(path: PathMatch, fault: Fault): () => void;
+  /** Lifts every fault. */
+  heal(): void;
+  close(): Promise<void>;
+}
+
+const matches = (path: string, match: PathMatch): boolean =>
+  typeof match === 'string' ? path.includes(match) : match.test(path);
+
+/** A made-up market in the portal's and the outlets' wire formats, on a free loopback port. */
+export async function startSampleMarket(options: SampleOptions): Promise<SampleMarket> {
+  const { now, listing = defaultListing(), scenarios = {}, holidays = [], logCalls = true } = options;
+  const world: World = {
+    calendar: koreanCalendar(holidays),
+    scenarios,
+    stocks: new Map(listing.map((stock) => [stock.code, describeStock(stock)])),
+    instruments: createInstruments(holidays),
+  };
+  const calls: SampleCall[] = [];
+  let faults: { path: PathMatch; fault: Fault }[] = [];
+
+  const app = Fastify({ forceCloseConnections: true });
+  app.addHook('onRequest', async ({ url: path }) => {
+    if (logCalls) calls.push({ at: now(), path });
+  });
+  app.addHook('onSend', async ({ url: path }, reply, payload: string) => {
+    const fault = faults.find((entry) => matches(path, entry.path))?.fault;
+    return fault ? spoil(reply, payload, new URL(origin + path), fault) : payload;
+  });
+  app.get('/*', async (request, reply) => {
+    try {
+      return portalReply(world, now(), new URL(origin + request.url));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      return reply.code(error.status).type('text/html').send(HTML_PAGE);
+    }
+  });
+  const origin: string = await app.listen({ host: '127.0.0.1', port: 0 });
+
+  return {
+    url: origin,
+    calls,
+    callsTo: (match) => calls.filter(({ path }) => matches(path, match)),
+    fail(path, fault) {
+      const entry = { path, fault };
+      faults.unshift(entry);
+      return () => void (faults = faults.filter((other) => other !== entry));
+    },
+    heal: () => void (faults = []),
+    close: () => app.close(),
+  };
+}
