@@ -1,8 +1,8 @@
-/** What people and headlines call a stock besides its listed name, by code. One alias may mean several stocks. */
+/** What people and headlines call a stock besides its listed name, by code. */
 const ALIASES: Record<string, readonly string[]> = {
-  '005930': ['삼전', '삼전닉스', 'Samsung Electronics'],
+  '005930': ['삼전', 'Samsung Electronics'],
   '005935': ['삼전우'],
-  '000660': ['하이닉스', '하닉', 'SK하닉', '삼전닉스', 'SK hynix'],
+  '000660': ['하이닉스', '하닉', 'SK하닉', 'SK hynix'],
   '005380': ['현대자동차', '현차', 'Hyundai Motor'],
   '000270': ['기아차', '기아자동차', 'Kia'],
   '035420': ['네이버'],
@@ -21,7 +21,6 @@ const ALIASES: Record<string, readonly string[]> = {
   '329180': ['현대중공업', 'HD현대重', 'HD현중'],
   '009540': ['한국조선해양'],
   '267260': ['현대일렉트릭', 'HD현대일렉'],
-  '012330': ['모비스'],
   '005490': ['포스코홀딩스', '포스코'],
   '047050': ['포스코인터'],
   '015760': ['한전', '한국전력공사'],
@@ -33,6 +32,7 @@ const ALIASES: Record<string, readonly string[]> = {
   '302440': ['SK바사'],
   '361610': ['SKIET'],
   '032640': ['LGU+', 'LG유플'],
+  '066570': ['LG電'],
   '034220': ['LGD'],
   '051900': ['LG생건'],
   '064400': ['LG CNS'],
@@ -70,3 +70,8 @@ const ALIASES: Record<string, readonly string[]> = {
 export function aliasesOf(code: string): readonly string[] {
   return ALIASES[code] ?? [];
 }
+
+/** Words that headlines use for several stocks at once. */
+export const JOINT_ALIASES: Record<string, readonly string[]> = {
+  삼전닉스: ['005930', '000660'],
+};

@@ -1,0 +1,5 @@
+export * from './clusters';
+export * from './links';
+export * from './mentions';
+export * from './stories';
+export { tidyTitle, titleTokens } from './titles';

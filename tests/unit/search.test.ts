@@ -1,0 +1,102 @@
+import { getChoseong } from 'es-hangul';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { STARTER_LISTING } from '@/domain/listing';
+import { findStocks, indexListing, typedCode } from '@/domain/search';
+
+import { keystrokes } from '../support/typing';
+
+const index = indexListing(STARTER_LISTING);
+const namesFor = (typed: string, within = index) => findStocks(within, typed).map((stock) => stock.name);
+const tableOf = (...names: string[]) =>
+  indexListing(names.map((name, place) => ({ code: `90000${place}`, name, market: 'KOSPI' })));
+const anyStock = fc.constantFrom(...STARTER_LISTING);
+
+describe('stock search', () => {
+  it.each([
+    [' 005930 ', '삼성전자'],
+    ['００５９３０', '삼성전자'],
+    ['005 930', '삼성전자'],
+    ['00593', '삼성전자'],
+    ['5930', '삼성전자'],
+    ['0126z0', '삼성에피스홀딩스'],
+    ['00088k', '한화3우B'],
+    ['sk 하이닉스', 'SK하이닉스'],
+    ['ＳＫ하이닉스', 'SK하이닉스'],
+    ['에스케이하이닉스', 'SK하이닉스'],
+    ['삼성전자'.normalize('NFD'), '삼성전자'],
+    ['ㅅㅅㅈㅈ', '삼성전자'],
+    ['삼성ㅈㅈ', '삼성전자'],
+    ['삼성저', '삼성전자'],
+    ['삼ㅅ', '삼성전자'],
+    ['삼ㅅㆍ', '삼성전자'],
+    ['삼성젅', '삼성전자'],
+    ['네이버', 'NAVER'],
+    ['네입', 'NAVER'],
+    ['엘짖', 'LG전자'],
+    ['s oil', 'S-Oil'],
+    ['kodex200', 'KODEX 200'],
+    ['tiger 배당', 'TIGER 미국배당다우존스'],
+  ])('puts first for %j: %s', (typed, name) => {
+    expect(namesFor(typed)[0]).toBe(name);
+  });
+
+  it.each(['', '   ', '없는종목이름', '999999', '.*', '[', '\\', '📈', '삼'.repeat(5000)])(
+    'finds nothing for input %#',
+    (typed) => expect(namesFor(typed)).toEqual([]),
+  );
+
+  it('ranks exact, then prefix, then contains, and keeps the order of the table among equals', () => {
+    const table = tableOf('대한화섬', '한화오션', '한화', '한화솔루션', '한국전력');
+    expect(namesFor('한화', table)).toEqual(['한화', '한화오션', '한화솔루션', '대한화섬']);
+  });
+
+  it('ranks what was typed above what it may still become', () => {
+    expect(namesFor('사', tableOf('삼성전자', '사조대림'))).toEqual(['사조대림', '삼성전자']);
+  });
+
+  it('reads two initials that the keyboard joined into one letter', () => {
+    expect(namesFor('ㅄ', tableOf('벽산', '바다'))).toEqual(['벽산']);
+  });
+
+  it('puts each stock first for its own code or name, in any case, spacing or Unicode form', () => {
+    const form = fc.constantFrom('NFC', 'NFD');
+    fc.assert(
+      fc.property(anyStock, fc.boolean(), form, fc.constantFrom('', ' ', '\u3000'), (stock, byCode, form, gap) => {
+        const typed = [...(byCode ? stock.code : stock.name)].join(gap).toLowerCase().normalize(form);
+        expect(findStocks(index, typed)[0]).toBe(stock);
+      }),
+    );
+  });
+
+  it('finds each stock by its initials', () => {
+    fc.assert(
+      fc.property(anyStock, (stock) => {
+        expect(findStocks(index, getChoseong(stock.name, { keepNonHangul: true }))).toContain(stock);
+      }),
+    );
+  });
+
+  it('never loses a name while it is being typed', () => {
+    const syllable = fc.integer({ min: 0xac00, max: 0xd7a3 }).map((point) => String.fromCharCode(point));
+    fc.assert(
+      fc.property(fc.stringOf(syllable, { minLength: 1, maxLength: 5 }), (name) => {
+        for (const typed of keystrokes(name)) expect(namesFor(typed, tableOf(name)), typed).toEqual([name]);
+      }),
+    );
+  });
+
+  it('takes any text, and lists no stock twice', () => {
+    fc.assert(
+      fc.property(fc.oneof(fc.string(), fc.fullUnicodeString(), fc.string16bits()), (typed) => {
+        const found = findStocks(index, typed);
+        expect(new Set(found).size).toBe(found.length);
+      }),
+    );
+  });
+
+  it('tells a code from a six-letter name', () => {
+    expect(['0126z0', 'kodex2', '00593'].map(typedCode)).toEqual(['0126Z0', null, null]);
+  });
+});
