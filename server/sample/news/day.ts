@@ -1,0 +1,40 @@
+import { STARTER_LISTING } from '@/domain/listing';
+
+import { trait } from '../model/noise';
+import { ISSUES } from './issues';
+
+/** Each of these names means "sample" or "made up". */
+export const OUTLETS = ['샘플경제', '예시일보', '가상통신', '모의뉴스', '견본신문', '본보기데일리'];
+
+const COMPANIES = STARTER_LISTING.slice(0, 100).map(({ name }) => name);
+const PLACES = '북미 유럽 동남아 중동 일본 인도 호주 중남미 부산 판교 울산 대전 광주 송도'.split(' ');
+const THINGS = '연구소 물류센터 합작법인 데이터센터 체험관 교육센터 판매망 협력망 사무소 실증단지'.split(' ');
+const ACTIONS = '신설 확대 검토 추진 개편 본격화 재정비 공개'.split(' ');
+const AIMS = '성장동력 인재 고객 기술 점유율 경쟁력 수익원 파트너 브랜드 공급망'.split(' ');
+const ENDINGS = ['확보', '키운다', '잡는다', '강화', '노린다', '넓힌다', '승부수', '다진다'];
+
+/** How many outlets cover each company story, in turn. */
+const COVERAGE = [1, 1, 1, 2, 1, 1, 1, 1, 3, 1];
+
+export type SampleHeadline = { outlet: number; title: string };
+
+/** A day's headlines in order: the written issues, spread evenly among generated company stories. */
+export function sampleDay(size: number): SampleHeadline[] {
+  const day: SampleHeadline[] = [];
+  for (let story = 0, issue = 0; day.length < size; story++) {
+    const written = issue / ISSUES.length <= day.length / size ? ISSUES[issue++] : undefined;
+    const titles = written ?? companyStory(story);
+    day.push(...titles.map((title, take) => ({ outlet: (story + take) % OUTLETS.length, title })));
+  }
+  return day.slice(0, size);
+}
+
+function companyStory(story: number): string[] {
+  const pick = (words: string[], step = 0) =>
+    words[Math.floor(trait(`${story}${words[0]}`, 0, words.length) + step) % words.length];
+  const [company, event] = [pick(COMPANIES), `${pick(PLACES)} ${pick(THINGS)} ${pick(ACTIONS)}`];
+  return Array.from({ length: COVERAGE[story % COVERAGE.length] ?? 1 }, (_, take) => {
+    const aim = `${pick(AIMS)} ${pick(ENDINGS, take)}`;
+    return (story + take) % 3 === 0 ? `"${aim}"…${company}, ${event}` : `${company}, ${event}…${aim}`;
+  });
+}

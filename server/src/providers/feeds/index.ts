@@ -1,0 +1,3 @@
+export { type Feed, loadFeeds } from './list';
+export type { FeedItem } from './parse';
+export { readFeed } from './read';
