@@ -7,6 +7,8 @@ import { ISSUES } from './issues';
 export const OUTLETS = ['샘플경제', '예시일보', '가상통신', '모의뉴스', '견본신문', '본보기데일리'];
 
 const COMPANIES = STARTER_LISTING.slice(0, 100).map(({ name }) => name);
+const WHENS = '연내 내달 내년 하반기 상반기 연말 내후년 조만간'.split(' ');
+const KINDS = 'AI 친환경 로봇 디지털 스마트 차세대 자동화 에너지 보안 클라우드 소재 모빌리티'.split(' ');
 const PLACES = '북미 유럽 동남아 중동 일본 인도 호주 중남미 부산 판교 울산 대전 광주 송도'.split(' ');
 const THINGS = '연구소 물류센터 합작법인 데이터센터 체험관 교육센터 판매망 협력망 사무소 실증단지'.split(' ');
 const ACTIONS = '신설 확대 검토 추진 개편 본격화 재정비 공개'.split(' ');
@@ -32,7 +34,8 @@ export function sampleDay(size: number): SampleHeadline[] {
 function companyStory(story: number): string[] {
   const pick = (words: string[], step = 0) =>
     words[Math.floor(trait(`${story}${words[0]}`, 0, words.length) + step) % words.length];
-  const [company, event] = [pick(COMPANIES), `${pick(PLACES)} ${pick(THINGS)} ${pick(ACTIONS)}`];
+  const company = pick(COMPANIES);
+  const event = [WHENS, PLACES, KINDS, THINGS, ACTIONS].map((words) => pick(words)).join(' ');
   return Array.from({ length: COVERAGE[story % COVERAGE.length] ?? 1 }, (_, take) => {
     const aim = `${pick(AIMS)} ${pick(ENDINGS, take)}`;
     return (story + take) % 3 === 0 ? `"${aim}"…${company}, ${event}` : `${company}, ${event}…${aim}`;

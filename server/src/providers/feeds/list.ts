@@ -29,7 +29,7 @@ const feedListSchema = z.array(feedSchema, 'must hold a JSON array such as [{"ou
 /** The feeds in the operator's file, each address once, or the built-in ones. Throws an error that names the cause. */
 export function loadFeeds(file: string | undefined): Feed[] {
   if (!file) return BUILT_IN_FEEDS;
-  const refusal = (cause: string) => new SettingsError(`RELAY_FEEDS_FILE (${file}) ${cause}`);
+  const refusal = (cause: string) => new SettingsError(`RELAY_FEEDS_FILE (${file}) ${cause.replace(/\s+/g, ' ')}`);
 
   let json: unknown;
   try {
