@@ -20,6 +20,8 @@ export interface SampleOptions {
   holidays?: IsoDate[];
   /** Off for a long run, where the log would only grow. */
   logCalls?: boolean;
+  /** 127.0.0.1 unless set. */
+  host?: string;
 }
 
 export interface SampleCall {
@@ -35,6 +37,8 @@ export type PathMatch = string | RegExp;
 export interface SampleMarket {
   /** The origin that stands for all of the portal's hosts. */
   url: string;
+  /** The made-up outlets, as the relay's feeds file lists them. */
+  feeds: { outlet: string; url: string }[];
   calls: SampleCall[];
   callsTo(path: PathMatch): SampleCall[];
   /** The newest matching fault applies. Returns a function that lifts it. */
@@ -47,7 +51,7 @@ export interface SampleMarket {
 const matches = (path: string, match: PathMatch): boolean =>
   typeof match === 'string' ? path.includes(match) : match.test(path);
 
-/** A made-up market in the portal's and the outlets' wire formats, on a free loopback port. */
+/** A made-up market in the portal's and the outlets' wire formats, on a free port. */
 export async function startSampleMarket(options: SampleOptions): Promise<SampleMarket> {
   const { now, listing = defaultListing(), scenarios = {}, holidays = [], logCalls = true } = options;
   const world: World = {
@@ -75,10 +79,11 @@ export async function startSampleMarket(options: SampleOptions): Promise<SampleM
       return reply.code(error.status).type('text/html').send(HTML_PAGE);
     }
   });
-  const origin: string = await app.listen({ host: '127.0.0.1', port: 0 });
+  const origin: string = await app.listen({ host: options.host ?? '127.0.0.1', port: 0 });
 
   return {
     url: origin,
+    feeds: [],
     calls,
     callsTo: (match) => calls.filter(({ path }) => matches(path, match)),
     fail(path, fault) {
