@@ -4,6 +4,7 @@ import type { Stock } from '@/domain/contract';
 import type { IsoDate } from '@/domain/time';
 
 import { HTML_PAGE, spoil, type Fault } from './faults';
+import { sampleFeeds, serveSampleFeeds } from './feeds';
 import { koreanCalendar } from './model/days';
 import { createInstruments } from './model/instruments';
 import { defaultListing, describeStock } from './model/listing';
@@ -18,6 +19,8 @@ export interface SampleOptions {
   scenarios?: Record<string, Scenario>;
   /** Closures that the calendar does not know of. */
   holidays?: IsoDate[];
+  /** How many the outlets publish in 24 hours. */
+  headlines?: number;
   /** Off for a long run, where the log would only grow. */
   logCalls?: boolean;
   /** 127.0.0.1 unless set. */
@@ -71,6 +74,7 @@ export async function startSampleMarket(options: SampleOptions): Promise<SampleM
     const fault = faults.find((entry) => matches(path, entry.path))?.fault;
     return fault ? spoil(reply, payload, new URL(origin + path), fault) : payload;
   });
+  serveSampleFeeds(app, { now, headlines: options.headlines });
   app.get('/*', async (request, reply) => {
     try {
       return portalReply(world, now(), new URL(origin + request.url));
@@ -83,7 +87,7 @@ export async function startSampleMarket(options: SampleOptions): Promise<SampleM
 
   return {
     url: origin,
-    feeds: [],
+    feeds: sampleFeeds(origin),
     calls,
     callsTo: (match) => calls.filter(({ path }) => matches(path, match)),
     fail(path, fault) {

@@ -1,5 +1,5 @@
 import { isTradingDay, regularWindow, tradingWindows } from '@/domain/market';
-import { calendarDay, kstDate, kstInstant, shiftDate, type IsoDate } from '@/domain/time';
+import { kstDate, kstInstant, shiftDate, type IsoDate } from '@/domain/time';
 
 import type { Span } from './tape';
 
@@ -38,8 +38,6 @@ export function createCalendar(isOpen: (date: IsoDate) => boolean, startOf: (dat
     },
   };
 }
-
-export const isWeekday = (date: IsoDate): boolean => calendarDay(date).day() % 6 !== 0;
 
 /** A Korean trading day begins at 08:00, when the base price becomes the previous close. */
 export function koreanCalendar(extraHolidays: IsoDate[], startTime = '08:00'): Calendar {

@@ -1,7 +1,7 @@
 import { roundTo } from '@/domain/numbers';
-import { HOUR, kstInstant, type IsoDate } from '@/domain/time';
+import { calendarDay, HOUR, kstInstant, type IsoDate } from '@/domain/time';
 
-import { createCalendar, isWeekday, koreanCalendar, koreanHours, newYorkInstant, type Calendar } from './days';
+import { createCalendar, koreanCalendar, koreanHours, newYorkInstant, type Calendar } from './days';
 import { seedOf } from './noise';
 import { MARKET_SEED, MARKET_SWING } from './stocks';
 import { createTape, dayNumber, drift, type Bar, type Span } from './tape';
@@ -47,13 +47,16 @@ function instrument(name: string, venue: Venue, { anchor, swing, follows = [0, 0
   };
 }
 
+const isUsTradingDay = (date: IsoDate): boolean =>
+  calendarDay(date).day() % 6 !== 0 && !/-(01-01|07-04|12-25)$/.test(date);
+
 /** The portal resets a US row a little before the pre-market opens. */
 const newYork: Venue = {
-  calendar: createCalendar(isWeekday, (date) => newYorkInstant(date, '03:55')),
+  calendar: createCalendar(isUsTradingDay, (date) => newYorkInstant(date, '03:55')),
   hours: (date) => [newYorkInstant(date, '09:30'), newYorkInstant(date, '16:00')],
 };
 const oilHours = (date: IsoDate): Span => [newYorkInstant(date, '17:00') - 23 * HOUR, newYorkInstant(date, '17:00')];
-const nymex: Venue = { calendar: createCalendar(isWeekday, (date) => oilHours(date)[0]), hours: oilHours };
+const nymex: Venue = { calendar: createCalendar(isUsTradingDay, (date) => oilHours(date)[0]), hours: oilHours };
 const US = seedOf('New York');
 
 /** By the portal's own codes. */

@@ -6,6 +6,8 @@ import { compactDate, signed, type Call, type Json } from './wire';
 
 const HUNDRED_MILLION = 1e8;
 const KOSPI_SHARES = 930;
+/** The institutions other than brokers. */
+const FUNDS = [2000, 3000, 3100, 4000, 5000, 6000];
 
 interface DayFlows {
   kospiPct: number;
@@ -76,13 +78,14 @@ export function investorTrend(call: Call): Json {
   const size = clamp(Number(call.query.get('pageSize')) || 20, 1, 200);
   const content = call.world.calendar.back(latestDate(call), size).map((date) => {
     const { foreign, institution, individual, corporate } = flowsOn(call, date);
-    const otherForeign = Math.round(foreign / 50);
+    const [otherForeign, fund] = [Math.round(foreign / 50), Math.round(institution / 10)];
     const amounts = {
       9001: otherForeign,
       9000: foreign - otherForeign,
       8000: individual,
       7100: corporate,
-      1000: institution,
+      1000: institution - fund * FUNDS.length,
+      ...Object.fromEntries(FUNDS.map((code) => [code, fund])),
     };
     const netAmounts = Object.entries(amounts).map(([investorGubun, net]) => ({
       investorGubun,

@@ -1,3 +1,6 @@
+import { kstIso } from '@/domain/time';
+
+import { koreanHours } from '../model/days';
 import { stockDay, type SampleStock } from '../model/stocks';
 import { grouped, pageBounds, priceFields, type Call, type Json } from './wire';
 
@@ -41,6 +44,7 @@ function ranking(call: Call, sortType: string, size: (row: Ranked) => number): J
       stockName: stock.name,
       sosok: stock.market === 'KOSPI' ? '0' : '1',
       ...fields(),
+      localTradedAt: kstIso(Math.min(call.at, koreanHours(call.world.calendar.current(call.at)).after[1])),
       accumulatedTradingValue: grouped(turnover / 1e6),
       accumulatedTradingValueRaw: String(turnover),
     })),

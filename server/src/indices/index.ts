@@ -1,3 +1,14 @@
 import type { RelayPlugin } from '../context';
+import { overviewRoutes } from '../http/overview';
+import { seriesRoute } from '../http/series';
+import { createFlows } from './flows';
+import { createReadings } from './readings';
+import { createSeries } from './series';
+import { createToday } from './today';
 
-export const indices: RelayPlugin = async () => {};
+/** `/series`, `/today` and `/flows`. The first two share their live readings, so they always agree. */
+export const indices: RelayPlugin = async (app, { context }) => {
+  const readings = createReadings(context);
+  await app.register(seriesRoute, { getSeries: createSeries(context, readings) });
+  await app.register(overviewRoutes, { getToday: createToday(context, readings), getFlows: createFlows(context) });
+};

@@ -1,0 +1,3 @@
+export * from './gauges';
+export * from './score';
+export * from './spreads';
