@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function LiveCardToggle(_: { onNotice: (text: string) => void }): ReactNode {
+  return null;
+}

@@ -1,0 +1,53 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DarkTheme, Stack, ThemeProvider, type ErrorBoundaryProps } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { Dimensions } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { colors } from '@/constants/theme';
+import { LanguageProvider, useMessages } from '@/contexts/language';
+import { useValue } from '@/hooks/useValue';
+import { commonMessages } from '@/locales/common';
+import { queryClient } from '@/services/queryClient';
+import { started } from '@/services/startup';
+
+const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page, primary: colors.accent } };
+
+const { width, height } = Dimensions.get('screen');
+/** On a phone only Stand mode rotates; on a tablet everything does. */
+const orientation = Math.min(width, height) < 600 ? 'portrait_up' : 'all';
+
+export function RootLayout(): ReactNode {
+  if (!useValue(started)) return null;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <LanguageProvider>
+        <ThemeProvider value={theme}>
+          <StatusBar style="light" />
+          <Stack screenOptions={{ headerShown: false, orientation }}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen
+              name="stand"
+              dangerouslySingular
+              options={{
+                orientation: 'all',
+                animation: 'fade',
+                // A swipe moves between stocks here, not back.
+                gestureEnabled: false,
+                autoHideHomeIndicator: true,
+                navigationBarHidden: true,
+                contentStyle: { backgroundColor: colors.stand },
+              }}
+            />
+          </Stack>
+        </ThemeProvider>
+      </LanguageProvider>
+    </QueryClientProvider>
+  );
+}
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const t = useMessages(commonMessages);
+  return <EmptyState icon="exclamation-circle" title={t.crashed} action={{ label: t.retry, onPress: retry }} />;
+}

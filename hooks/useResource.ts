@@ -1,0 +1,32 @@
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Resource } from '@/services/queryClient';
+import type { Reply } from '@/services/relay';
+import { refresh, resourceOptions } from '@/services/resources';
+
+import { useVisible } from './useVisible';
+
+export interface ResourceState<Data> {
+  /** The last good reply, from this run or an earlier one. */
+  reply: Reply<Data> | undefined;
+  /** The latest request failed. It stays true while the next one is under way. */
+  failing: boolean;
+  refresh: () => Promise<unknown>;
+}
+
+/** Several ids of one resource, kept fresh while the screen is visible. */
+export function useResources<Data>(resource: Resource<Data>, ids: readonly string[]): ResourceState<Data>[] {
+  const results: UseQueryResult<Reply<Data>>[] = useQueries({
+    queries: ids.map((id) => resourceOptions(resource, id)),
+    subscribed: useVisible(),
+  });
+  return results.map(({ data, errorUpdatedAt, dataUpdatedAt }, index) => ({
+    reply: data,
+    failing: errorUpdatedAt > dataUpdatedAt,
+    refresh: () => refresh(resource, ids[index]),
+  }));
+}
+
+export function useResource<Data>(resource: Resource<Data>, id = ''): ResourceState<Data> {
+  return useResources(resource, [id])[0]!;
+}

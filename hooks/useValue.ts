@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from 'react';
+
+import type { Observable } from '@/services/observable';
+
+export function useValue<Value>({ subscribe, get }: Observable<Value>): Value {
+  return useSyncExternalStore(subscribe, get);
+}

@@ -1,0 +1,14 @@
+import { FontDisplay, loadAsync } from 'expo-font';
+import type { TextStyle } from 'react-native';
+
+import face from '@/assets/fonts/Inter-Bold.ttf';
+import { FIGURE_FONT } from '@/constants/theme';
+
+// Figures show in the system font until the face arrives, and stay in it if it never does.
+loadAsync(FIGURE_FONT, { uri: face, display: FontDisplay.SWAP }).catch(() => undefined);
+
+export const figureFont: TextStyle = {
+  fontFamily: `${FIGURE_FONT}, system-ui, sans-serif`,
+  fontWeight: '700',
+  fontVariant: ['tabular-nums'],
+};

@@ -1,0 +1,20 @@
+const preset = require('jest-expo/jest-preset');
+
+const SOURCES = '\\.[jt]sx?$';
+const [transformer, babelOptions] = preset.transform[SOURCES];
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/tests/app'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./tests/app/support/setup.ts'],
+  transform: { [SOURCES]: [transformer, { ...babelOptions, plugins: ['dynamic-import-node'] }] },
+  // The file that Metro takes, in which Babel can find the worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+  // d3 ships only ES modules.
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(d3-|')),
+  testTimeout: 180_000,
+};

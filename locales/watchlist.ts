@@ -1,0 +1,36 @@
+import { defineMessages } from './define';
+
+export const watchlistMessages = defineMessages(
+  {
+    title: '관심종목',
+    search: '종목 검색',
+    stand: '스탠드 모드',
+    settings: '설정',
+    emptyTitle: '첫 종목을 추가해 보세요',
+    emptyHint: '종목명이나 코드로 찾아 담으면 시세를 한눈에 볼 수 있습니다.',
+    delete: '삭제',
+    deleteStock: (name: string) => `${name} 삭제`,
+    deleted: (name: string) => `${name} 삭제됨`,
+    undo: '되돌리기',
+    noRoom: (name: string) => `관심종목이 가득 차 ${name} 종목을 되돌리지 못했습니다.`,
+    moveUp: '위로 이동',
+    moveDown: '아래로 이동',
+    hint: '왼쪽으로 밀어 삭제 · ≡ 끌어서 순서 변경',
+  },
+  {
+    title: 'Watchlist',
+    search: 'Search',
+    stand: 'Stand mode',
+    settings: 'Settings',
+    emptyTitle: 'Add your first stock',
+    emptyHint: 'Find it by name or code, then read its price at a glance.',
+    delete: 'Delete',
+    deleteStock: (name) => `Delete ${name}`,
+    deleted: (name) => `${name} deleted`,
+    undo: 'Undo',
+    noRoom: (name) => `The watchlist is full, so ${name} was not put back.`,
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    hint: 'Swipe left to delete · drag ≡ to reorder',
+  },
+);

@@ -1,0 +1,30 @@
+<!doctype html>
+<html lang="ko">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #0a0a0f;
+        /* The figure face is bold already, and Korean words break at spaces. */
+        font-synthesis: none;
+        word-break: keep-all;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>JavaScript가 필요합니다. This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
