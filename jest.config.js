@@ -12,7 +12,8 @@ module.exports = {
   transform: { [SOURCES]: [transformer, { ...babelOptions, plugins: ['dynamic-import-node'] }] },
   // The file that Metro takes, in which Babel can find the worklets.
   moduleNameMapper: {
-    '^react-native-gesture-handler/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   // d3 ships only ES modules.
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(d3-|')),

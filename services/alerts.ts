@@ -1,1 +1,2 @@
 export function startAlerts(): void {}
+export async function checkAlerts(): Promise<void> {}

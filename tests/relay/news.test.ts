@@ -129,7 +129,10 @@ describe('/news', () => {
   it('says 503 while no feed answers and nothing is held, and recovers', async () => {
     const replies: Record<string, unknown> = { north: status(500) };
     const { relay, after } = await setUp(replies);
-    expect(await relay.get('/news')).toMatchObject({ status: 503, body: { message: expect.stringMatching(/No news feed answers/) } });
+    expect(await relay.get('/news')).toMatchObject({
+      status: 503,
+      body: { message: expect.stringMatching(/No news feed answers/) },
+    });
     replies.north = rss([item(1, '기사')]);
     await after(5 * MINUTE);
     expect(await titles(relay)).toEqual(['기사']);

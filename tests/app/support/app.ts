@@ -11,6 +11,7 @@ export function quit() {
   library?.cleanup();
   library = undefined;
   const time = Date.now();
+  // This also winds the fake clock back.
   jest.clearAllTimers();
   jest.setSystemTime(time);
   device.connectionListeners.clear();
@@ -37,6 +38,10 @@ export async function happen(event: () => unknown) {
 /** Starts the real app from its routes, cold. A second call is a restart. */
 export async function launch(path = '/') {
   quit();
+  // Loading the testing library restarts the fake clock.
+  const time = Date.now();
+  jest.requireActual('@testing-library/react-native');
+  jest.setSystemTime(time);
   library = jest.requireActual<typeof RouterTesting>('expo-router/testing-library');
   // Reanimated sets itself up in a timer, which renderRouter would drop.
   jest.runOnlyPendingTimers();

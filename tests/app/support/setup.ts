@@ -51,5 +51,9 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: async (tag: string) => void mockDevice.wakeLocks.delete(tag),
 }));
 
+// Under Jest a ScrollView has no native view for Reanimated to follow.
+const { warn } = console;
+console.warn = (...parts) => String(parts[0]).includes('animatedRef is not initialized') || warn(...parts);
+
 beforeEach(resetDevice);
 afterEach(quit);
