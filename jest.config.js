@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 const preset = require('jest-expo/jest-preset');
 
 const SOURCES = '\\.[jt]sx?$';
@@ -8,7 +10,7 @@ module.exports = {
   roots: ['<rootDir>/tests/app'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['./tests/app/support/setup.ts'],
+  setupFilesAfterEnv: readdirSync('tests/app/mocks').map((file) => `<rootDir>/tests/app/mocks/${file}`),
   transform: { [SOURCES]: [transformer, { ...babelOptions, plugins: ['dynamic-import-node'] }] },
   // The file that Metro takes, in which Babel can find the worklets.
   moduleNameMapper: {

@@ -1,5 +1,5 @@
-import { quit } from './app';
-import { device as mockDevice, resetDevice } from './device';
+import { quit } from '../support/app';
+import { device as mockDevice, resetDevice } from '../support/device';
 
 // Each launch loads the libraries anew, and hooks cannot be added from inside a test.
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
