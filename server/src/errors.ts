@@ -18,6 +18,11 @@ export class SourceError extends Error {
   }
 }
 
+/** The source is up, and has nothing for what was asked. */
+export function isRefusalOfKey(error: unknown): boolean {
+  return error instanceof SourceError && [400, 404, 409].includes(error.details.status ?? 0);
+}
+
 export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }

@@ -10,6 +10,8 @@ import { addCommonHeaders } from './http/headers';
 import { healthRoute } from './http/health';
 import { listingRoute } from './http/listing';
 import { addOpenApi } from './http/openapi';
+import { pivotRoute } from './http/pivot';
+import { quoteRoute } from './http/quote';
 import { addRateLimit } from './http/rateLimit';
 import { GZIP_FROM_BYTES } from './http/send';
 import { widgetRoute } from './http/widget';
@@ -17,7 +19,7 @@ import { indices } from './indices';
 import { news } from './news';
 import { createPlumbing, type RelayOptions } from './plumbing';
 
-const FEATURES = [listingRoute, indices, news, widgetRoute, healthRoute];
+const FEATURES = [quoteRoute, pivotRoute, listingRoute, indices, news, widgetRoute, healthRoute];
 
 /**
  * The relay, not yet listening: the caller can still add hooks, routes and a not-found handler.

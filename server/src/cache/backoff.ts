@@ -12,7 +12,8 @@ export interface Backoff {
 
 /** Waits 1, 2, 4, 8, 16 and then 30 s, or as long as the source's `Retry-After` says. */
 export function backOff(previous: Backoff | undefined, error: unknown, now: number): Backoff {
-  const failures = (previous?.failures ?? 0) + 1;
+  // Calls that were under way together fail together, and count once.
+  const failures = (previous?.failures ?? 0) + (isWaiting(previous, now) ? 0 : 1);
   const asked = error instanceof SourceError ? (error.details.retryAfterMs ?? 0) : 0;
   const wait = Math.max(asked, Math.min(LONGEST_WAIT, SECOND * 2 ** (failures - 1)));
   return { failures, retryAt: now + wait, reason: messageOf(error) };

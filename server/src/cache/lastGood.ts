@@ -5,8 +5,9 @@ import { LRUCache } from 'lru-cache';
 import { SECOND } from '@/domain/time';
 
 import type { Clock } from '../clock';
-import { HttpError, messageOf } from '../errors';
+import { HttpError, isRefusalOfKey, messageOf } from '../errors';
 import type { Health, Warn } from '../health';
+import { isAhead } from '../store/memory';
 import type { Held, Store } from '../store/types';
 import { backOff, isWaiting, type Backoff } from './backoff';
 import { within } from './within';
@@ -18,6 +19,8 @@ export const WAIT_WITH_OLD_VALUE = 1.5 * SECOND;
 /** How long other relays leave a load to the one that claimed it. */
 const CLAIM_MS = 4 * SECOND;
 const PEER_POLL_MS = 100;
+/** When this many keys fail in a row, all keys back off together. */
+const OUTAGE_KEYS = 8;
 
 export interface CacheOptions<T> {
   /** Its name in `/health` and in the store: letters, digits and dashes. */
@@ -30,9 +33,10 @@ export interface CacheOptions<T> {
   fresh: number | ((held: Held<T>, now: number, key: string) => boolean);
   /** Returns plain JSON. A throw keeps the last good value. */
   load(key: string, tools: { previous: Held<T> | undefined; warn: Warn }): Promise<T>;
-  /** Awaited before each load, to pace the calls. A throw puts the load off without counting as a failure. */
-  admit?(key: string): Promise<void>;
 }
+
+/** Asked just before a call to the source. False puts the load off, without counting as a failure. */
+export type Admit = () => Promise<boolean>;
 
 /** A cache of one thing leaves the key out. */
 export interface LastGood<T> {
@@ -45,7 +49,10 @@ export interface LastGood<T> {
   /** As `get`, but a 503 when nothing is held. */
   require(key?: string, waitMs?: number): Promise<Held<T>>;
   /** Loads if due, and waits to the end. Never rejects. */
-  refresh(key?: string): Promise<void>;
+  refresh(key?: string, admit?: Admit): Promise<void>;
+  isLoading(key?: string): boolean;
+  /** The 503 that says why nothing is held. */
+  unavailable(key?: string): HttpError;
 }
 
 export interface CacheDependencies {
@@ -61,16 +68,20 @@ export function createLastGood<T>({ clock, store, health }: CacheDependencies, o
   const source = health.source(name);
   const loads = new Map<string, Promise<void>>();
   const backoffs = new LRUCache<string, Backoff>({ max });
+  /** Keys that have failed since the last success, until there are enough to call it an outage. */
+  const failing = new Set<string>();
+  let outage: Backoff | undefined;
 
   function isFresh(key: string): boolean {
     const held = table.get(key);
     if (!held) return false;
     const now = clock.now();
+    if (isAhead(held, now)) return false;
     return typeof fresh === 'number' ? now - held.fetchedAt < fresh : fresh(held, now, key);
   }
 
   function isDue(key = ''): boolean {
-    return !isFresh(key) && !isWaiting(backoffs.get(key), clock.now());
+    return !isFresh(key) && !isWaiting(backoffs.get(key), clock.now()) && !isWaiting(outage, clock.now());
   }
 
   async function load(key: string): Promise<void> {
@@ -79,10 +90,14 @@ export function createLastGood<T>({ clock, store, health }: CacheDependencies, o
     try {
       const value = await options.load(key, { previous: table.get(key), warn: (problem) => warnings.push(problem) });
       backoffs.delete(key);
+      failing.clear();
+      outage = undefined;
       source.succeeded(warnings);
       await table.put([[key, { value, fetchedAt }]]);
     } catch (error) {
       backoffs.set(key, backOff(backoffs.get(key), error, clock.now()));
+      if (failing.size < OUTAGE_KEYS && !isRefusalOfKey(error)) failing.add(key);
+      if (failing.size === OUTAGE_KEYS) outage = backOff(outage, error, clock.now());
       source.failed(messageOf(error));
     }
   }
@@ -92,26 +107,23 @@ export function createLastGood<T>({ clock, store, health }: CacheDependencies, o
     return isFresh(key);
   }
 
-  async function loadUnlessPeerDoes(key: string): Promise<void> {
+  async function loadUnlessPeerDoes(key: string, admit?: Admit): Promise<void> {
     if (await peerHasLoaded(key)) return;
-    await options.admit?.(key);
     const claim = `${name}:${key}`;
     while (!(await store.peers.claim(claim, CLAIM_MS))) {
       await sleep(PEER_POLL_MS);
       if (await peerHasLoaded(key)) return;
     }
     const extend = setInterval(() => void store.peers.extend(claim, CLAIM_MS), CLAIM_MS / 2);
-    if (!(await peerHasLoaded(key))) await load(key);
+    if (!(await peerHasLoaded(key)) && (!admit || (await admit()))) await load(key);
     clearInterval(extend);
     await store.peers.release(claim);
   }
 
-  function refresh(key = ''): Promise<void> {
+  function refresh(key = '', admit?: Admit): Promise<void> {
     let running = loads.get(key);
     if (!running && isDue(key)) {
-      running = loadUnlessPeerDoes(key)
-        .catch(() => undefined)
-        .finally(() => loads.delete(key));
+      running = loadUnlessPeerDoes(key, admit).finally(() => loads.delete(key));
       loads.set(key, running);
     }
     return running ?? Promise.resolve();
@@ -127,10 +139,12 @@ export function createLastGood<T>({ clock, store, health }: CacheDependencies, o
     isDue,
     get,
     refresh,
+    isLoading: (key = '') => loads.has(key),
+    unavailable: (key = '') => unavailable(name, backoffs.get(key) ?? outage),
     async require(key = '', waitMs) {
       const held = await get(key, waitMs);
       if (held) return held;
-      throw unavailable(name, backoffs.get(key));
+      throw unavailable(name, backoffs.get(key) ?? outage);
     },
   };
 }

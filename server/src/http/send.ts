@@ -7,6 +7,8 @@ export const JSON_TYPE = 'application/json; charset=utf-8';
 /** Below this, gzip saves less than a packet. */
 export const GZIP_FROM_BYTES = 1024;
 
+const QUICK_GZIP = { level: 1 };
+
 interface Encoded {
   plain: Buffer;
   gzip?: Buffer;
@@ -37,4 +39,11 @@ export function sendCached(reply: FastifyReply, value: object): FastifyReply {
   reply.type(JSON_TYPE);
   if (encoded.plain.length < GZIP_FROM_BYTES || !acceptsGzip(reply.request)) return reply.send(encoded.plain);
   return reply.header('content-encoding', 'gzip').send((encoded.gzip ??= gzipSync(encoded.plain)));
+}
+
+/** Sends JSON bytes that were made for this request alone, so the gzip is the quick kind. */
+export function sendOnce(reply: FastifyReply, json: Buffer): void {
+  reply.header('content-type', JSON_TYPE);
+  if (json.length < GZIP_FROM_BYTES || !acceptsGzip(reply.request)) reply.send(json);
+  else reply.header('content-encoding', 'gzip').send(gzipSync(json, QUICK_GZIP));
 }

@@ -1,5 +1,6 @@
-import { phaseAt, regularWindow } from '@/domain/market';
+import { phaseAt } from '@/domain/market';
 import { pivotBasisDate } from '@/domain/pivots';
+import { settledAt } from '@/domain/quotes';
 import { kstDate, MINUTE, shiftDate, type IsoDate } from '@/domain/time';
 
 import type { LastGood } from '../cache/lastGood';
@@ -10,13 +11,8 @@ import type { Held } from '../store/types';
 
 /** A year's chart starts at the last close on or before a year ago. */
 const MONTHS_HELD = 13;
-/** A delayed closing auction prints up to five minutes late. */
-const SETTLING_TIME = 10 * MINUTE;
 
-/** When a trading day's regular session can no longer change. */
-export function settledAt(date: IsoDate): number {
-  return (regularWindow(date)?.end ?? 0) + SETTLING_TIME;
-}
+export { settledAt };
 
 export function createKospiBars({ cache, clock, portal }: Plumbing): LastGood<DailyBar[]> {
   return cache<DailyBar[]>({
@@ -48,5 +44,6 @@ export function createKospiBars({ cache, clock, portal }: Plumbing): LastGood<Da
 export function basisDateByBars(bars: Held<DailyBar[]> | undefined, now: number): IsoDate {
   const byCalendar = pivotBasisDate(now);
   if (!bars || bars.fetchedAt < settledAt(byCalendar)) return byCalendar;
-  return bars.value.findLast(({ date }) => date <= byCalendar)?.date ?? byCalendar;
+  const today = kstDate(now);
+  return bars.value.findLast(({ date }) => date < today || date === byCalendar)?.date ?? byCalendar;
 }

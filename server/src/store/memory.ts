@@ -1,12 +1,17 @@
 import { LRUCache } from 'lru-cache';
 
-import { MINUTE } from '@/domain/time';
+import { SECOND } from '@/domain/time';
 
 import type { Clock } from '../clock';
 import type { Entry, Held, Peers, Store, Table } from './types';
 
-/** Relays' clocks differ a little. A value stamped further ahead than this would pass for fresh, and is ignored. */
-const CLOCK_SKEW = MINUTE / 12;
+/** Relays' clocks differ a little. */
+const CLOCK_SKEW = 5 * SECOND;
+
+/** Stamped by a clock that was wrong, or has been set back since. Such a value would pass for fresh. */
+export function isAhead({ fetchedAt }: Held<unknown>, now: number): boolean {
+  return fetchedAt > now + CLOCK_SKEW;
+}
 
 export interface MemoryTable<T> extends Table<T> {
   /** Keeps, of values from elsewhere, those that are newer than its own. */
@@ -24,9 +29,9 @@ export function memoryTable<T>(clock: Clock, max: number): MemoryTable<T> {
     },
     async pull() {},
     merge(entries) {
-      const latest = clock.now() + CLOCK_SKEW;
+      const now = clock.now();
       for (const [key, held] of entries) {
-        if (held.fetchedAt <= latest && held.fetchedAt > (values.peek(key)?.fetchedAt ?? 0)) values.set(key, held);
+        if (!isAhead(held, now) && held.fetchedAt > (values.peek(key)?.fetchedAt ?? 0)) values.set(key, held);
       }
     },
     entries: () => [...values.rentries()] as Entry<T>[],
@@ -37,6 +42,7 @@ export const alone: Peers = {
   claim: async () => true,
   async extend() {},
   async release() {},
+  spend: async () => true,
   async offer() {},
   take: async () => [],
 };

@@ -43,6 +43,7 @@ export async function redisStore(url: string, clock: Clock, health: SourceHealth
   }
 
   async function send(commands: (string | number)[][]): Promise<void> {
+    if (commands.length === 0) return;
     await attempt(async () => {
       const failure = (await redis.pipeline(commands).exec())?.find(([error]) => error);
       if (failure) throw failure[0];
@@ -73,6 +74,14 @@ export async function redisStore(url: string, clock: Clock, health: SourceHealth
       claim: async (name, ms) => (await attempt(() => redis.set(`claim:${name}`, 1, 'PX', ms, 'NX'), 'OK')) === 'OK',
       extend: (name, ms) => send([['pexpire', `claim:${name}`, ms]]),
       release: (name) => send([['del', `claim:${name}`]]),
+      async spend(name, limit, ms) {
+        const key = `spent:${name}`;
+        const replies = await attempt(() => redis.multi().set(key, 0, 'PX', ms, 'NX').incr(key).exec(), null);
+        if (Number(replies?.[1]?.[1] ?? 0) <= limit) return true;
+        // Given back, so that callers with a higher limit still find room.
+        await attempt(() => redis.multi().set(key, 1, 'PX', ms, 'NX').decr(key).exec(), null);
+        return false;
+      },
       offer: (queue, items) =>
         send([
           ['zadd', `queue:${queue}`, ...items.flat()],
@@ -80,7 +89,7 @@ export async function redisStore(url: string, clock: Clock, health: SourceHealth
         ]),
       async take(queue, count) {
         const flat = await attempt(() => redis.zpopmin(`queue:${queue}`, count), []);
-        return flat.flatMap((item, at): [number, string][] => (at % 2 === 0 ? [[Number(flat[at + 1]), item]] : []));
+        return flat.filter((_item, at) => at % 2 === 0);
       },
     },
     async close() {

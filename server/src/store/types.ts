@@ -21,9 +21,11 @@ export interface Peers {
   claim(name: string, ms: number): Promise<boolean>;
   extend(name: string, ms: number): Promise<void>;
   release(name: string): Promise<void>;
+  /** Takes one of the `limit` uses that all relays have in a window of `ms`. False when none is left. */
+  spend(name: string, limit: number, ms: number): Promise<boolean>;
   /** Leaves items for whichever relay next calls `take`. Lower ranks are taken first. */
   offer(queue: string, items: [rank: number, item: string][]): Promise<void>;
-  take(queue: string, count: number): Promise<[rank: number, item: string][]>;
+  take(queue: string, count: number): Promise<string[]>;
 }
 
 export interface Store {

@@ -15,6 +15,11 @@ export function fieldsOf(value: unknown): Fields {
   return typeof value === 'object' && value !== null ? (value as Fields) : {};
 }
 
+/** The ways in which the portal says "no value", as opposed to a field that is absent or malformed. */
+export function isBlank(value: unknown): boolean {
+  return value === null || value === '' || value === '-' || value === 'N/A';
+}
+
 /** Null, never 0, for `""`, `"-"`, `"N/A"` and whatever else is not a number. */
 export function toNumber(value: unknown): number | null {
   const number = typeof value === 'string' ? Number(NUMBER.exec(value.trim())?.[1]?.replaceAll(',', '')) : value;

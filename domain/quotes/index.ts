@@ -1,0 +1,3 @@
+export * from './carried';
+export * from './settling';
+export * from './venues';

@@ -1,0 +1,42 @@
+import * as z from 'zod/mini';
+
+import { MAX_CODES, parseCode } from '@/domain/contract';
+
+const CLEAN_LIST = new RegExp(`^[0-9A-Z]{6}(?:,[0-9A-Z]{6}){0,${MAX_CODES - 1}}$`);
+/** Room for a full list with spaces and repeats. */
+const LONGEST_LIST = 1000;
+
+/** The codes without repeats, or what is wrong with the list. */
+function readCodes(list: string, most: number): string[] | string {
+  const tooMany = `give at most ${most === 1 ? 'one code' : `${most} codes`}`;
+  if (list.length > LONGEST_LIST) return `is too long: ${tooMany}`;
+  let codes = list.split(',');
+  if (!CLEAN_LIST.test(list)) {
+    const typed = list
+      .normalize('NFKC')
+      .split(',')
+      .filter((part) => part.trim());
+    const bad = typed.find((part) => !parseCode(part));
+    if (bad) return `"${bad.trim().slice(0, 20)}" is not a stock code, which is six characters of 0-9 and A-Z`;
+    codes = typed.map((part) => parseCode(part)!);
+  }
+  const distinct = [...new Set(codes)];
+  if (distinct.length === 0) return 'give a stock code, such as 005930';
+  return distinct.length > most ? `${tooMany}, not ${distinct.length}` : distinct;
+}
+
+/** A query parameter of up to `most` stock codes, split by commas, in any case or width. */
+export function codesParameter(most = MAX_CODES): z.ZodMiniType<string[], string> {
+  const text = z.string({ error: 'give this parameter once, with a stock code such as 005930' });
+  return z.pipe(
+    text.register(z.globalRegistry, {
+      description: most === 1 ? 'A stock code' : `1 to ${most} codes, split by commas`,
+    }),
+    z.transform((list, context) => {
+      const codes = readCodes(list, most);
+      if (typeof codes !== 'string') return codes;
+      context.issues.push({ code: 'custom', input: list, message: codes });
+      return z.NEVER;
+    }),
+  );
+}

@@ -1,0 +1,40 @@
+import type { FastifyReply } from 'fastify';
+import * as z from 'zod/mini';
+
+import { quoteSchema } from '@/domain/contract';
+
+import type { RelayPlugin } from '../context';
+import type { Served } from '../quotes/watches';
+import { codesParameter } from './codes';
+import { errorResponses } from './errors';
+import { sendOnce } from './send';
+
+const [OPEN, COMMA, CLOSE] = Buffer.from('[,]') as unknown as [number, number, number];
+
+function sendQuotes(reply: FastifyReply, quotes: Served[]): void {
+  const size = quotes.reduce((sum, { json }) => sum + json.length + 1, 1);
+  const body = Buffer.allocUnsafe(Math.max(size, 2));
+  let at = 0;
+  for (const { json } of quotes) {
+    body[at] = COMMA;
+    body.set(json, at + 1);
+    at += json.length + 1;
+  }
+  body[0] = OPEN;
+  body[body.length - 1] = CLOSE;
+  sendOnce(reply, body);
+}
+
+export const quoteRoute: RelayPlugin = async (app, { context: { quotes } }) => {
+  const schema = {
+    summary: 'Quotes in the order asked; unknown codes are left out',
+    querystring: z.object({ codes: codesParameter() }),
+    response: { 200: z.array(quoteSchema), ...errorResponses },
+  };
+
+  app.get('/quote', { schema, compress: false }, (request, reply) => {
+    const served = quotes.serve(request.query.codes);
+    if (Array.isArray(served)) sendQuotes(reply, served);
+    else served.then((late) => sendQuotes(reply, late)).catch((error) => reply.send(error));
+  });
+};

@@ -1,0 +1,144 @@
+import { CODE_PATTERN, type Market, type Quote } from '@/domain/contract';
+import type { TradingSession } from '@/domain/market';
+import type { KrxState, VenueFigures, Venues } from '@/domain/quotes';
+
+import { SourceError } from '../../errors';
+import type { Warn } from '../../health';
+import type { Portal } from './client';
+import { fieldsOf, isBlank, toInstant, toNumber, toText, type Fields } from './values';
+
+/** The portal refuses more. */
+export const MOST_CODES_A_CALL = 1000;
+/** A row is about 3 kB. */
+const SIZE_LIMIT = 8 * 1024 * 1024;
+
+export interface QuoteRow extends Venues {
+  code: string;
+  name: string | null;
+  market: Market | null;
+}
+
+export interface QuoteReply {
+  /** When the portal says it built the reply. */
+  builtAt: number | null;
+  /** Codes that the portal does not know are left out. */
+  rows: QuoteRow[];
+  /** Codes that came with no usable price. */
+  unreadable: string[];
+}
+
+const MARKETS = new Map<unknown, Market>([
+  ['KS', 'KOSPI'],
+  ['KQ', 'KOSDAQ'],
+]);
+const NXT_SESSIONS = new Map<unknown, TradingSession>([
+  ['PRE_MARKET', 'PRE'],
+  ['REGULAR_MARKET', 'REGULAR'],
+  ['AFTER_MARKET', 'AFTER'],
+]);
+/** By the code of `compareToPreviousPrice`. */
+const DIRECTIONS = new Map<unknown, { sign: number; status: Quote['status'] }>([
+  ['1', { sign: 1, status: 'LIMIT_UP' }],
+  ['2', { sign: 1, status: 'NORMAL' }],
+  ['3', { sign: 0, status: 'NORMAL' }],
+  ['4', { sign: -1, status: 'LIMIT_DOWN' }],
+  ['5', { sign: -1, status: 'NORMAL' }],
+]);
+
+/** Records that a field is absent or malformed. */
+type Miss = (field: string) => null;
+
+/** Takes the unformatted `…Raw` twin where there is one. A blank is the portal's way to say "none". */
+function readNumber(block: Fields, field: string, rawTwin: string, miss: Miss): number | null {
+  const number = toNumber(block[rawTwin]) ?? toNumber(block[field]);
+  return number !== null || isBlank(block[rawTwin]) || isBlank(block[field]) ? number : miss(field);
+}
+
+function positive(number: number | null): number | null {
+  return number !== null && number > 0 ? number : null;
+}
+
+function readFigures(block: Fields, price: number, miss: Miss): VenueFigures {
+  const direction = DIRECTIONS.get(fieldsOf(block.compareToPreviousPrice).code) ?? miss('compareToPreviousPrice');
+  const halted = fieldsOf(block.tradeStopType).name === 'HALTED' || block.tradableStatus === 'halt';
+  const volume = readNumber(block, 'accumulatedTradingVolume', 'accumulatedTradingVolumeRaw', miss);
+
+  /** A move that has lost its minus sign would show a fall as a rise. */
+  function readMove(field: string, rawTwin: string, below: number): number | null {
+    const move = readNumber(block, field, rawTwin, miss);
+    return move && (move >= below || move * (direction?.sign ?? 0) < 0) ? miss(field) : move;
+  }
+
+  return {
+    price,
+    change: readMove('compareToPreviousClosePrice', 'compareToPreviousClosePriceRaw', price),
+    changePct: readMove('fluctuationsRatio', 'fluctuationsRatioRaw', Infinity),
+    open: positive(readNumber(block, 'openPrice', 'openPriceRaw', miss)),
+    high: positive(readNumber(block, 'highPrice', 'highPriceRaw', miss)),
+    low: positive(readNumber(block, 'lowPrice', 'lowPriceRaw', miss)),
+    volume: volume === null || (Number.isSafeInteger(volume) && volume >= 0) ? volume : miss('volume'),
+    status: halted ? 'HALTED' : (direction?.status ?? null),
+    tradedAt: toInstant(block.localTradedAt) ?? miss('localTradedAt'),
+  };
+}
+
+function readKrxState(row: Fields, miss: Miss): KrxState | null {
+  const { marketStatus, marketStatusDetailType: detail } = row;
+  if (marketStatus === 'PREOPEN') return 'PREOPEN';
+  if (marketStatus !== 'OPEN' && marketStatus !== 'CLOSE') return miss('marketStatus');
+  if (typeof row.marketSessionType !== 'string') miss('marketSessionType');
+  const trading = marketStatus === 'OPEN' && detail !== 'break' && detail !== 'close';
+  if (row.marketSessionType === 'afterMarket') return trading ? 'AFTER' : 'AFTER_ENDED';
+  return trading ? 'REGULAR' : 'REGULAR_ENDED';
+}
+
+function readNxt(value: unknown, missInRow: Miss): Venues['nxt'] {
+  if (value === null) return null;
+  if (value === undefined) return missInRow('overMarketPriceInfo');
+  const miss: Miss = (field) => missInRow(`overMarketPriceInfo.${field}`);
+  const block = fieldsOf(value);
+  const price = positive(readNumber(block, 'overPrice', 'overPriceRaw', miss));
+  if (!price) return null;
+  return Object.assign(readFigures(block, price, miss), {
+    session: NXT_SESSIONS.get(block.tradingSessionType) ?? miss('tradingSessionType'),
+    isOpen: typeof block.overMarketStatus === 'string' ? block.overMarketStatus === 'OPEN' : miss('overMarketStatus'),
+  });
+}
+
+function readRow(code: string, row: Fields, miss: Miss): QuoteRow | null {
+  const price = positive(readNumber(row, 'closePrice', 'closePriceRaw', miss));
+  if (!price) return null;
+  return {
+    code,
+    name: toText(row.stockName) ?? miss('stockName'),
+    market: MARKETS.get(fieldsOf(row.stockExchangeType).code) ?? null,
+    krx: Object.assign(readFigures(row, price, miss), { state: readKrxState(row, miss) }),
+    nxt: readNxt(row.overMarketPriceInfo, miss),
+  };
+}
+
+/** A row with no price costs that row, and any other bad field that field. */
+export async function fetchQuoteRows(portal: Portal, codes: string[], warn: Warn): Promise<QuoteReply> {
+  const path = `/api/realtime/domestic/stock/${codes.join(',')}`;
+  const { datas, time } = fieldsOf(await portal.get('poll', path, { maxBytes: SIZE_LIMIT }));
+  if (!Array.isArray(datas)) throw new SourceError('the reply has no list of quotes');
+
+  const missed = new Set<string>();
+  const miss: Miss = (field) => (missed.add(field), null);
+  const reply: QuoteReply = { builtAt: toInstant(time) ?? miss('time'), rows: [], unreadable: [] };
+  for (const fields of datas.map(fieldsOf)) {
+    const code = toText(fields.itemCode);
+    const row = code && CODE_PATTERN.test(code) ? readRow(code, fields, miss) : miss('itemCode');
+    if (row) reply.rows.push(row);
+    else if (code) reply.unreadable.push(code);
+  }
+
+  const fields = missed.size > 0 ? ` (missing or malformed: ${[...missed].join(', ')})` : '';
+  const lost = datas.length - reply.rows.length;
+  if (lost > 0 && reply.rows.length + reply.unreadable.length === 0) {
+    throw new SourceError(`none of the quotes could be read${fields}`);
+  }
+  if (lost > 0) warn(`${lost} of ${datas.length} quotes could not be read${fields}`);
+  else if (fields) warn(`some quotes were read only in part${fields}`);
+  return reply;
+}

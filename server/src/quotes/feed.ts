@@ -1,0 +1,89 @@
+import { LRUCache } from 'lru-cache';
+
+import { MINUTE, SECOND } from '@/domain/time';
+
+import { isWaiting } from '../cache/backoff';
+import { unavailable, WAIT_WITH_NOTHING, WAIT_WITH_OLD_VALUE } from '../cache/lastGood';
+import { within } from '../cache/within';
+import type { HttpError } from '../errors';
+import { startQuotePoller } from '../jobs/quotePoller';
+import type { Plumbing } from '../plumbing';
+import type { Listing } from '../stocks/listing';
+import { createQuoteSource } from './source';
+import { cutoff, isReadSince, newWatch, type Watch } from './watches';
+
+/** Invented codes are kept apart, so no number of them pushes a real stock out. */
+const MOST_UNKNOWN_CODES = 2000;
+const FORGET_AFTER = 2 * MINUTE;
+/** Long enough for a turn among calls that are all full. */
+const WAIT_FOR_TURN = 2.5 * SECOND;
+
+export interface QuoteFeed {
+  /** Marks the codes as watched, which keeps them fresh. */
+  watch(codes: string[], now: number): Watch[];
+  /** Whether they can be served without waiting: they are fresh, or no wait would help. */
+  areReady(watches: Watch[], now: number): boolean;
+  /** Waits a bounded time until they are. */
+  untilReady(watches: Watch[]): Promise<void>;
+  /** The 503 for a code with nothing held. */
+  unavailable(watch: Watch): HttpError;
+}
+
+export function createQuoteFeed(plumbing: Plumbing, listing: Listing): QuoteFeed {
+  const { clock, every } = plumbing;
+  const source = createQuoteSource(plumbing, listing);
+  const known = new Map<string, Watch>();
+  const unknown = new LRUCache<string, Watch>({ max: MOST_UNKNOWN_CODES });
+  const waiters = new Set<() => void>();
+
+  const lookNow = startQuotePoller(plumbing, {
+    source,
+    watches: () => [...known.values(), ...unknown.values()],
+    changed: () => waiters.forEach((check) => check()),
+  });
+
+  every('forget-watches', FORGET_AFTER, () => {
+    const since = clock.now() - FORGET_AFTER;
+    for (const [code, { askedAt }] of known) if (askedAt < since) known.delete(code);
+  });
+
+  function add(code: string): Watch {
+    const watch = unknown.get(code) ?? newWatch(code, source.table.get(code));
+    if (source.isKnown(code)) {
+      known.set(code, watch);
+      unknown.delete(code);
+    } else {
+      unknown.set(code, watch);
+    }
+    return watch;
+  }
+
+  function areReady(watches: Watch[], now: number): boolean {
+    const since = cutoff('tooOld', now);
+    const isReady = (watch: Watch): boolean =>
+      isReadSince(watch.held, since, now) || watch.unknown || isWaiting(watch.missed, now);
+    return watches.every(isReady) || source.isPaused();
+  }
+
+  async function untilReady(watches: Watch[]): Promise<void> {
+    const limit = source.outage() ? WAIT_WITH_OLD_VALUE : WAIT_FOR_TURN;
+    let check = (): void => {};
+    const ready = new Promise<void>((resolve) => (check = () => areReady(watches, clock.now()) && resolve()));
+    waiters.add(check);
+    lookNow();
+    await within(watches.some(({ held }) => held) ? limit : WAIT_WITH_NOTHING, ready);
+    waiters.delete(check);
+  }
+
+  return {
+    watch: (codes, now) =>
+      codes.map((code) => {
+        const watch = known.get(code) ?? add(code);
+        watch.askedAt = now;
+        return watch;
+      }),
+    areReady,
+    untilReady,
+    unavailable: ({ missed }) => unavailable('quotes', source.outage() ?? missed),
+  };
+}

@@ -1,0 +1,77 @@
+import type { Quote } from '@/domain/contract';
+import { phaseAt } from '@/domain/market';
+import { SECOND } from '@/domain/time';
+
+import { ANSWER_WITHIN, within } from '../cache/within';
+import type { Plumbing } from '../plumbing';
+import { createQuoteDetails, type DetailSources } from './details';
+import type { QuoteFeed } from './feed';
+import { toQuote } from './reading';
+import type { Served, Watch } from './watches';
+
+const WAIT_FOR_DETAILS = SECOND;
+/** How long finished bytes are sent again before their details are looked at anew. */
+const REUSE_FOR = 5 * SECOND;
+
+/** Quotes come in the order asked, without unknown codes. Both throw a 503 when the source fails and nothing is held. */
+export interface QuoteService {
+  get(codes: string[]): Promise<Quote[]>;
+  /** Each quote as UTF-8 JSON. No promise when nothing has to be waited for, which is nearly always. */
+  serve(codes: string[]): Served[] | Promise<Served[]>;
+}
+
+export function createQuoteService(
+  plumbing: Plumbing,
+  feed: QuoteFeed,
+  sources: Omit<DetailSources, 'changed'>,
+): QuoteService {
+  const { clock } = plumbing;
+  const details = createQuoteDetails(plumbing, { ...sources, changed: (watch) => (watch.served = undefined) });
+
+  function isCurrent({ served, held }: Watch, now: number): boolean {
+    return served !== undefined && served.from === held && now < served.until;
+  }
+
+  function requestDetails(watches: Watch[], now: number): Promise<void>[] {
+    const awaited: Promise<void>[] = [];
+    for (const watch of watches) {
+      if (watch.held && !isCurrent(watch, now)) awaited.push(...details.request(watch, watch.held.value, now));
+    }
+    return awaited;
+  }
+
+  function finish(watches: Watch[], now: number): Served[] {
+    const served: Served[] = [];
+    for (const watch of watches) {
+      const { held } = watch;
+      if (!held) continue;
+      if (!isCurrent(watch, now)) {
+        const quote = toQuote(held.value, details.held(held.value, now), now);
+        const until = Math.min(now + REUSE_FOR, phaseAt(now).end);
+        watch.served = { from: held, until, quote, json: Buffer.from(JSON.stringify(quote)) };
+      }
+      served.push(watch.served!);
+    }
+    const lost = served.length === 0 && watches.find(({ unknown }) => !unknown);
+    if (lost) throw feed.unavailable(lost);
+    return served;
+  }
+
+  function withDetails(watches: Watch[], now: number, waitMs: number): Served[] | Promise<Served[]> {
+    const awaited = requestDetails(watches, now);
+    if (awaited.length === 0) return finish(watches, now);
+    return within(waitMs, Promise.all(awaited)).then(() => finish(watches, clock.now()));
+  }
+
+  function serve(codes: string[]): Served[] | Promise<Served[]> {
+    const now = clock.now();
+    const watches = feed.watch(codes, now);
+    if (feed.areReady(watches, now)) return withDetails(watches, now, WAIT_FOR_DETAILS);
+    const deadline = performance.now() + ANSWER_WITHIN;
+    return feed
+      .untilReady(watches)
+      .then(() => withDetails(watches, clock.now(), Math.min(WAIT_FOR_DETAILS, deadline - performance.now())));
+  }
+
+  return { serve, get: async (codes) => (await serve(codes)).map(({ quote }) => quote) };
+}

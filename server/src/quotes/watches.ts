@@ -1,0 +1,68 @@
+import type { Quote } from '@/domain/contract';
+import { phaseAt } from '@/domain/market';
+import { SECOND } from '@/domain/time';
+
+import { isWaiting, type Backoff } from '../cache/backoff';
+import { isAhead } from '../store/memory';
+import type { Held } from '../store/types';
+import type { Reading } from './reading';
+
+/** A stock is refreshed for this long after it was last asked for. */
+export const WATCH_FOR = 10 * SECOND;
+
+/** Ages of a quote: one that rides along with a call, one that causes a call, and one that a reply won't send. */
+const AGES = {
+  trading: { ridesAlong: SECOND, due: 1.8 * SECOND, tooOld: 2.9 * SECOND },
+  closed: { ridesAlong: 10 * SECOND, due: 20 * SECOND, tooOld: 24 * SECOND },
+};
+export type Age = keyof typeof AGES.trading;
+
+/** A finished quote, kept so that a busy stock is put together once for all who ask. */
+export interface Served {
+  from: Held<Reading>;
+  until: number;
+  quote: Quote;
+  json: Buffer;
+}
+
+/** A code that someone has asked for lately. */
+export interface Watch {
+  readonly code: string;
+  askedAt: number;
+  held: Held<Reading> | undefined;
+  served: Served | undefined;
+  inFlight: boolean;
+  /** Set while the portal's replies leave this code out, or spoil its row. */
+  missed: Backoff | undefined;
+  /** The portal has said that there is no such stock. */
+  unknown: boolean;
+}
+
+export function newWatch(code: string, held: Held<Reading> | undefined): Watch {
+  return { code, askedAt: 0, held, served: undefined, inFlight: false, missed: undefined, unknown: false };
+}
+
+/** A quote read before this instant has that age. A session boundary ages every quote at once. */
+export function cutoff(age: Age, now: number): number {
+  const { session, start } = phaseAt(now);
+  return Math.max(start, now - AGES[session === 'CLOSED' ? 'closed' : 'trading'][age]);
+}
+
+export function isReadSince(held: Held<Reading> | undefined, since: number, now: number): boolean {
+  return held !== undefined && held.fetchedAt >= since && !isAhead(held, now);
+}
+
+export function isWatched({ askedAt }: Watch, now: number): boolean {
+  return now - askedAt <= WATCH_FOR;
+}
+
+/** The watches that a call could usefully ask for. */
+export function olderThan(age: Age, watches: Iterable<Watch>, now: number): Watch[] {
+  const since = cutoff(age, now);
+  const found: Watch[] = [];
+  for (const watch of watches) {
+    if (watch.inFlight || !isWatched(watch, now) || isWaiting(watch.missed, now)) continue;
+    if (!isReadSince(watch.held, since, now)) found.push(watch);
+  }
+  return found;
+}
