@@ -5,7 +5,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { SECOND } from '@/domain/time';
 
 import { createContext } from './context';
-import { sendError } from './http/errors';
+import { refuseOversized, sendError } from './http/errors';
 import { addCommonHeaders } from './http/headers';
 import { healthRoute } from './http/health';
 import { listingRoute } from './http/listing';
@@ -39,6 +39,7 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
+  app.server.prependListener('clientError', refuseOversized);
 
   const context = createContext(await createPlumbing(app, options));
   try {

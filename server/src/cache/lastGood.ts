@@ -33,10 +33,11 @@ export interface CacheOptions<T> {
   fresh: number | ((held: Held<T>, now: number, key: string) => boolean);
   /** Returns plain JSON. A throw keeps the last good value. */
   load(key: string, tools: { previous: Held<T> | undefined; warn: Warn }): Promise<T>;
+  admit?: Admit;
 }
 
-/** Asked just before a call to the source. False puts the load off, without counting as a failure. */
-export type Admit = () => Promise<boolean>;
+/** Awaited just before a call to the source. A throw puts the load off without counting as a failure. */
+export type Admit = () => Promise<void>;
 
 /** A cache of one thing leaves the key out. */
 export interface LastGood<T> {
@@ -115,15 +116,22 @@ export function createLastGood<T>({ clock, store, health }: CacheDependencies, o
       if (await peerHasLoaded(key)) return;
     }
     const extend = setInterval(() => void store.peers.extend(claim, CLAIM_MS), CLAIM_MS / 2);
-    if (!(await peerHasLoaded(key)) && (!admit || (await admit()))) await load(key);
-    clearInterval(extend);
-    await store.peers.release(claim);
+    try {
+      if (await peerHasLoaded(key)) return;
+      await admit?.();
+      await load(key);
+    } finally {
+      clearInterval(extend);
+      await store.peers.release(claim);
+    }
   }
 
-  function refresh(key = '', admit?: Admit): Promise<void> {
+  function refresh(key = '', admit = options.admit): Promise<void> {
     let running = loads.get(key);
     if (!running && isDue(key)) {
-      running = loadUnlessPeerDoes(key, admit).finally(() => loads.delete(key));
+      running = loadUnlessPeerDoes(key, admit)
+        .catch(() => undefined)
+        .finally(() => loads.delete(key));
       loads.set(key, running);
     }
     return running ?? Promise.resolve();

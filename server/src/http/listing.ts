@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { stockSchema } from '@/domain/contract';
-import { MINUTE } from '@/domain/time';
+import { SECOND } from '@/domain/time';
 
 import type { RelayPlugin } from '../context';
 import { errorResponses } from './errors';
@@ -13,7 +13,7 @@ export const listingRoute: RelayPlugin = async (app, { context: { every, listing
     response: { 200: z.array(stockSchema), ...errorResponses },
   };
 
-  every('listing', MINUTE / 2, () => listing.refresh());
+  every('listing', SECOND, () => listing.refresh());
   app.get('/listing', { schema }, async (_request, reply) =>
     sendCached(reply, (listing.peek() ?? (await listing.require())).value),
   );

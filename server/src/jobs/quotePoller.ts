@@ -92,7 +92,7 @@ export function startQuotePoller(
     const offered = await takeOffers();
     const riders = olderThan('ridesAlong', watches(), clock.now());
     const riding = oldestFirst(riders.map(({ code }) => code));
-    // A set keeps each code's first place: stocks that are due, then unknown codes, then the rest.
+    // A set keeps each code's first place: stocks that are due, then unknown codes (never read, so oldest), then the rest.
     const codes = [...new Set([...oldestFirst([...known, ...offered]), ...riding])].slice(0, MOST_CODES_A_CALL);
     const asked = new Set(codes);
     restFor(CALL_GAP_MS);

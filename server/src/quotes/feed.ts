@@ -60,8 +60,7 @@ export function createQuoteFeed(plumbing: Plumbing, listing: Listing): QuoteFeed
 
   function areReady(watches: Watch[], now: number): boolean {
     const since = cutoff('tooOld', now);
-    const isReady = (watch: Watch): boolean =>
-      isReadSince(watch.held, since, now) || watch.unknown || isWaiting(watch.missed, now);
+    const isReady = (watch: Watch): boolean => isReadSince(watch.held, since, now) || isWaiting(watch.missed, now);
     return watches.every(isReady) || source.isPaused();
   }
 

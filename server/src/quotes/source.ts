@@ -54,11 +54,13 @@ export function createQuoteSource({ clock, health, portal, store }: Plumbing, li
     const misses = new Map<string, Miss>();
     for (const code of codes) {
       const row = rows.get(code);
-      const heldSince = table.get(code)?.value.readAt ?? 0;
+      const held = table.get(code)?.value;
       if (!row) {
         const unreadable = reply.unreadable.includes(code);
         misses.set(code, { error: unreadable ? UNREADABLE : LEFT_OUT, unknown: !unreadable && !isKnown(code) });
-      } else if (heldSince - readAt > FROZEN_AFTER && heldSince <= clock.now()) {
+      } else if (row.lostNxt && held?.venue === 'NXT' && readAt < held.liveUntil) {
+        misses.set(code, { error: UNREADABLE, unknown: false });
+      } else if (held && held.readAt - readAt > FROZEN_AFTER && held.readAt <= clock.now()) {
         misses.set(code, { error: OUTDATED, unknown: false });
       } else {
         const stock = listing.find(code);

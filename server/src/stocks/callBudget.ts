@@ -10,6 +10,7 @@ const BURST = 30;
 const MS_A_CALL = SECOND / CALLS_A_SECOND;
 /** Among several relays, calls that a reply is waiting for may go this far past the burst. */
 const URGENT_BURST = 40;
+const SPENT_BY_OTHERS = new Error('other relays have spent the budget');
 
 type PerStockCache = Pick<LastGood<unknown>, 'isDue' | 'isLoading' | 'refresh'>;
 
@@ -38,7 +39,8 @@ export function createCallBudget({ clock, store }: Plumbing): CallBudget {
     await cache.refresh(key, async () => {
       if (waitMs > 0) await sleep(waitMs);
       called = true;
-      return store.peers.spend('per-stock-calls', urgent ? URGENT_BURST : BURST, BURST * MS_A_CALL);
+      const limit = urgent ? URGENT_BURST : BURST;
+      if (!(await store.peers.spend('per-stock-calls', limit, BURST * MS_A_CALL))) throw SPENT_BY_OTHERS;
     });
     // Another relay had the value.
     if (!called) tokens += 1;

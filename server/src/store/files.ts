@@ -48,16 +48,19 @@ export function fileStore(dir: string, clock: Clock, health: SourceHealth): Stor
   }
 
   async function writeAll(): Promise<void> {
+    if (unwritten.size === 0) return;
+    let problem: string | undefined;
     for (const [file, memory] of [...unwritten]) {
       unwritten.delete(file);
       try {
         await writeFile(join(dir, file), JSON.stringify(memory.entries()), { timeout: SECOND });
-        health.succeeded();
       } catch (error) {
         unwritten.set(file, memory);
-        health.failed(`${file} could not be written (${(error as NodeJS.ErrnoException).code})`);
+        problem = `${file} could not be written (${(error as NodeJS.ErrnoException).code})`;
       }
     }
+    if (problem) health.failed(problem);
+    else health.succeeded();
   }
 
   const timer = setInterval(() => {

@@ -1,3 +1,4 @@
 export * from './clock';
+export * from './market';
 export * from './relay';
 export * from './source';

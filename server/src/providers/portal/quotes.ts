@@ -16,6 +16,8 @@ export interface QuoteRow extends Venues {
   code: string;
   name: string | null;
   market: Market | null;
+  /** The NXT block is there in a form that cannot be read, so `nxt` is null for no good reason. */
+  lostNxt: boolean;
 }
 
 export interface QuoteReply {
@@ -108,12 +110,15 @@ function readNxt(value: unknown, missInRow: Miss): Venues['nxt'] {
 function readRow(code: string, row: Fields, miss: Miss): QuoteRow | null {
   const price = positive(readNumber(row, 'closePrice', 'closePriceRaw', miss));
   if (!price) return null;
+  const nxt = readNxt(row.overMarketPriceInfo, miss);
+  const block = row.overMarketPriceInfo;
   return {
     code,
     name: toText(row.stockName) ?? miss('stockName'),
     market: MARKETS.get(fieldsOf(row.stockExchangeType).code) ?? null,
     krx: Object.assign(readFigures(row, price, miss), { state: readKrxState(row, miss) }),
-    nxt: readNxt(row.overMarketPriceInfo, miss),
+    nxt,
+    lostNxt: nxt ? nxt.session === null : block !== null && !isBlank(fieldsOf(block).overPrice),
   };
 }
 
