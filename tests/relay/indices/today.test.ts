@@ -1,0 +1,254 @@
+import { describe, expect, it, vi } from 'vitest';
+
+import { todaySchema } from '@/domain/contract';
+import { kospiScore, relativeStrength } from '@/domain/indicators';
+import { pivotLevels } from '@/domain/pivots';
+
+import { figure, nullFields, PATHS, startAt } from './support';
+
+const BARS = '/chart/domestic/index/KOSPI/day?startDateTime=202509140000&endDateTime=202610142359';
+const usFigures = ({ spxPct, semi, usDate }) => ({ spxPct, semi, usDate });
+const kospiFigures = ({ kospiPct, kospiDate, overheat, crowding }) => ({ kospiPct, kospiDate, overheat, crowding });
+const editRow = (fields, index = 0) => ({ rewrite: ({ datas }) => void Object.assign(datas[index], fields) });
+
+it('gives the portal’s own figures, and the score, gauges and pivots made from them', async () => {
+  const { read, portal } = await startAt('2026-10-14 10:30');
+  const brief = await read('/today');
+  const rows = async (path) => (await portal(`/api/realtime/${path}`)).datas;
+  const [spxPct, soxPct, nvdaPct, muPct] = (await rows('worldstock/index/.INX,.SOX,NVDA.O,MU.O')).map((row) =>
+    figure(row.fluctuationsRatio),
+  );
+  const [[kospi], [oil]] = [await rows('domestic/index/KOSPI'), await rows('marketindex/energy/CLcv1')];
+  const fx = (await portal('/marketindex/exchange/FX_USDKRW')).exchangeInfo;
+  const bars = await portal(BARS);
+  const { highPrice: high, lowPrice: low, closePrice: close } = bars.at(-2);
+  const { stocks } = await portal('/api/stocks/priceTop/KOSPI?page=1&pageSize=60');
+  expect(stocks.slice(0, 10).map(({ stockEndType }) => stockEndType)).toContain('etf');
+  const topTen = stocks.filter(({ stockEndType }) => stockEndType === 'stock').slice(0, 10);
+  const topTurnover = topTen.reduce((sum, row) => sum + figure(row.accumulatedTradingValueRaw), 0);
+
+  expect(todaySchema.parse(brief)).toEqual({
+    date: '2026-10-14',
+    kospiScore: kospiScore({ spxPct, soxPct, fxPct: figure(fx.fluctuationsRatio) }),
+    direction: expect.stringMatching(/UP|FLAT|DOWN/),
+    spxPct,
+    semi: { soxPct, nvdaPct, muPct },
+    usDate: '2026-10-13',
+    fxClose: figure(fx.closePrice),
+    fxPct: figure(fx.fluctuationsRatio),
+    fxBase: expect.closeTo(figure(fx.closePrice) - figure(fx.fluctuations)),
+    oilClose: figure(oil.closePrice),
+    oilPct: figure(oil.fluctuationsRatio),
+    oilBase: expect.closeTo(figure(oil.closePrice) - figure(oil.fluctuations)),
+    kospiPct: figure(kospi.fluctuationsRatio),
+    kospiDate: '2026-10-14',
+    overheat: relativeStrength(bars.map((bar) => bar.closePrice)),
+    crowding: expect.closeTo((topTurnover / kospi.accumulatedTradingValueRaw) * 100, 1),
+    kospiPivot: { code: 'KOSPI', ...pivotLevels({ high, low, close }, 2), basisDate: '2026-10-13', reason: null },
+    fetchedAt: '2026-10-14T10:30:00+09:00',
+  });
+});
+
+it('reads each source once for many phones, and none while nobody asks', async () => {
+  const { read, market } = await startAt('2026-10-14 10:30');
+  expect(market.callsTo(/worldstock|marketindex|priceTop/)).toEqual([]);
+  await Promise.all(Array.from({ length: 20 }, () => read('/today')));
+  await read('/today', '2026-10-14 10:30:10');
+  const paths = [PATHS.usIndices, PATHS.usStocks, PATHS.fx, PATHS.oil, PATHS.turnover, PATHS.kospiBars];
+  expect(paths.map((path) => market.callsTo(path).length)).toEqual([1, 1, 1, 1, 1, 1]);
+});
+
+describe('the US figures at the portal’s pre-open reset', () => {
+  const RESET = '2026-10-14 17:30';
+
+  async function morningFigures() {
+    return usFigures(await (await startAt('2026-10-14 10:30')).read('/today'));
+  }
+
+  it('stay as they were, also across a restart, with no need for the history', async () => {
+    const { read, restart, market, portal } = await startAt('2026-10-14 10:30');
+    const morning = usFigures(await read('/today'));
+    expect(usFigures(await read('/today', RESET))).toEqual(morning);
+    expect((await portal('/api/realtime/worldstock/stock/NVDA.O')).datas[0].fluctuationsRatio).toBe('0.00');
+    await restart();
+    const evening = await read('/today', '2026-10-14 21:00');
+    expect([usFigures(evening), evening.fetchedAt]).toEqual([morning, '2026-10-14T21:00:00+09:00']);
+    expect(market.callsTo(PATHS.usHistory)).toEqual([]);
+  });
+
+  it.each([
+    ['nothing is held', RESET],
+    ['what is held was read in mid-session', '2026-10-14 01:00'],
+    ['what is held is of the session before', '2026-10-13 10:30'],
+  ])('come from the history when %s', async (_name, firstRead) => {
+    const { read } = await startAt(firstRead);
+    await read('/today');
+    expect(usFigures(await read('/today', RESET))).toEqual(await morningFigures());
+  });
+
+  it.each([
+    ['another status', { marketStatus: 'CLOSE' }],
+    ['the last session’s time', { localTradedAt: '2026-10-13T16:00:00-04:00' }],
+  ])('are found when the cleared row has %s', async (_name, fields) => {
+    const { read, market } = await startAt(RESET);
+    market.fail('/worldstock/', editRow(fields));
+    expect(usFigures(await read('/today'))).toEqual(await morningFigures());
+  });
+
+  it.each([
+    ['fails', { status: 500 }],
+    ['lags', { rewrite: (rows, url) => (url.pathname.startsWith('/chart') ? rows.slice(0, -1) : rows.slice(1)) }],
+  ])('are missing, not zero or a day old, when the history %s', async (_name, fault) => {
+    const { read, market, source } = await startAt(RESET);
+    market.fail(PATHS.usHistory, fault);
+    const missing = ['direction', 'kospiScore', 'muPct', 'nvdaPct', 'soxPct', 'spxPct', 'usDate'];
+    expect(nullFields(await read('/today'))).toEqual(missing);
+    expect(await source('us-stocks')).toMatchObject({ state: 'degraded' });
+  });
+
+  it('give way to the running session once it opens', async () => {
+    const { read } = await startAt('2026-10-14 22:29');
+    expect((await read('/today')).usDate).toBe('2026-10-13');
+    expect((await read('/today', '2026-10-14 22:31')).usDate).toBe('2026-10-14');
+  });
+});
+
+describe('KOSPI', () => {
+  it('keeps the last session’s figures until the open, though nobody asked that evening', async () => {
+    const { read, restart, clock, source } = await startAt('2026-10-13 16:00');
+    await vi.waitFor(async () => expect((await source('turnover')).state).toBe('ok'), 10_000);
+    const evening = kospiFigures(await (await startAt('2026-10-13 16:00')).read('/today'));
+    clock.set('2026-10-14 08:30');
+    await restart();
+    const morning = await read('/today');
+    expect(kospiFigures(morning)).toEqual(evening);
+    expect(morning).toMatchObject({ date: '2026-10-14', kospiDate: '2026-10-13', crowding: expect.any(Number) });
+  });
+
+  it('does not pass a mid-session figure off as the close', async () => {
+    const { read } = await startAt('2026-10-13 10:00');
+    await read('/today');
+    const evening = kospiFigures(await (await startAt('2026-10-13 16:00')).read('/today'));
+    expect(kospiFigures(await read('/today', '2026-10-14 08:30'))).toEqual({ ...evening, crowding: null });
+  });
+
+  it.each([
+    ['2026-10-14 19:59', '2026-10-13', '2026-10-14'],
+    ['2026-10-14 20:00', '2026-10-14', '2026-10-14'],
+    ['2026-10-11 12:00', '2026-10-08', '2026-10-08'],
+    ['2026-11-19 09:30', '2026-11-18', '2026-11-18'],
+    ['2026-10-21 11:00', '2026-10-20', '2026-10-20'],
+    ['2026-10-22 11:00', '2026-10-20', '2026-10-22'],
+  ])('at %s has pivots from %s and figures of %s', async (time, basisDate, kospiDate) => {
+    const { read } = await startAt(time, { holidays: ['2026-10-21'] });
+    expect(await read('/today')).toMatchObject({ kospiPivot: { basisDate }, kospiDate, overheat: expect.any(Number) });
+  });
+
+  it('has no pivots or RSI from a bar that was read unfinished', async () => {
+    const { read, market } = await startAt('2026-10-13 14:00');
+    await read('/today');
+    market.fail(PATHS.kospiBars, { status: 500 });
+    expect(nullFields(await read('/today', '2026-10-14 10:30'))).toEqual(['kospiPivot', 'overheat']);
+  });
+});
+
+describe('FX and oil', () => {
+  it('name one move by the same base on both sides of midnight', async () => {
+    const { read } = await startAt('2026-10-14 23:50');
+    const { fxBase, oilBase } = await read('/today');
+    expect(await read('/today', '2026-10-15 05:30')).toMatchObject({ date: '2026-10-15', fxBase, oilBase });
+    const nextDay = await read('/today', '2026-10-15 09:30');
+    expect([nextDay.fxBase === fxBase, nextDay.oilBase === oilBase]).toEqual([false, false]);
+  });
+
+  it('go by the portal’s own change on a contract roll, not by the close before', async () => {
+    const { read, market } = await startAt('2026-10-14 05:30');
+    market.fail(PATHS.oil, editRow({ closePrice: '80.00', fluctuations: '-1.00', fluctuationsRatio: '-1.23' }));
+    await read('/today');
+    market.fail(PATHS.oil, editRow({ closePrice: '78.00', fluctuations: '1.50', fluctuationsRatio: '1.96' }));
+    expect(await read('/today', '2026-10-14 10:30')).toMatchObject({ oilClose: 78, oilPct: 1.96, oilBase: 76.5 });
+  });
+
+  it('lose only the base with an unreadable change', async () => {
+    const { read, market, source } = await startAt('2026-10-14 10:30');
+    market.fail(PATHS.oil, editRow({ fluctuations: '-' }));
+    expect(nullFields(await read('/today'))).toEqual(['oilBase']);
+    expect(await source('oil')).toMatchObject({ state: 'degraded' });
+  });
+});
+
+describe('a failing source', () => {
+  const LOSSES = [
+    ['usIndices', 'direction kospiScore soxPct spxPct'],
+    ['usStocks', 'muPct nvdaPct'],
+    ['fx', 'direction fxBase fxClose fxPct kospiScore'],
+    ['oil', 'oilBase oilClose oilPct'],
+    ['kospi', 'crowding'],
+    ['kospiBars', 'kospiPivot overheat'],
+    ['turnover', 'crowding'],
+  ];
+
+  it.each(LOSSES)('%s costs only %s when nothing is held', async (name, lost) => {
+    const { read, market } = await startAt('2026-10-14 10:30');
+    market.fail(PATHS[name], { body: 'html' });
+    expect(nullFields(await read('/today')).join(' ')).toBe(lost);
+  });
+
+  it.each(LOSSES)('%s, a day later, loses %s in place of showing yesterday’s', async (name, lost) => {
+    const { read, market } = await startAt('2026-10-13 12:00');
+    await read('/today');
+    market.fail(PATHS[name], { status: 500 });
+    const brief = await read('/today', '2026-10-14 10:30');
+    expect(nullFields(brief).join(' ')).toBe(lost);
+    expect(brief).toMatchObject({
+      usDate: '2026-10-13',
+      kospiDate: '2026-10-14',
+      fetchedAt: '2026-10-14T10:30:00+09:00',
+    });
+  });
+
+  it('keeps the whole brief, with its original time, through an outage and a restart', async () => {
+    const { read, market, restart } = await startAt('2026-10-14 10:30');
+    const good = await read('/today');
+    market.fail('', { status: 503 });
+    await restart();
+    expect(await read('/today', '2026-10-14 12:00')).toEqual(good);
+
+    const nextDay = await read('/today', '2026-10-15 10:30');
+    expect(nextDay).toMatchObject({ ...usFigures(good), kospiDate: '2026-10-14', fetchedAt: good.fetchedAt });
+    expect(nextDay).toMatchObject({
+      date: '2026-10-15',
+      kospiScore: null,
+      fxPct: null,
+      oilPct: null,
+      kospiPivot: null,
+    });
+  });
+
+  it('keeps a row that a reply lost, and dates the brief by it', async () => {
+    const { read, market, source } = await startAt('2026-10-14 10:30');
+    const good = await read('/today');
+    market.fail(PATHS.usStocks, editRow({ closePrice: '', closePriceRaw: '' }, 1));
+    expect(await read('/today', '2026-10-14 10:40')).toMatchObject({ semi: good.semi, fetchedAt: good.fetchedAt });
+    expect(await source('us-stocks')).toMatchObject({ state: 'degraded' });
+  });
+
+  it('gives no crowding rather than too little when a top share is unreadable', async () => {
+    const { read, market } = await startAt('2026-10-14 10:30');
+    market.fail(PATHS.turnover, { rewrite: ({ stocks }) => void (stocks[0] = { stockEndType: 'stock' }) });
+    expect(nullFields(await read('/today'))).toEqual(['crowding']);
+  });
+
+  it('is answered without it when it hangs, and with a 503 when all fail', async () => {
+    const hanging = await startAt('2026-10-14 10:30');
+    hanging.market.fail(PATHS.oil, { delay: Infinity });
+    expect(nullFields(await hanging.read('/today'))).toEqual(['oilBase', 'oilClose', 'oilPct']);
+
+    const down = await startAt('2026-10-14 10:30');
+    down.market.fail('', { status: 500 });
+    expect(await down.get('/today')).toMatchObject({
+      status: 503,
+      body: { message: expect.stringContaining('portal') },
+    });
+  });
+});
