@@ -3,9 +3,10 @@ import closeWithGrace from 'close-with-grace';
 import { formatKst, SECOND } from '@/domain/time';
 import { version } from '@/package.json';
 
-import { clockFrom } from '../src/clock';
+import { clockFrom, systemClock } from '../src/clock';
 import { readSettings, SettingsError } from '../src/settings';
 import { HELP, readCommand, UsageError, type Command } from './arguments';
+import { checkSources, countProblems, formatFindings } from './check';
 import { serve, type Running } from './serve';
 
 const SHUTDOWN_LIMIT = 8 * SECOND;
@@ -17,6 +18,11 @@ async function start(command: Command, webDir: string): Promise<Running | undefi
       return void console.log(HELP);
     case 'version':
       return void console.log(version);
+    case 'check': {
+      const findings = await checkSources(readSettings(env), systemClock);
+      process.exitCode = countProblems(findings) > 0 ? 1 : 0;
+      return void console.log(formatFindings(findings));
+    }
     case 'relay': {
       const relay = await serve(readSettings(env));
       // Standard output is kept for the JSON log.

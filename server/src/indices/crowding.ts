@@ -1,5 +1,6 @@
 import { crowding } from '@/domain/indicators';
 import { phaseAt } from '@/domain/market';
+import { settledAt } from '@/domain/quotes';
 import { MINUTE, type IsoDate } from '@/domain/time';
 
 import type { LastGood } from '../cache/lastGood';
@@ -9,7 +10,6 @@ import type { Plumbing } from '../plumbing';
 import type { Portal } from '../providers/portal/client';
 import { fetchKospi } from '../providers/portal/readings';
 import { fetchTopTurnovers } from '../providers/portal/turnover';
-import { settledAt } from '../stocks/kospiBars';
 import { isCleared, READING_LIFE } from './readings';
 
 export interface Crowding {
@@ -20,7 +20,7 @@ export interface Crowding {
 }
 
 /** Part and whole are read back to back, because both grow by the second. Null while they are cleared. */
-export async function fetchCrowding(portal: Portal, now: number, warn: Warn): Promise<Crowding | null> {
+async function fetchCrowding(portal: Portal, now: number, warn: Warn): Promise<Crowding | null> {
   const market = await fetchKospi(portal, warn);
   if (isCleared(market)) return null;
   if (!market.turnover) throw new SourceError('KOSPI’s row has no turnover');

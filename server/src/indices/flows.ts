@@ -1,5 +1,6 @@
 import type { Flows, SeriesPoint } from '@/domain/contract';
 import { spreadsOf, YIELDS, type Yield } from '@/domain/indicators';
+import { settledAt } from '@/domain/quotes';
 import { kstDate, kstIso, MINUTE, SECOND } from '@/domain/time';
 
 import { HttpError } from '../errors';
@@ -12,7 +13,6 @@ import {
   type DayFlows,
   type NetBuying,
 } from '../providers/portal/flows';
-import { settledAt } from '../stocks/kospiBars';
 import type { Held } from '../store/types';
 import { withLivePoint } from './line';
 import { memoLast } from './memo';
@@ -21,7 +21,7 @@ import { hasOpened } from './sessions';
 
 const FLOWS_LIFE = 30 * SECOND;
 const YIELD_LIFE = 10 * MINUTE;
-export const YIELD_DAYS = 10;
+const YIELD_DAYS = 10;
 
 const NO_DAY = { date: null, foreignNet: null, instNet: null, indivNet: null };
 const NO_DETAILS = { progArb: null, progNonArb: null, adv: null, dec: null, unch: null };

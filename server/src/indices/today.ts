@@ -2,13 +2,14 @@ import type { Pivot, TodayBrief } from '@/domain/contract';
 import { directionOf, kospiScore, relativeStrength } from '@/domain/indicators';
 import { previousTradingDay } from '@/domain/market';
 import { pivotLevels } from '@/domain/pivots';
+import { settledAt } from '@/domain/quotes';
 import { kstDate, kstIso, MINUTE } from '@/domain/time';
 
 import type { RelayContext } from '../context';
 import { HttpError } from '../errors';
 import type { DailyBar } from '../providers/portal/dailyBars';
 import { US_INDICES, US_STOCKS, type Reading } from '../providers/portal/readings';
-import { basisDateByBars, settledAt } from '../stocks/kospiBars';
+import { basisDateByBars } from '../stocks/kospiBars';
 import type { Held } from '../store/types';
 import { createCrowding, type Crowding } from './crowding';
 import { kospiCloses, withLivePoint } from './line';

@@ -165,8 +165,22 @@ describe('FX and oil', () => {
     const { read, market } = await startAt('2026-10-14 05:30');
     market.fail(PATHS.oil, editRow({ closePrice: '80.00', fluctuations: '-1.00', fluctuationsRatio: '-1.23' }));
     await read('/today');
-    market.fail(PATHS.oil, editRow({ closePrice: '78.00', fluctuations: '1.50', fluctuationsRatio: '1.96' }));
+    market.fail(
+      PATHS.oil,
+      editRow({
+        closePrice: '78.00',
+        fluctuations: '1.50',
+        fluctuationsRatio: '1.96',
+        fluctuationsType: { name: 'RISING' },
+      }),
+    );
     expect(await read('/today', '2026-10-14 10:30')).toMatchObject({ oilClose: 78, oilPct: 1.96, oilBase: 76.5 });
+  });
+
+  it('never show a fall that has lost its sign as a rise', async () => {
+    const { read, market } = await startAt('2026-10-14 10:30');
+    market.fail(PATHS.oil, editRow({ fluctuationsRatio: '2.50', fluctuationsType: { code: '5', name: 'FALLING' } }));
+    expect(nullFields(await read('/today'))).toEqual(['oilBase', 'oilClose', 'oilPct']);
   });
 
   it('lose only the base with an unreadable change', async () => {

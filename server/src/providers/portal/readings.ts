@@ -38,6 +38,9 @@ function toReading(row: Fields, name: string, warn: Warn): Reading | null {
   const stated = toNumber(row.fluctuationsRatioRaw) ?? toNumber(row.fluctuationsRatio);
   const pct = isReset ? 0 : (stated ?? (base && roundTo(percentChange(base, value), 2)));
   if (pct === null) return null;
+  // A move that has lost its minus sign would show a fall as a rise.
+  const isFalling = fieldsOf(row.compareToPreviousPrice ?? row.fluctuationsType).name === 'FALLING';
+  if (isFalling && (pct > 0 || (change ?? 0) > 0)) return null;
   if (!isReset && (stated === null || base === null)) warn(`${name} has no ${base ? 'percentage' : 'change'}`);
   if (!toText(row.marketStatus)) warn(`${name} has no market status`);
   return { date, value, pct, base, asOf: toInstant(row.localTradedAt), isReset };
