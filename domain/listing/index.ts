@@ -1,2 +1,3 @@
 export * from './aliases';
+export * from './renewal';
 export * from './table';

@@ -1,0 +1,69 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { colors, radius, size, space, typeScale } from '@/constants/theme';
+import { useMessages } from '@/contexts/language';
+import { searchMessages } from '@/locales/search';
+
+export function SearchField({ value, onChange }: { value: string; onChange: (text: string) => void }): ReactNode {
+  const t = useMessages(searchMessages);
+  const input = useRef<TextInput>(null);
+  const [focused, setFocused] = useState(false);
+  const clear = (): void => {
+    onChange('');
+    input.current?.focus();
+  };
+
+  return (
+    <View style={[styles.field, focused && styles.focused]}>
+      <Icon name="search" size={16} />
+      <TextInput
+        ref={input}
+        aria-label={t.field}
+        placeholder={t.placeholder}
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        keyboardAppearance="dark"
+        maxFontSizeMultiplier={1.5}
+        placeholderTextColor={colors.secondary}
+        selectionColor={colors.accent}
+        style={styles.input}
+      />
+      {value !== '' && <IconButton icon="times-circle" label={t.clear} onPress={clear} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    marginTop: space.tight,
+    paddingLeft: space.card,
+    backgroundColor: colors.inset,
+    borderColor: colors.rule,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
+  // The field's border shows the focus, in place of the browser's ring around the text.
+  focused: { borderColor: colors.accent },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.target,
+    color: colors.text,
+    fontSize: typeScale.heading.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,38 @@
+import { defineMessages } from './define';
+
+export const newsMessages = defineMessages(
+  {
+    title: '뉴스',
+    filter: '뉴스 범위',
+    scope: { all: '전체', mine: '내 종목' },
+    outlets: (count: number) => `${count}개 언론사`,
+    emptyTitle: '아직 뉴스가 없습니다',
+    emptyHint: '최근 24시간의 경제·국제 뉴스가 들어오는 대로 표시됩니다.',
+    noneMineTitle: '내 종목 뉴스가 없습니다',
+    noneMineHint: '최근 24시간 동안 관심종목이 제목에 나온 기사가 없습니다.',
+    showAll: '전체 뉴스 보기',
+    problem: { OFFLINE: '인터넷 연결이 없어 기사를 열 수 없습니다', NO_BROWSER: '기사를 열 브라우저가 없습니다' },
+    compare: '제목 비교',
+    compareIntro: (count: number) => `같은 이슈, ${count}개 언론사의 제목`,
+    goneTitle: '지난 이슈입니다',
+    goneHint: '뉴스는 24시간 동안만 표시됩니다.',
+    toNews: '최신 뉴스 보기',
+  },
+  {
+    title: 'News',
+    filter: 'Which news',
+    scope: { all: 'All', mine: 'My stocks' },
+    outlets: (count) => `${count} outlets`,
+    emptyTitle: 'No headlines yet',
+    emptyHint: 'Economy and world news of the last 24 hours appears here as it comes in.',
+    noneMineTitle: 'No news on your stocks',
+    noneMineHint: 'No headline of the last 24 hours names a stock in your watchlist.',
+    showAll: 'Show all news',
+    problem: { OFFLINE: 'No connection', NO_BROWSER: 'No browser could open this article' },
+    compare: 'Compare',
+    compareIntro: (count) => (count === 1 ? 'One outlet’s wording' : `One issue, as ${count} outlets word it`),
+    goneTitle: 'This issue has passed',
+    goneHint: 'Headlines are kept for 24 hours.',
+    toNews: 'See the latest news',
+  },
+);

@@ -1,0 +1,16 @@
+import * as z from 'zod/mini';
+
+import { quoteSchema, type Quote } from '@/domain/contract';
+import { MINUTE } from '@/domain/time';
+
+import type { Resource } from './queryClient';
+import { askQuotes } from './quotes';
+
+/** Asks the relay about a code that the table lacks, such as a new listing. No quote means no such stock. */
+export const codeLookupResource: Resource<Quote[]> = {
+  name: 'code-lookup',
+  schema: z.array(quoteSchema),
+  load: (code) => askQuotes([code]),
+  refreshAt: ({ askedAt }) => askedAt + 5 * MINUTE,
+  worthKeeping: () => false,
+};
