@@ -10,6 +10,16 @@ import { checkSources, countProblems, formatFindings } from './check';
 import { serve, type Running } from './serve';
 
 const SHUTDOWN_LIMIT = 8 * SECOND;
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
+
+function closeOnSignal(running: Running): void {
+  const { close } = closeWithGrace({ delay: SHUTDOWN_LIMIT, skip: [...STOP_SIGNALS] }, async ({ err }) => {
+    if (err) console.error(err);
+    await running.close();
+  });
+  // Under npm one signal comes twice, directly and passed on. The second must not cut the last write short.
+  void new Promise((resolve) => STOP_SIGNALS.forEach((signal) => process.on(signal, resolve))).then(close);
+}
 
 async function start(command: Command, webDir: string): Promise<Running | undefined> {
   const env = { ...process.env, PORT: command.port ?? process.env.PORT };
@@ -58,11 +68,7 @@ async function start(command: Command, webDir: string): Promise<Running | undefi
 export async function run(args: string[], webDir: string): Promise<void> {
   try {
     const running = await start(readCommand(args, Date.now()), webDir);
-    if (!running) return;
-    closeWithGrace({ delay: SHUTDOWN_LIMIT }, async ({ err }) => {
-      if (err) console.error(err);
-      await running.close();
-    });
+    if (running) closeOnSignal(running);
   } catch (error) {
     if (!(error instanceof UsageError || error instanceof SettingsError)) throw error;
     console.error(error instanceof UsageError ? `${error.message}\nSee stock-quote-widget --help.` : error.message);

@@ -37,6 +37,13 @@ export async function serve(settings: Settings, extras: { clock?: Clock; webDir?
     await app.close();
     throw explainListenError(error, settings);
   }
+
+  async function close(): Promise<void> {
+    // A phone keeps its connection after the last reply, which would hold the server open.
+    const dropIdle = setInterval(() => app.server.closeIdleConnections(), 50);
+    await app.close().finally(() => clearInterval(dropIdle));
+  }
+
   const name = isEveryAddress(host) ? '127.0.0.1' : host.includes(':') ? `[${host}]` : host;
-  return { url: `http://${name}:${(app.server.address() as AddressInfo).port}`, close: () => app.close() };
+  return { url: `http://${name}:${(app.server.address() as AddressInfo).port}`, close };
 }
