@@ -18,6 +18,8 @@ import { present, readingFromCloses, type Readings, type UsReadings } from './re
 import { isOvertaken } from './sessions';
 
 type Maybe<T> = Held<T> | undefined;
+/** Alerts go by the age of their own figure, whatever the other sources do. */
+type Brief = TodayBrief & Record<'fxFetchedAt' | 'oilFetchedAt', string | null>;
 
 /** Only from a bar that was read after its session had ended. */
 function kospiPivot(bars: Maybe<DailyBar[]>, now: number): Pivot | null {
@@ -58,7 +60,7 @@ type Inputs = [
   oil: Maybe<Reading | null>,
 ];
 
-function assemble(now: number, ...[kospi, bars, turnover, usIndices, usStocks, heldFx, heldOil]: Inputs): TodayBrief {
+function assemble(now: number, ...[kospi, bars, turnover, usIndices, usStocks, heldFx, heldOil]: Inputs): Brief {
   // The score, FX and oil carry no date but the brief's, so they are left out once a newer session has begun.
   const current = (market: 'us' | 'fx' | 'oil', held: Maybe<Reading>): Maybe<Reading> =>
     held && !isOvertaken(market, held.fetchedAt, now) ? held : undefined;
@@ -85,9 +87,11 @@ function assemble(now: number, ...[kospi, bars, turnover, usIndices, usStocks, h
     fxClose: fx?.value.value ?? null,
     fxPct: pct(fx),
     fxBase: fx?.value.base ?? null,
+    fxFetchedAt: fx ? kstIso(fx.fetchedAt) : null,
     oilClose: oil?.value.value ?? null,
     oilPct: pct(oil),
     oilBase: oil?.value.base ?? null,
+    oilFetchedAt: oil ? kstIso(oil.fetchedAt) : null,
     kospiPct: pct(session),
     kospiDate: session?.value.date ?? null,
     kospiPivot: kospiPivot(bars, now),

@@ -27,7 +27,10 @@ it('gives the portal’s own figures, and the score, gauges and pivots made from
   const topTen = stocks.filter(({ stockEndType }) => stockEndType === 'stock').slice(0, 10);
   const topTurnover = topTen.reduce((sum, row) => sum + figure(row.accumulatedTradingValueRaw), 0);
 
-  expect(todaySchema.parse(brief)).toEqual({
+  expect(brief).toMatchObject(todaySchema.parse(brief));
+  expect(brief).toEqual({
+    fxFetchedAt: '2026-10-14T10:30:00+09:00',
+    oilFetchedAt: '2026-10-14T10:30:00+09:00',
     date: '2026-10-14',
     kospiScore: kospiScore({ spxPct, soxPct, fxPct: figure(fx.fluctuationsRatio) }),
     direction: expect.stringMatching(/UP|FLAT|DOWN/),
@@ -180,7 +183,7 @@ describe('FX and oil', () => {
   it('never show a fall that has lost its sign as a rise', async () => {
     const { read, market } = await startAt('2026-10-14 10:30');
     market.fail(PATHS.oil, editRow({ fluctuationsRatio: '2.50', fluctuationsType: { code: '5', name: 'FALLING' } }));
-    expect(nullFields(await read('/today'))).toEqual(['oilBase', 'oilClose', 'oilPct']);
+    expect(nullFields(await read('/today'))).toEqual(['oilBase', 'oilClose', 'oilFetchedAt', 'oilPct']);
   });
 
   it('lose only the base with an unreadable change', async () => {
@@ -195,8 +198,8 @@ describe('a failing source', () => {
   const LOSSES = [
     ['usIndices', 'direction kospiScore soxPct spxPct'],
     ['usStocks', 'muPct nvdaPct'],
-    ['fx', 'direction fxBase fxClose fxPct kospiScore'],
-    ['oil', 'oilBase oilClose oilPct'],
+    ['fx', 'direction fxBase fxClose fxFetchedAt fxPct kospiScore'],
+    ['oil', 'oilBase oilClose oilFetchedAt oilPct'],
     ['kospi', 'crowding'],
     ['kospiBars', 'kospiPivot overheat'],
     ['turnover', 'crowding'],
@@ -239,11 +242,15 @@ describe('a failing source', () => {
     });
   });
 
-  it('keeps a row that a reply lost, and dates the brief by it', async () => {
+  it('keeps a row that a reply lost, and dates the brief by it, but not FX', async () => {
     const { read, market, source } = await startAt('2026-10-14 10:30');
     const good = await read('/today');
     market.fail(PATHS.usStocks, editRow({ closePrice: '', closePriceRaw: '' }, 1));
-    expect(await read('/today', '2026-10-14 10:40')).toMatchObject({ semi: good.semi, fetchedAt: good.fetchedAt });
+    expect(await read('/today', '2026-10-14 10:40')).toMatchObject({
+      semi: good.semi,
+      fetchedAt: good.fetchedAt,
+      fxFetchedAt: '2026-10-14T10:40:00+09:00',
+    });
     expect(await source('us-stocks')).toMatchObject({ state: 'degraded' });
   });
 
@@ -256,7 +263,7 @@ describe('a failing source', () => {
   it('is answered without it when it hangs, and with a 503 when all fail', async () => {
     const hanging = await startAt('2026-10-14 10:30');
     hanging.market.fail(PATHS.oil, { delay: Infinity });
-    expect(nullFields(await hanging.read('/today'))).toEqual(['oilBase', 'oilClose', 'oilPct']);
+    expect(nullFields(await hanging.read('/today'))).toEqual(['oilBase', 'oilClose', 'oilFetchedAt', 'oilPct']);
 
     const down = await startAt('2026-10-14 10:30');
     down.market.fail('', { status: 500 });
