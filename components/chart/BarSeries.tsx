@@ -6,11 +6,9 @@ import { AppText, Figure } from '@/components/ui/AppText';
 import { colors, space } from '@/constants/theme';
 import { useLanguage, useMessages } from '@/contexts/language';
 import { layOutBars, type BarLayout } from '@/domain/chart';
-import type { SeriesPoint } from '@/domain/contract';
 import { chartMessages } from '@/locales/chart';
-import { presentBars, type BarText } from '@/presenters/bars';
+import { presentBars, type BarFigures, type BarText } from '@/presenters/bars';
 import { tickNamer } from '@/presenters/chartDates';
-import { directionOf } from '@/presenters/format';
 
 import { createCursor, type Cursor } from './cursor';
 import { DateAxis } from './DateAxis';
@@ -19,26 +17,19 @@ import { useCursorIndex } from './useCursorIndex';
 import { LARGEST_TEXT, useFrame } from './useFrame';
 import { Veil } from './Veil';
 
-interface BarSeriesProps {
-  /** Oldest first. */
-  points: SeriesPoint[];
-  /** Names the chart for a screen reader. */
-  label: string;
-  formatValue: (value: number) => string;
-}
-
 /** Signed bars about a zero line, under a read-out of the last day or of the one being touched. For use in a card. */
-export function BarSeries(props: BarSeriesProps): ReactNode {
+export function BarSeries(props: BarFigures): ReactNode {
   const t = useMessages(chartMessages);
   return props.points.length > 0 ? <Bars {...props} /> : <AppText tone="secondary">{t.noBars}</AppText>;
 }
 
-function Bars({ points, label, formatValue }: BarSeriesProps): ReactNode {
+function Bars(figures: BarFigures): ReactNode {
+  const { points } = figures;
   const language = useLanguage();
   const [cursor] = useState(createCursor);
   const [frame, onLayout] = useFrame();
   const layout = useMemo(() => frame && layOutBars(points, frame, tickNamer(language)), [points, frame, language]);
-  const text = presentBars(points, label, formatValue, language);
+  const text = presentBars(figures, language);
 
   return (
     <View style={styles.series}>
@@ -49,14 +40,14 @@ function Bars({ points, label, formatValue }: BarSeriesProps): ReactNode {
             <View aria-hidden style={StyleSheet.absoluteFill}>
               <Svg width={frame.width} height={frame.height}>
                 {layout.bars.map((bar, index) => (
-                  <Rect key={index} {...bar} rx={1.5} fill={colors[directionOf(points[index]!.value)]} />
+                  <Rect key={index} {...bar} rx={1.5} fill={colors[text.toneOf(index)]} />
                 ))}
                 <Line x2={frame.width} y1={layout.zero} y2={layout.zero} stroke={colors.secondary} opacity={0.6} />
               </Svg>
               <Spotlight cursor={cursor} layout={layout} width={frame.width} />
               <DateAxis ticks={layout.ticks} floor={layout.floor} frame={frame} />
             </View>
-            <Scrubber cursor={cursor} xs={layout.xs} {...text} />
+            <Scrubber cursor={cursor} xs={layout.xs} summary={text.summary} read={text.read} />
           </>
         )}
       </View>

@@ -1,5 +1,50 @@
 import type { ReactNode } from 'react';
 
+import { Screen } from '@/components/ui/Screen';
+import { ScreenScroll } from '@/components/ui/ScreenScroll';
+import { Segmented } from '@/components/ui/Segmented';
+import { useMessages } from '@/contexts/language';
+import { SERIES_PERIODS, SERIES_SYMBOLS } from '@/domain/contract';
+import { useChartsRestored, useSeries } from '@/hooks/useSeries';
+import { useValue } from '@/hooks/useValue';
+import { chartMessages } from '@/locales/chart';
+import { commonMessages } from '@/locales/common';
+import { chartChoice, type ChartChoice } from '@/services/chartChoice';
+
+import { SeriesCard } from './SeriesCard';
+
+function choose(part: Partial<ChartChoice>): void {
+  void chartChoice.update((choice) => ({ ...choice, ...part }));
+}
+
 export function QuotesScreen(): ReactNode {
-  return null;
+  const t = useMessages(chartMessages);
+  const { tabs } = useMessages(commonMessages);
+  const restored = useChartsRestored();
+  const choice = useValue(chartChoice);
+  const state = useSeries(choice.symbol);
+
+  return (
+    <Screen title={tabs.quotes} source={restored ? state : undefined}>
+      {restored && (
+        <ScreenScroll onRefresh={state.refresh}>
+          <Segmented
+            label={t.instrument}
+            options={SERIES_SYMBOLS}
+            labels={t.symbols}
+            value={choice.symbol}
+            onChange={(symbol) => choose({ symbol })}
+          />
+          <Segmented
+            label={t.period}
+            options={SERIES_PERIODS}
+            labels={t.periods}
+            value={choice.period}
+            onChange={(period) => choose({ period })}
+          />
+          <SeriesCard state={state} choice={choice} />
+        </ScreenScroll>
+      )}
+    </Screen>
+  );
 }

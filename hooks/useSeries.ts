@@ -1,0 +1,47 @@
+import { useEffect, useState } from 'react';
+
+import { seriesStatus, type SeriesStatus } from '@/domain/chart';
+import { SERIES_SYMBOLS, type IndexSeries, type SeriesSymbol } from '@/domain/contract';
+import { readTime } from '@/domain/freshness';
+import { online } from '@/services/appState';
+import { chartChoice } from '@/services/chartChoice';
+import { now } from '@/services/clock';
+import { restoreReplies } from '@/services/savedReplies';
+import { seriesResource } from '@/services/series';
+
+import { useNow } from './useNow';
+import { useResources, type ResourceState } from './useResource';
+import { useValue } from './useValue';
+
+export interface SeriesState extends ResourceState<IndexSeries> {
+  /** Of the last value; DELAYED while there is none. */
+  status: SeriesStatus;
+  updatedAt: number | undefined;
+  now: number;
+}
+
+/** True once the remembered choice and the saved series have been read, so that the first chart is the right one. */
+export function useChartsRestored(): boolean {
+  const [restored, setRestored] = useState(false);
+  useEffect(() => {
+    void Promise.all([chartChoice.load(), restoreReplies(seriesResource)]).then(() => setRestored(true));
+  }, []);
+  return restored;
+}
+
+/** A year of one instrument. The other four are held too, for instant switches and for offline use. */
+export function useSeries(symbol: SeriesSymbol): SeriesState {
+  const states = useResources(seriesResource, SERIES_SYMBOLS);
+  const state = states[SERIES_SYMBOLS.indexOf(symbol)]!;
+  const series = state.reply?.data;
+  const { status, until } = series ? seriesStatus(series, now()) : { status: 'DELAYED' as const, until: Infinity };
+  const following = useValue(online) && !state.failing;
+
+  return {
+    ...state,
+    status: status === 'OPEN' && !following ? 'QUIET' : status,
+    updatedAt: (series && readTime(series)) ?? undefined,
+    now: useNow([until]),
+    refresh: () => Promise.all(states.map(({ refresh }) => refresh())),
+  };
+}

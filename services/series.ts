@@ -1,0 +1,26 @@
+import { nextSeriesRefresh } from '@/domain/chart';
+import { seriesSchema, type IndexSeries } from '@/domain/contract';
+import { mergePoints } from '@/domain/series';
+
+import { chartChoice } from './chartChoice';
+import type { Resource } from './queryClient';
+import { askRelay } from './relay';
+
+/**
+ * One year of an instrument, by symbol. The shorter periods are cut from it on the device, so a switch needs no
+ * request and all three end on the same value.
+ */
+export const seriesResource: Resource<IndexSeries> = {
+  name: 'series',
+  schema: seriesSchema,
+  async load(symbol, held) {
+    const reply = await askRelay(`/series?symbol=${symbol}&period=1Y`, seriesSchema);
+    const { data, sample } = reply;
+    if (data.symbol !== symbol) throw new Error(`The relay sent ${data.symbol} for ${symbol}`);
+    if (data.points.length === 0 && held?.sample === sample && held.data.points.length > 0) {
+      throw new Error(`The relay sent no points for ${symbol}`);
+    }
+    return { ...reply, data: { ...data, points: mergePoints(data.points) } };
+  },
+  refreshAt: ({ data: { symbol }, askedAt }) => nextSeriesRefresh(symbol, askedAt, symbol === chartChoice.get().symbol),
+};
