@@ -19,6 +19,8 @@ export const PATHS = {
 };
 
 export const figure = (text) => Number(String(text).replaceAll(',', ''));
+export const usFigures = ({ spxPct, semi, usDate }) => ({ spxPct, semi, usDate });
+export const editRow = (fields, index = 0) => ({ rewrite: ({ datas }) => void Object.assign(datas[index], fields) });
 
 /** The names of a reply's null fields, `semi`'s among them. */
 export function nullFields({ semi, ...rest }) {

@@ -4,12 +4,10 @@ import { todaySchema } from '@/domain/contract';
 import { kospiScore, relativeStrength } from '@/domain/indicators';
 import { pivotLevels } from '@/domain/pivots';
 
-import { figure, nullFields, PATHS, startAt } from './support';
+import { editRow, figure, nullFields, PATHS, startAt, usFigures } from './support';
 
 const BARS = '/chart/domestic/index/KOSPI/day?startDateTime=202509140000&endDateTime=202610142359';
-const usFigures = ({ spxPct, semi, usDate }) => ({ spxPct, semi, usDate });
 const kospiFigures = ({ kospiPct, kospiDate, overheat, crowding }) => ({ kospiPct, kospiDate, overheat, crowding });
-const editRow = (fields, index = 0) => ({ rewrite: ({ datas }) => void Object.assign(datas[index], fields) });
 
 it('gives the portal’s own figures, and the score, gauges and pivots made from them', async () => {
   const { read, portal } = await startAt('2026-10-14 10:30');
@@ -191,85 +189,5 @@ describe('FX and oil', () => {
     market.fail(PATHS.oil, editRow({ fluctuations: '-' }));
     expect(nullFields(await read('/today'))).toEqual(['oilBase']);
     expect(await source('oil')).toMatchObject({ state: 'degraded' });
-  });
-});
-
-describe('a failing source', () => {
-  const LOSSES = [
-    ['usIndices', 'direction kospiScore soxPct spxPct'],
-    ['usStocks', 'muPct nvdaPct'],
-    ['fx', 'direction fxBase fxClose fxFetchedAt fxPct kospiScore'],
-    ['oil', 'oilBase oilClose oilFetchedAt oilPct'],
-    ['kospi', 'crowding'],
-    ['kospiBars', 'kospiPivot overheat'],
-    ['turnover', 'crowding'],
-  ];
-
-  it.each(LOSSES)('%s costs only %s when nothing is held', async (name, lost) => {
-    const { read, market } = await startAt('2026-10-14 10:30');
-    market.fail(PATHS[name], { body: 'html' });
-    expect(nullFields(await read('/today')).join(' ')).toBe(lost);
-  });
-
-  it.each(LOSSES)('%s, a day later, loses %s in place of showing yesterday’s', async (name, lost) => {
-    const { read, market } = await startAt('2026-10-13 12:00');
-    await read('/today');
-    market.fail(PATHS[name], { status: 500 });
-    const brief = await read('/today', '2026-10-14 10:30');
-    expect(nullFields(brief).join(' ')).toBe(lost);
-    expect(brief).toMatchObject({
-      usDate: '2026-10-13',
-      kospiDate: '2026-10-14',
-      fetchedAt: '2026-10-14T10:30:00+09:00',
-    });
-  });
-
-  it('keeps the whole brief, with its original time, through an outage and a restart', async () => {
-    const { read, market, restart } = await startAt('2026-10-14 10:30');
-    const good = await read('/today');
-    market.fail('', { status: 503 });
-    await restart();
-    expect(await read('/today', '2026-10-14 12:00')).toEqual(good);
-
-    const nextDay = await read('/today', '2026-10-15 10:30');
-    expect(nextDay).toMatchObject({ ...usFigures(good), kospiDate: '2026-10-14', fetchedAt: good.fetchedAt });
-    expect(nextDay).toMatchObject({
-      date: '2026-10-15',
-      kospiScore: null,
-      fxPct: null,
-      oilPct: null,
-      kospiPivot: null,
-    });
-  });
-
-  it('keeps a row that a reply lost, and dates the brief by it, but not FX', async () => {
-    const { read, market, source } = await startAt('2026-10-14 10:30');
-    const good = await read('/today');
-    market.fail(PATHS.usStocks, editRow({ closePrice: '', closePriceRaw: '' }, 1));
-    expect(await read('/today', '2026-10-14 10:40')).toMatchObject({
-      semi: good.semi,
-      fetchedAt: good.fetchedAt,
-      fxFetchedAt: '2026-10-14T10:40:00+09:00',
-    });
-    expect(await source('us-stocks')).toMatchObject({ state: 'degraded' });
-  });
-
-  it('gives no crowding rather than too little when a top share is unreadable', async () => {
-    const { read, market } = await startAt('2026-10-14 10:30');
-    market.fail(PATHS.turnover, { rewrite: ({ stocks }) => void (stocks[0] = { stockEndType: 'stock' }) });
-    expect(nullFields(await read('/today'))).toEqual(['crowding']);
-  });
-
-  it('is answered without it when it hangs, and with a 503 when all fail', async () => {
-    const hanging = await startAt('2026-10-14 10:30');
-    hanging.market.fail(PATHS.oil, { delay: Infinity });
-    expect(nullFields(await hanging.read('/today'))).toEqual(['oilBase', 'oilClose', 'oilFetchedAt', 'oilPct']);
-
-    const down = await startAt('2026-10-14 10:30');
-    down.market.fail('', { status: 500 });
-    expect(await down.get('/today')).toMatchObject({
-      status: 503,
-      body: { message: expect.stringContaining('portal') },
-    });
   });
 });
