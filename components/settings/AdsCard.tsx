@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+
+import { Hint } from '@/components/overview/FigureRow';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { useMessages } from '@/contexts/language';
+import { useValue } from '@/hooks/useValue';
+import { settingsMessages } from '@/locales/settings';
+import { adsRemoved } from '@/services/adsRemoved';
+import { buyRemoveAds, restorePurchase, type PurchaseOutcome } from '@/services/purchase';
+
+const REQUESTS = { bought: buyRemoveAds, restored: restorePurchase };
+
+interface Attempt {
+  request: keyof typeof REQUESTS;
+  /** Null while the store is answering. */
+  outcome: PurchaseOutcome | null;
+}
+
+export function AdsCard(): ReactNode {
+  const t = useMessages(settingsMessages).ads;
+  const removed = useValue(adsRemoved);
+  const [attempt, setAttempt] = useState<Attempt>();
+  const busy = attempt?.outcome === null;
+
+  async function send(request: Attempt['request']): Promise<void> {
+    setAttempt({ request, outcome: null });
+    setAttempt({ request, outcome: await REQUESTS[request]() });
+  }
+
+  return (
+    <Card title={t.title}>
+      <AppText tone={removed ? 'text' : 'secondary'}>{removed ? t.removed : t.offer}</AppText>
+      {!removed && <Button label={t.buy} disabled={busy} onPress={() => send('bought')} />}
+      <Button kind="outline" label={t.restore} disabled={busy} onPress={() => send('restored')} />
+      {attempt?.outcome && (
+        <Notice
+          text={t[attempt.request][attempt.outcome]}
+          tone={attempt.outcome === 'FAILED' || attempt.outcome === 'NOT_OWNED' ? 'caution' : 'secondary'}
+        />
+      )}
+      <Hint text={t.noPayment} />
+    </Card>
+  );
+}

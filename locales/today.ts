@@ -1,0 +1,83 @@
+import { defineMessages } from './define';
+
+export const todayMessages = defineMessages(
+  {
+    title: '오늘',
+    direction: {
+      title: '코스피 방향',
+      name: { UP: '상승', FLAT: '보합', DOWN: '하락' },
+      score: '점수',
+      noScore: '아래 세 지표가 모두 들어오면 점수를 계산합니다.',
+      spx: 'S&P 500',
+      weight: (percent: number) => `비중 ${percent}%`,
+      inverseWeight: (percent: number) => `비중 ${percent}% · 내리면 가점`,
+    },
+    usSession: (day: string) => `미국 ${day} 기준`,
+    semi: { title: '미국 반도체', sox: '필라델피아 반도체', nvda: '엔비디아', mu: '마이크론' },
+    pivots: {
+      title: '코스피 지지·저항',
+      basis: (day: string) => `${day} 기준`,
+      nextSession: (day: string) => `다음 거래일 · ${day} 기준`,
+      level: { r2: '2차 저항', r1: '1차 저항', p: '피벗', s1: '1차 지지', s2: '2차 지지' },
+    },
+    gauges: {
+      title: '과열·쏠림',
+      overheat: '과열도',
+      overheatHint: '코스피 14일 RSI',
+      heat: { OVERSOLD: '침체', NEUTRAL: '중립', OVERHEATED: '과열' },
+      crowding: '쏠림도',
+      crowdingHint: '상위 10종목의 거래대금 비중',
+    },
+    mine: {
+      title: '내 종목 vs 코스피',
+      mean: '내 종목 평균',
+      count: (stocks: number) => `${stocks}종목`,
+      kospi: '코스피',
+      lead: '코스피 대비',
+      atClose: (day: string) => `${day} 종가 기준`,
+      startsAt: (time: string) => `${time} 정규장이 열리면 비교를 시작합니다.`,
+      leftOut: (stocks: number) => `같은 장의 시세가 없는 ${stocks}종목은 제외했습니다.`,
+    },
+    macro: { title: '유가·환율', alertSettings: '알림 기준 설정' },
+  },
+  {
+    title: 'Today',
+    direction: {
+      title: 'KOSPI direction',
+      name: { UP: 'Up', FLAT: 'Flat', DOWN: 'Down' },
+      score: 'Score',
+      noScore: 'The score needs all three of the inputs below.',
+      spx: 'S&P 500',
+      weight: (percent) => `Weight ${percent}%`,
+      inverseWeight: (percent) => `Weight ${percent}% · a fall counts as up`,
+    },
+    usSession: (day) => `US ${day}`,
+    semi: { title: 'US semiconductors', sox: 'Philadelphia index (SOX)', nvda: 'Nvidia', mu: 'Micron' },
+    pivots: {
+      title: 'KOSPI pivot levels',
+      basis: (day) => `From ${day}`,
+      nextSession: (day) => `Next session · from ${day}`,
+      level: { r2: 'Resistance 2', r1: 'Resistance 1', p: 'Pivot', s1: 'Support 1', s2: 'Support 2' },
+    },
+    gauges: {
+      title: 'Overheating and crowding',
+      overheat: 'Overheating',
+      overheatHint: '14-day RSI of KOSPI',
+      heat: { OVERSOLD: 'Oversold', NEUTRAL: 'Neutral', OVERHEATED: 'Overheated' },
+      crowding: 'Crowding',
+      crowdingHint: 'Top 10 stocks’ share of turnover',
+    },
+    mine: {
+      title: 'My stocks vs KOSPI',
+      mean: 'My average',
+      count: (stocks) => (stocks === 1 ? '1 stock' : `${stocks} stocks`),
+      kospi: 'KOSPI',
+      lead: 'Difference',
+      atClose: (day) => `${day} close`,
+      startsAt: (time) => `The comparison starts when the market opens at ${time} KST.`,
+      leftOut: (stocks) =>
+        `${stocks === 1 ? '1 stock is' : `${stocks} stocks are`} left out, with no quote for this session.`,
+    },
+    macro: { title: 'Oil and exchange rate', alertSettings: 'Set alert thresholds' },
+  },
+);
