@@ -32,8 +32,8 @@ function createHistory(key: string): Claim {
     // would fire again after a restart, so it waits. A damaged history may have held today's moves.
     const isSound = await history.update((held) => held ?? withFired({}, exists ? moves : [], now));
     const claimed = isSound ? due() : [];
-    if (claimed.length > 0) await history.update((held) => withFired(held ?? {}, claimed, now));
-    return claimed;
+    const isRecorded = claimed.length > 0 && (await history.update((held) => withFired(held ?? {}, claimed, now)));
+    return isRecorded ? claimed : [];
   };
 }
 
