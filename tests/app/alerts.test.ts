@@ -21,8 +21,10 @@ const titles = () => system.posted.map(({ title }) => title);
 /** Starts the app's code with no screen, as the system does for the background task. */
 function wakeInBackground(): typeof import('@/services/alerts') {
   quit();
+  const alerts = jest.requireActual('@/services/alerts');
+  // Loading Expo installs its own fetch.
   globalThis.fetch = fetchFromStandIn as unknown as typeof fetch;
-  return jest.requireActual('@/services/alerts');
+  return alerts;
 }
 const checkInBackground = () => wakeInBackground().checkAlerts();
 

@@ -86,7 +86,7 @@ describe.each([
     expect(app.getByText('Couldn’t load this')).toBeTruthy();
 
     device.relay.switches = {};
-    Object.assign(device.relay.data, { [fixture]: {} });
+    Object.assign(device.relay.data, { [fixture]: { foreign20: [] } });
     await app.press('Retry');
     expect(app.getByText('No figures yet')).toBeTruthy();
   });
