@@ -16,7 +16,7 @@ export const alertMessages = defineMessages(
     name: { OIL: 'WTI oil', FX: 'KRW/USD' },
     moved: { OIL: { up: 'Oil is up', down: 'Oil is down' }, FX: { up: 'KRW/USD is up', down: 'KRW/USD is down' } },
     price: { OIL: (price) => `$${price} a barrel`, FX: (price) => `${price} won per dollar` },
-    asOf: (time) => `as of ${time} KST`,
+    asOf: (time) => `${time} KST`,
     close: (title) => `Close alert: ${title}`,
     allow: 'Allow notifications',
     openSystemSettings: 'Turn on in system settings',

@@ -34,7 +34,7 @@ export const flowsMessages = defineMessages(
     leading: {
       title: 'Leading indicators',
       creditSpread: 'Credit spread',
-      creditSpreadHint: '3Y AA− corporate less 3Y treasury',
+      creditSpreadHint: 'AA− corporate less treasury, 3Y',
       rateGap: '10Y–2Y rate gap',
       rateGapHint: '10Y treasury less 2Y treasury',
     },

@@ -6,12 +6,12 @@ export const overviewMessages = defineMessages(
     asOf: (when: string) => `${when} 기준`,
     emptyTitle: '아직 집계된 수치가 없습니다',
     emptyHint: '자료가 들어오면 자동으로 표시됩니다.',
-    points: (value: string) => `${value}%p`,
+    points: '%p',
   },
   {
     asOf: (when) => `As of ${when}`,
     emptyTitle: 'No figures yet',
     emptyHint: 'They will appear here as soon as they are published.',
-    points: (value) => `${value} pp`,
+    points: 'pp',
   },
 );

@@ -38,7 +38,7 @@ export const todayMessages = defineMessages(
       startsAt: (time: string) => `${time} 정규장이 열리면 비교를 시작합니다.`,
       leftOut: (stocks: number) => `같은 장의 시세가 없는 ${stocks}종목은 제외했습니다.`,
     },
-    macro: { title: '유가·환율', alertSettings: '알림 기준 설정' },
+    macro: { title: '유가·환율', basis: '전일 대비', alertSettings: '알림 기준 설정' },
   },
   {
     title: 'Today',
@@ -78,6 +78,6 @@ export const todayMessages = defineMessages(
       leftOut: (stocks) =>
         `${stocks === 1 ? '1 stock is' : `${stocks} stocks are`} left out, with no quote for this session.`,
     },
-    macro: { title: 'Oil and exchange rate', alertSettings: 'Set alert thresholds' },
+    macro: { title: 'Oil and exchange rate', basis: 'Daily change', alertSettings: 'Set alert thresholds' },
   },
 );

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FigureRow } from '@/components/overview/FigureRow';
-import { Meter } from '@/components/overview/Meter';
+import { Meter, meterStyles } from '@/components/overview/Meter';
 import { useChangeTone } from '@/components/overview/tone';
 import { Card } from '@/components/ui/Card';
-import { space } from '@/constants/theme';
 import { useMessages } from '@/contexts/language';
 import type { Flows } from '@/domain/contract';
 import { flowsMessages } from '@/locales/flows';
@@ -27,7 +26,7 @@ export function NetBuyingCard<Field extends NetField>({ flows, fields, text }: N
   return (
     <Card title={text.title} note={flows.date ? `${formatDay(flows.date)} · ${unit}` : unit} referenceOnly>
       {fields.map((field) => (
-        <View key={field} style={styles.amount}>
+        <View key={field} style={meterStyles.withRow}>
           <FigureRow label={text[field]} value={formatSigned(flows[field])} change={flows[field]} />
           <Meter value={flows[field]} min={-largest} max={largest} marks={[0]} tone={toneOf(flows[field])} />
         </View>
@@ -35,5 +34,3 @@ export function NetBuyingCard<Field extends NetField>({ flows, fields, text }: N
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ amount: { gap: space.tight } });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Figure } from '@/components/ui/AppText';
 import { space } from '@/constants/theme';
-import { formatSignedPercent } from '@/presenters/format';
+import { formatSignedPercent, MISSING } from '@/presenters/format';
 
 import { useChangeTone } from './tone';
 
@@ -14,6 +14,8 @@ interface RowText {
 
 interface FigureRowProps extends RowText {
   value: string;
+  /** After the value, in the text face: the figures' face has no letters. */
+  unit?: string;
   /** Colours the value by its sign. */
   change?: number | null;
   /** Just before the value. */
@@ -22,7 +24,7 @@ interface FigureRowProps extends RowText {
 }
 
 /** A name and its figure, which a screen reader reads as one. */
-export function FigureRow({ label, hint, value, change, mark, large }: FigureRowProps): ReactNode {
+export function FigureRow({ label, hint, value, unit, change, mark, large }: FigureRowProps): ReactNode {
   const toneOf = useChangeTone();
   return (
     <View accessible style={styles.row}>
@@ -31,9 +33,12 @@ export function FigureRow({ label, hint, value, change, mark, large }: FigureRow
         {hint !== undefined && <Hint text={hint} />}
       </View>
       {mark}
-      <Figure variant={large ? 'title' : 'heading'} tone={change === undefined ? 'text' : toneOf(change)}>
-        {value}
-      </Figure>
+      <View style={styles.amount}>
+        <Figure variant={large ? 'title' : 'heading'} tone={change === undefined ? 'text' : toneOf(change)}>
+          {value}
+        </Figure>
+        {unit !== undefined && value !== MISSING && <Hint text={unit} />}
+      </View>
     </View>
   );
 }
@@ -53,4 +58,5 @@ export function Hint({ text }: { text: string }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.small },
   names: { flex: 1 },
+  amount: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
 });

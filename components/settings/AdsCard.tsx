@@ -4,7 +4,6 @@ import { Hint } from '@/components/overview/FigureRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { useMessages } from '@/contexts/language';
 import { useValue } from '@/hooks/useValue';
 import { settingsMessages } from '@/locales/settings';
@@ -36,10 +35,9 @@ export function AdsCard(): ReactNode {
       {!removed && <Button label={t.buy} disabled={busy} onPress={() => send('bought')} />}
       <Button kind="outline" label={t.restore} disabled={busy} onPress={() => send('restored')} />
       {attempt?.outcome && (
-        <Notice
-          text={t[attempt.request][attempt.outcome]}
-          tone={attempt.outcome === 'FAILED' || attempt.outcome === 'NOT_OWNED' ? 'caution' : 'secondary'}
-        />
+        <AppText role="alert" variant="label" tone={attempt.outcome === 'OWNED' ? 'accent' : 'caution'}>
+          {t[attempt.request][attempt.outcome]}
+        </AppText>
       )}
       <Hint text={t.noPayment} />
     </Card>

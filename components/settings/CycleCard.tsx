@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Figure } from '@/components/ui/AppText';
+import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useMessages } from '@/contexts/language';
@@ -35,9 +35,9 @@ export function CycleCard(): ReactNode {
             disabled={seconds <= min}
             onPress={() => changeBy(-step)}
           />
-          <Figure variant="heading" aria-live="polite" style={styles.value}>
+          <AppText variant="heading" aria-live="polite" style={styles.value}>
             {t.seconds(seconds)}
-          </Figure>
+          </AppText>
           <IconButton
             icon="plus"
             tone="accent"

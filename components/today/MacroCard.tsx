@@ -9,7 +9,7 @@ import type { AlertKind } from '@/domain/alerts';
 import type { TodayBrief } from '@/domain/contract';
 import { alertMessages } from '@/locales/alerts';
 import { todayMessages } from '@/locales/today';
-import { formatDay, formatNumber, MISSING } from '@/presenters/format';
+import { formatNumber, MISSING } from '@/presenters/format';
 
 /** The two figures that alerts watch. */
 export function MacroCard({ brief }: { brief: TodayBrief }): ReactNode {
@@ -18,7 +18,7 @@ export function MacroCard({ brief }: { brief: TodayBrief }): ReactNode {
   const priceOf = (kind: AlertKind, value: number | null): string =>
     value === null ? MISSING : price[kind](formatNumber(value, 2));
   return (
-    <Card title={t.title} note={formatDay(brief.date)} referenceOnly>
+    <Card title={t.title} note={t.basis} referenceOnly>
       <PercentRow label={name.OIL} hint={priceOf('OIL', brief.oilClose)} pct={brief.oilPct} />
       <PercentRow label={name.FX} hint={priceOf('FX', brief.fxClose)} pct={brief.fxPct} />
       <Button kind="outline" label={t.alertSettings} onPress={() => router.navigate('/settings')} />

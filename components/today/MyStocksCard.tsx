@@ -12,7 +12,7 @@ import { useQuotes } from '@/hooks/useQuotes';
 import { overviewMessages } from '@/locales/overview';
 import { quoteMessages } from '@/locales/quote';
 import { todayMessages } from '@/locales/today';
-import { formatDay, formatSigned, formatStamp, MISSING } from '@/presenters/format';
+import { formatDay, formatSigned, formatStamp } from '@/presenters/format';
 
 export function MyStocksCard({ brief, codes }: { brief: TodayBrief; codes: string[] }): ReactNode {
   const t = useMessages(todayMessages).mine;
@@ -45,7 +45,8 @@ export function MyStocksCard({ brief, codes }: { brief: TodayBrief; codes: strin
           large
           label={t.lead}
           mark={delayed && lead !== null && <Badge label={delayedLabel} tone="caution" />}
-          value={lead === null ? MISSING : points(formatSigned(lead, 2))}
+          value={formatSigned(lead, 2)}
+          unit={points}
           change={lead}
         />
         <PercentRow label={t.mean} hint={counted > 0 ? t.count(counted) : undefined} pct={meanPct} />

@@ -39,7 +39,7 @@ describe('with permission', () => {
 
   test('check 10: FX +1.3% fires once, and not again that day, also after a restart', async () => {
     await launch();
-    expect(system.posted).toMatchObject([{ title: FX_UP, body: '1,382.75 won per dollar · as of 10:15 KST' }]);
+    expect(system.posted).toMatchObject([{ title: FX_UP, body: '1,382.75 won per dollar · 10:15 KST' }]);
     await wait(11 * MINUTE, MINUTE);
     expect(requestsTo('/today')).toHaveLength(3);
 

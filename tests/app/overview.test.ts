@@ -24,20 +24,20 @@ describe('Today', () => {
     watch('005930', '000660', '999999');
     const app = await launch('/today');
     const leftOut = '1 stock is left out, with no quote for this session.';
-    expect(missingFrom(app, ['+0.83%', '2 stocks', '+0.74%', '+0.09 pp', leftOut])).toEqual([]);
+    expect(missingFrom(app, ['+0.83%', '2 stocks', '+0.74%', '+0.09', leftOut])).toEqual([]);
     expect(app.getAllByText('For reference only, not investment advice')).toHaveLength(6);
 
     device.relay.data.today.kospiPct = 1;
     device.relay.data.quotes[0]!.regular.changePct = 4.2;
     await happen(app.UNSAFE_getByType('RCTScrollView' as never).props.refreshControl.props.onRefresh);
-    expect(missingFrom(app, ['+1.83%', '+0.83 pp'])).toEqual([]);
+    expect(missingFrom(app, ['+1.83%', '+0.83'])).toEqual([]);
   });
 
   test('in the evening it compares closes, and the pivots are the next session’s', async () => {
     jest.setSystemTime(SESSION_TIMES.CLOSED);
     watch('005930');
     const app = await launch('/today');
-    expect(missingFrom(app, ['+2.20%', '+1.46 pp', '9/30 close', 'Next session · from 9/30'])).toEqual([]);
+    expect(missingFrom(app, ['+2.20%', '+1.46', '9/30 close', 'Next session · from 9/30'])).toEqual([]);
   });
 
   test('before the open it gives no comparison, and starts one by itself at 09:00', async () => {
@@ -47,7 +47,7 @@ describe('Today', () => {
     expect(app.getByText('The comparison starts when the market opens at 09:00 KST.')).toBeTruthy();
     expect(app.queryByText('Difference')).toBeNull();
     await wait(12_000);
-    expect(app.getByText('+1.46 pp')).toBeTruthy();
+    expect(app.getByText('+1.46')).toBeTruthy();
   });
 
   test('a missing input shows a dash, never Flat, and costs no other card', async () => {
@@ -63,7 +63,7 @@ describe('Flows', () => {
   test('it shows net buying, program trading, breadth, the 20 days and the spreads, with dates', async () => {
     const app = await launch('/flows');
     const day = ['+3,418', '−1,207', '−2,390', '+214', '+1,876', '512', '58', '361', '9/30 · KRW 100 million'];
-    expect(missingFrom(app, [...day, '20-day total', '+8,650', '0.580 pp', '0.310 pp', '9/29'])).toEqual([]);
+    expect(missingFrom(app, [...day, '20-day total', '+8,650', '0.580', '0.310', '9/29'])).toEqual([]);
     expect(app.getAllByText('For reference only, not investment advice')).toHaveLength(5);
   });
 

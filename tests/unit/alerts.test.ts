@@ -83,7 +83,7 @@ test('an alert names the move, its price and its time, and a sample one says so'
   expect(presentAlert(alert, 'ko')).toMatchObject({ title: '유가 급락 −2.40%', body: '배럴당 85.77달러 · 10:16 기준' });
   expect(presentAlert({ ...alert, price: null, sample: true }, 'en')).toMatchObject({
     title: '[Sample data] Oil is down −2.40%',
-    body: 'as of 10:16 KST',
+    body: '10:16 KST',
   });
 });
 
