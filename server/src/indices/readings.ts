@@ -46,8 +46,10 @@ export function readingFromCloses(closes: SeriesPoint[]): Reading | null {
 
 /** A cleared row still shows the last close. What is held stands in for it only if it ends on that price. */
 function orLastSession(row: Reading, held: Reading | null | undefined): Reading | null {
-  if (!row.isReset) return row;
-  return held?.value === row.value ? held : null;
+  if (row.isReset) return held?.value === row.value ? held : null;
+  // The very same move under a later date is the last session's, restamped on a day without one.
+  const isRestamped = held && row.date > held.date && row.pct !== 0 && row.value === held.value && row.pct === held.pct;
+  return isRestamped ? held : row;
 }
 
 /** What KOSPI's row shows before the open is unknown, so anything struck by then counts as cleared. */

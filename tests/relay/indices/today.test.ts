@@ -145,6 +145,13 @@ describe('KOSPI', () => {
     expect(await read('/today')).toMatchObject({ kospiPivot: { basisDate }, kospiDate, overheat: expect.any(Number) });
   });
 
+  it('keeps its date when the portal restamps the last close on a holiday that the calendar lacks', async () => {
+    const { read, market } = await startAt('2026-10-20 21:00', { holidays: ['2026-10-21'] });
+    const evening = kospiFigures(await read('/today'));
+    market.fail(PATHS.kospi, editRow({ localTradedAt: '2026-10-21T11:00:00+09:00' }));
+    expect(kospiFigures(await read('/today', '2026-10-21 11:00'))).toEqual(evening);
+  });
+
   it('has no pivots or RSI from a bar that was read unfinished', async () => {
     const { read, market } = await startAt('2026-10-13 14:00');
     await read('/today');
