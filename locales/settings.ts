@@ -65,7 +65,10 @@ export const settingsMessages = defineMessages(
     },
     sources: {
       title: '데이터 출처',
-      lines: ['시세와 지수는 공개된 포털 데이터를 가공한 것입니다.', '뉴스는 각 언론사의 공개 RSS에서 가져옵니다.'],
+      lines: [
+        '시세와 지수는 공개된 포털 데이터를 가공한 것입니다. WTI 유가는 10분 지연된 선물 가격입니다.',
+        '뉴스는 각 언론사의 공개 RSS에서 가져옵니다.',
+      ],
     },
     version: (version: string) => `버전 ${version}`,
   },
@@ -130,7 +133,7 @@ export const settingsMessages = defineMessages(
     sources: {
       title: 'Data sources',
       lines: [
-        'Quotes and indices come from processed public portal data.',
+        'Quotes and indices come from processed public portal data. WTI oil is a futures price, 10 minutes delayed.',
         'News comes from the outlets’ public RSS feeds.',
       ],
     },

@@ -1,5 +1,4 @@
-import { movesIn, type Alert } from '@/domain/alerts';
-import type { TodayBrief } from '@/domain/contract';
+import { movesIn, type Alert, type AlertBrief } from '@/domain/alerts';
 import { kstIso } from '@/domain/time';
 import { notifications } from '@/integrations/notifications';
 
@@ -24,7 +23,7 @@ const LOCAL_TOKEN = 'local';
 
 const listeners = new Set<AlertListener>();
 
-async function examine({ data, sample }: Reply<TodayBrief>): Promise<void> {
+async function examine({ data, sample }: Reply<AlertBrief>): Promise<void> {
   const thresholds = await alertThresholds.load();
   const at = now();
   const moves = movesIn(data, at);
