@@ -2,7 +2,7 @@ import { backOff } from '../cache/backoff';
 import type { Plumbing } from '../plumbing';
 import { MOST_CODES_A_CALL } from '../providers/portal/quotes';
 import type { QuoteSource } from '../quotes/source';
-import { cutoff, isReadSince, olderThan, type Watch } from '../quotes/watches';
+import { cutoff, isReadSince, olderThan, pullNewest, takeNewest, type Watch } from '../quotes/watches';
 
 /** Between the starts of two quote calls, of all relays together: under two a second. */
 const CALL_GAP_MS = 520;
@@ -36,17 +36,10 @@ export function startQuotePoller(
     return clock.now() - rest.since < rest.ms && performance.now() - rest.sinceReal < rest.ms;
   }
 
-  function takeFromTable(some: Watch[]): void {
-    for (const watch of some) {
-      const held = table.get(watch.code);
-      if (held && held !== watch.held) Object.assign(watch, { held, missed: undefined, unknown: false });
-    }
-  }
-
   async function call(codes: string[], own: Watch[]): Promise<void> {
     for (const watch of own) watch.inFlight = true;
     const misses = await source.call(codes);
-    takeFromTable(own);
+    takeNewest(own, table);
     for (const watch of own) {
       const miss = misses.get(watch.code);
       watch.inFlight = false;
@@ -67,8 +60,7 @@ export function startQuotePoller(
   async function plan(): Promise<void> {
     const candidates = olderThan('due', watches(), clock.now());
     if (candidates.length === 0) return restFor(PEER_WAIT_MS);
-    await table.pull(candidates.map(({ code }) => code));
-    takeFromTable(candidates);
+    await pullNewest(candidates, table);
     const due = olderThan('due', candidates, clock.now()).map(({ code }) => code);
     if (due.length < candidates.length) changed();
     if (due.length === 0 || source.isPaused()) return restFor(PEER_WAIT_MS);

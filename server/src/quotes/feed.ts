@@ -10,7 +10,7 @@ import { startQuotePoller } from '../jobs/quotePoller';
 import type { Plumbing } from '../plumbing';
 import type { Listing } from '../stocks/listing';
 import { createQuoteSource } from './source';
-import { cutoff, isReadSince, newWatch, type Watch } from './watches';
+import { cutoff, isReadSince, newWatch, pullNewest, type Watch } from './watches';
 
 /** Invented codes are kept apart, so no number of them pushes a real stock out. */
 const MOST_UNKNOWN_CODES = 2000;
@@ -61,13 +61,16 @@ export function createQuoteFeed(plumbing: Plumbing, listing: Listing): QuoteFeed
   function areReady(watches: Watch[], now: number): boolean {
     const since = cutoff('tooOld', now);
     const isReady = (watch: Watch): boolean => isReadSince(watch.held, since, now) || isWaiting(watch.missed, now);
-    return watches.every(isReady) || source.isPaused();
+    return watches.every(isReady) || (source.isPaused() && watches.every(({ held }) => held));
   }
 
   async function untilReady(watches: Watch[]): Promise<void> {
+    if (source.isPaused()) return pullNewest(watches, source.table);
     const limit = source.outage() ? WAIT_WITH_OLD_VALUE : WAIT_FOR_TURN;
     let check = (): void => {};
-    const ready = new Promise<void>((resolve) => (check = () => areReady(watches, clock.now()) && resolve()));
+    const ready = new Promise<void>((resolve) => {
+      check = () => (source.isPaused() || areReady(watches, clock.now())) && resolve();
+    });
     waiters.add(check);
     lookNow();
     await within(watches.some(({ held }) => held) ? limit : WAIT_WITH_NOTHING, ready);

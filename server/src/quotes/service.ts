@@ -28,8 +28,8 @@ export function createQuoteService(
   const { clock } = plumbing;
   const details = createQuoteDetails(plumbing, { ...sources, changed: (watch) => (watch.served = undefined) });
 
-  function isCurrent({ served, held }: Watch, now: number): boolean {
-    return served !== undefined && served.from === held && now < served.until;
+  function isCurrent({ served }: Watch, now: number): boolean {
+    return served !== undefined && now < served.until;
   }
 
   function requestDetails(watches: Watch[], now: number): Promise<void>[] {
@@ -48,7 +48,7 @@ export function createQuoteService(
       if (!isCurrent(watch, now)) {
         const quote = toQuote(held.value, details.held(held.value, now), now);
         const until = Math.min(now + REUSE_FOR, phaseAt(now).end);
-        watch.served = { from: held, until, quote, json: Buffer.from(JSON.stringify(quote)) };
+        watch.served = { until, quote, json: Buffer.from(JSON.stringify(quote)) };
       }
       served.push(watch.served!);
     }

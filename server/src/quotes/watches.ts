@@ -4,7 +4,7 @@ import { SECOND } from '@/domain/time';
 
 import { isWaiting, type Backoff } from '../cache/backoff';
 import { isAhead } from '../store/memory';
-import type { Held } from '../store/types';
+import type { Held, Table } from '../store/types';
 import type { Reading } from './reading';
 
 /** A stock is refreshed for this long after it was last asked for. */
@@ -19,7 +19,6 @@ export type Age = keyof typeof AGES.trading;
 
 /** A finished quote, kept so that a busy stock is put together once for all who ask. */
 export interface Served {
-  from: Held<Reading>;
   until: number;
   quote: Quote;
   json: Buffer;
@@ -30,6 +29,7 @@ export interface Watch {
   readonly code: string;
   askedAt: number;
   held: Held<Reading> | undefined;
+  /** Cleared whenever `held` or its details change. */
   served: Served | undefined;
   inFlight: boolean;
   /** Set while the portal's replies leave this code out, or spoil its row. */
@@ -65,4 +65,20 @@ export function olderThan(age: Age, watches: Iterable<Watch>, now: number): Watc
     if (!isReadSince(watch.held, since, now)) found.push(watch);
   }
   return found;
+}
+
+export function takeNewest(watches: Watch[], table: Table<Reading>): void {
+  for (const watch of watches) {
+    const held = table.get(watch.code);
+    if (!held || held === watch.held) continue;
+    watch.held = held;
+    watch.served = watch.missed = undefined;
+    watch.unknown = false;
+  }
+}
+
+/** As `takeNewest`, with what other relays have read. */
+export async function pullNewest(watches: Watch[], table: Table<Reading>): Promise<void> {
+  await table.pull(watches.map(({ code }) => code));
+  takeNewest(watches, table);
 }

@@ -1,0 +1,59 @@
+import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { SampleMarket } from '@/server/sample';
+import type { Clock } from '@/server/src/clock';
+
+export interface Started {
+  url: string;
+  pid: number;
+  stop(signal?: NodeJS.Signals): Promise<void>;
+}
+
+export function buildServer(): void {
+  execFileSync(process.execPath, ['--import', 'tsx', 'scripts/build.ts', 'server'], { stdio: 'inherit' });
+}
+
+export async function stopProcess(child: ChildProcess, signal: NodeJS.Signals = 'SIGKILL'): Promise<void> {
+  if (child.exitCode !== null || child.signalCode !== null) return;
+  child.kill(signal);
+  await once(child, 'exit');
+}
+
+/** Starts Node, and waits for the address that the program prints on standard error. */
+export async function startServerProcess(args: string[], env: Record<string, string> = {}): Promise<Started> {
+  const child = spawn(process.execPath, args, { env: env as NodeJS.ProcessEnv, stdio: ['ignore', 'ignore', 'pipe'] });
+  let printed = '';
+  const url = await new Promise<string>((resolve, reject) => {
+    child.on('exit', () => reject(new Error(`The server ended before it listened:\n${printed}`)));
+    child.stderr.on('data', (chunk) => {
+      const address = /http:\/\/127\.0\.0\.1:\d+(?=\D)/.exec((printed += chunk));
+      if (address) resolve(address[0]);
+    });
+  });
+  return { url, pid: child.pid!, stop: (signal) => stopProcess(child, signal) };
+}
+
+export interface BuiltRelayOptions {
+  market: Pick<SampleMarket, 'url' | 'feeds'>;
+  /** One that runs at real speed. */
+  clock: Clock;
+  dataDir: string;
+  env?: Record<string, string>;
+}
+
+/** The operator's relay from dist/server. It has no setting for the time, so its process is started with `Date.now` shifted. */
+export function startBuiltRelay({ market, clock, dataDir, env }: BuiltRelayOptions): Promise<Started> {
+  const feedsFile = join(dataDir, 'feeds.json');
+  writeFileSync(feedsFile, JSON.stringify(market.feeds));
+  const shift = `const real = Date.now; Date.now = () => real() + ${clock.now() - Date.now()};`;
+  return startServerProcess(['--import', `data:text/javascript,${shift}`, 'dist/server/cli.mjs', 'relay'], {
+    PORT: '0',
+    RELAY_PORTAL_URL: market.url,
+    RELAY_FEEDS_FILE: feedsFile,
+    RELAY_DATA_DIR: dataDir,
+    ...env,
+  });
+}
