@@ -5,6 +5,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { SECOND } from '@/domain/time';
 
 import { createContext } from './context';
+import { keepHeapSmall } from './heap';
 import { refuseOversized, sendError } from './http/errors';
 import { addCommonHeaders } from './http/headers';
 import { healthRoute } from './http/health';
@@ -27,6 +28,7 @@ const FEATURES = [quoteRoute, pivotRoute, listingRoute, indices, news, widgetRou
  */
 export async function createRelay(options: RelayOptions): Promise<FastifyInstance> {
   const { settings, logStream } = options;
+  keepHeapSmall();
   const app = Fastify({
     logger: { level: settings.logLevel, stream: logStream },
     // A request's log line would tie an address to the stocks that it watches.

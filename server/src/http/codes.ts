@@ -2,25 +2,23 @@ import * as z from 'zod/mini';
 
 import { MAX_CODES, parseCode } from '@/domain/contract';
 
-const CLEAN_LIST = new RegExp(`^[0-9A-Z]{6}(?:,[0-9A-Z]{6}){0,${MAX_CODES - 1}}$`);
+const CLEAN_LIST = /^[0-9A-Z]{6}(?:,[0-9A-Z]{6})*$/;
+const CODE_AND_COMMA = 7;
 /** Room for a full list with spaces and repeats. */
 const LONGEST_LIST = 1000;
 
-/** The codes without repeats, or what is wrong with the list. */
+/** The codes, or what is wrong with the list. */
 function readCodes(list: string, most: number): string[] | string {
   const tooMany = `give at most ${most === 1 ? 'one code' : `${most} codes`}`;
   if (list.length > LONGEST_LIST) return `is too long: ${tooMany}`;
-  let codes = list.split(',');
-  if (!CLEAN_LIST.test(list)) {
-    const typed = list
-      .normalize('NFKC')
-      .split(',')
-      .filter((part) => part.trim());
-    const bad = typed.find((part) => !parseCode(part));
-    if (bad) return `"${bad.trim().slice(0, 20)}" is not a stock code, which is six characters of 0-9 and A-Z`;
-    codes = typed.map((part) => parseCode(part)!);
-  }
-  const distinct = [...new Set(codes)];
+  if (list.length < most * CODE_AND_COMMA && CLEAN_LIST.test(list)) return list.split(',');
+  const typed = list
+    .normalize('NFKC')
+    .split(',')
+    .filter((part) => part.trim());
+  const bad = typed.find((part) => !parseCode(part));
+  if (bad) return `"${bad.trim().slice(0, 20)}" is not a stock code, which is six characters of 0-9 and A-Z`;
+  const distinct = [...new Set(typed.map((part) => parseCode(part)!))];
   if (distinct.length === 0) return 'give a stock code, such as 005930';
   return distinct.length > most ? `${tooMany}, not ${distinct.length}` : distinct;
 }

@@ -4,18 +4,17 @@ import * as z from 'zod/mini';
 import { quoteSchema } from '@/domain/contract';
 
 import type { RelayPlugin } from '../context';
-import type { Served } from '../quotes/watches';
 import { codesParameter } from './codes';
 import { errorResponses } from './errors';
 import { sendOnce } from './send';
 
 const [OPEN, COMMA, CLOSE] = Buffer.from('[,]') as unknown as [number, number, number];
 
-function sendQuotes(reply: FastifyReply, quotes: Served[]): void {
-  const size = quotes.reduce((sum, { json }) => sum + json.length + 1, 1);
+function sendQuotes(reply: FastifyReply, quotes: Buffer[]): void {
+  const size = quotes.reduce((sum, json) => sum + json.length + 1, 1);
   const body = Buffer.allocUnsafe(Math.max(size, 2));
   let at = 0;
-  for (const { json } of quotes) {
+  for (const json of quotes) {
     body[at] = COMMA;
     body.set(json, at + 1);
     at += json.length + 1;

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
+import { gzipSync, type ZlibOptions } from 'node:zlib';
 
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
@@ -7,7 +7,17 @@ export const JSON_TYPE = 'application/json; charset=utf-8';
 /** Below this, gzip saves less than a packet. */
 export const GZIP_FROM_BYTES = 1024;
 
-const QUICK_GZIP = { level: 1 };
+/** A phone on a stand pays for every byte, all day. So the quick gzip is only for a relay that is busy. */
+const TIGHT_GZIPS_A_SECOND = 200;
+const TIGHT_GZIP = { level: 6 };
+const QUICK_GZIP = { level: 1, windowBits: 14, memLevel: 7, chunkSize: 4000 };
+let gzips = { second: 0, count: 0 };
+
+function gzipOptions(): ZlibOptions {
+  const second = Math.floor(performance.now() / 1000);
+  if (second !== gzips.second) gzips = { second, count: 0 };
+  return ++gzips.count > TIGHT_GZIPS_A_SECOND ? QUICK_GZIP : TIGHT_GZIP;
+}
 
 interface Encoded {
   plain: Buffer;
@@ -41,9 +51,9 @@ export function sendCached(reply: FastifyReply, value: object): FastifyReply {
   return reply.header('content-encoding', 'gzip').send((encoded.gzip ??= gzipSync(encoded.plain)));
 }
 
-/** Sends JSON bytes that were made for this request alone, so the gzip is the quick kind. */
+/** Sends JSON bytes that were made for this request alone. */
 export function sendOnce(reply: FastifyReply, json: Buffer): void {
   reply.header('content-type', JSON_TYPE);
   if (json.length < GZIP_FROM_BYTES || !acceptsGzip(reply.request)) reply.send(json);
-  else reply.header('content-encoding', 'gzip').send(gzipSync(json, QUICK_GZIP));
+  else reply.header('content-encoding', 'gzip').send(gzipSync(json, gzipOptions()));
 }

@@ -5,8 +5,8 @@ import type { QuoteSource } from '../quotes/source';
 import { cutoff, isReadSince, olderThan, pullNewest, takeNewest, type Watch } from '../quotes/watches';
 
 /** Between the starts of two quote calls, of all relays together: under two a second. */
-const CALL_GAP_MS = 520;
-const TICK_MS = 25;
+const CALL_GAP_MS = 510;
+const TICK_MS = 10;
 /** How soon a relay looks again for what it has left to another. */
 const PEER_WAIT_MS = 100;
 const TURN = 'quote-call';

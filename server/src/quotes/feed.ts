@@ -19,7 +19,7 @@ const FORGET_AFTER = 2 * MINUTE;
 const WAIT_FOR_TURN = 2.5 * SECOND;
 
 export interface QuoteFeed {
-  /** Marks the codes as watched, which keeps them fresh. */
+  /** Marks the codes as watched, which keeps them fresh. A repeated code counts once. */
   watch(codes: string[], now: number): Watch[];
   /** Whether they can be served without waiting: they are fresh, or no wait would help. */
   areReady(watches: Watch[], now: number): boolean;
@@ -35,6 +35,7 @@ export function createQuoteFeed(plumbing: Plumbing, listing: Listing): QuoteFeed
   const known = new Map<string, Watch>();
   const unknown = new LRUCache<string, Watch>({ max: MOST_UNKNOWN_CODES });
   const waiters = new Set<() => void>();
+  let requests = 0;
 
   const lookNow = startQuotePoller(plumbing, {
     source,
@@ -78,12 +79,17 @@ export function createQuoteFeed(plumbing: Plumbing, listing: Listing): QuoteFeed
   }
 
   return {
-    watch: (codes, now) =>
-      codes.map((code) => {
+    watch(codes, now) {
+      const watches: Watch[] = [];
+      requests += 1;
+      for (const code of codes) {
         const watch = known.get(code) ?? add(code);
+        if (watch.request !== requests) watches.push(watch);
+        watch.request = requests;
         watch.askedAt = now;
-        return watch;
-      }),
+      }
+      return watches;
+    },
     areReady,
     untilReady,
     unavailable: ({ missed }) => unavailable('quotes', source.outage() ?? missed),

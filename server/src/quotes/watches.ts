@@ -1,4 +1,3 @@
-import type { Quote } from '@/domain/contract';
 import { phaseAt } from '@/domain/market';
 import { SECOND } from '@/domain/time';
 
@@ -17,20 +16,17 @@ const AGES = {
 };
 export type Age = keyof typeof AGES.trading;
 
-/** A finished quote, kept so that a busy stock is put together once for all who ask. */
-export interface Served {
-  until: number;
-  quote: Quote;
-  json: Buffer;
-}
-
 /** A code that someone has asked for lately. */
 export interface Watch {
   readonly code: string;
   askedAt: number;
   held: Held<Reading> | undefined;
-  /** Cleared whenever `held` or its details change. */
-  served: Served | undefined;
+  /** The finished quote, so that a busy stock is put together once for all who ask. */
+  json: Buffer | undefined;
+  /** Until then `json` is sent with no further look. Reset whenever `held` or its details change. */
+  jsonUntil: number;
+  /** The last request that named it, which is how a repeat in one list is seen. */
+  request: number;
   inFlight: boolean;
   /** Set while the portal's replies leave this code out, or spoil its row. */
   missed: Backoff | undefined;
@@ -39,13 +35,26 @@ export interface Watch {
 }
 
 export function newWatch(code: string, held: Held<Reading> | undefined): Watch {
-  return { code, askedAt: 0, held, served: undefined, inFlight: false, missed: undefined, unknown: false };
+  return {
+    code,
+    askedAt: 0,
+    held,
+    json: undefined,
+    jsonUntil: 0,
+    request: 0,
+    inFlight: false,
+    missed: undefined,
+    unknown: false,
+  };
+}
+
+export function ageLimit(age: Age, now: number): number {
+  return AGES[phaseAt(now).session === 'CLOSED' ? 'closed' : 'trading'][age];
 }
 
 /** A quote read before this instant has that age. A session boundary ages every quote at once. */
 export function cutoff(age: Age, now: number): number {
-  const { session, start } = phaseAt(now);
-  return Math.max(start, now - AGES[session === 'CLOSED' ? 'closed' : 'trading'][age]);
+  return Math.max(phaseAt(now).start, now - ageLimit(age, now));
 }
 
 export function isReadSince(held: Held<Reading> | undefined, since: number, now: number): boolean {
@@ -72,7 +81,8 @@ export function takeNewest(watches: Watch[], table: Table<Reading>): void {
     const held = table.get(watch.code);
     if (!held || held === watch.held) continue;
     watch.held = held;
-    watch.served = watch.missed = undefined;
+    watch.jsonUntil = 0;
+    watch.missed = undefined;
     watch.unknown = false;
   }
 }

@@ -12,8 +12,6 @@ import type { Held } from '../store/types';
 /** A year's chart starts at the last close on or before a year ago. */
 const MONTHS_HELD = 13;
 
-export { settledAt };
-
 export function createKospiBars({ cache, clock, portal }: Plumbing): LastGood<DailyBar[]> {
   return cache<DailyBar[]>({
     name: 'kospi-bars',
