@@ -52,9 +52,17 @@ async function renew(): Promise<void> {
   pausedUntil = Date.now() + PAUSE;
 
   const held = listing.get();
-  if (!canReplace(held.kind === 'SAMPLE' ? BUNDLED_TABLE.stocks : held.stocks, stocks)) return;
-  if (!sample) await saved.set({ stocks, fetchedAt: askedAt }).then(restore);
-  else if (held.kind !== 'FULL') listing.set({ stocks, kind: 'SAMPLE' });
+  if (sample) {
+    if (held.kind !== 'FULL') listing.set({ stocks: afterBundled(stocks), kind: 'SAMPLE' });
+  } else if (canReplace(held.kind === 'SAMPLE' ? BUNDLED_TABLE.stocks : held.stocks, stocks)) {
+    await saved.set({ stocks, fetchedAt: askedAt });
+    await restore();
+  }
+}
+
+/** The sample market's order follows made-up prices, so the bundled stocks keep theirs. */
+function afterBundled(stocks: Stock[]): Stock[] {
+  return [...new Map([...BUNDLED_TABLE.stocks, ...stocks].map((stock) => [stock.code, stock])).values()];
 }
 
 /** Takes the relay's table if none is held, or if it is a week old. A failure waits for the next occasion. */

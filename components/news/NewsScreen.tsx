@@ -63,8 +63,8 @@ export function NewsScreen(): ReactNode {
       source={state}
       notices={
         <>
-          <OpenProblemNotice {...opener} />
           <Segmented label={t.filter} options={SCOPES} labels={t.scope} value={scope} onChange={setScope} />
+          <OpenProblemNotice {...opener} />
         </>
       }
     >

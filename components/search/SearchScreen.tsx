@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
@@ -13,6 +14,7 @@ import type { AddOutcome } from '@/domain/watchlist';
 import { useStockSearch, type Found } from '@/hooks/useStockSearch';
 import { useValue } from '@/hooks/useValue';
 import { haptics } from '@/integrations/device/haptics';
+import { commonMessages } from '@/locales/common';
 import { searchMessages } from '@/locales/search';
 import { formatNumber } from '@/presenters/format';
 import { addStock, watchlist } from '@/services/watchlist';
@@ -26,12 +28,14 @@ const SUGGESTIONS = 10;
 
 export function SearchScreen(): ReactNode {
   const t = useMessages(searchMessages);
+  const { sampleData } = useMessages(commonMessages);
   const watched = useValue(watchlist);
   const [typed, setTyped] = useState('');
   const [refusal, setRefusal] = useState<Exclude<AddOutcome, 'ADDED'> | null>(null);
   const search = useStockSearch(typed);
   const isBlank = typed.trim() === '';
   const stocks = isBlank ? search.table.stocks.slice(0, SUGGESTIONS) : search.results;
+  const isSample = search.table.kind === 'SAMPLE' || search.lookup?.reply?.sample;
 
   const type = (text: string): void => {
     setTyped(text);
@@ -48,6 +52,13 @@ export function SearchScreen(): ReactNode {
     <Screen
       title={t.title}
       parent="/"
+      actions={
+        isSample && (
+          <View style={styles.sample}>
+            <Badge label={sampleData} tone="caution" />
+          </View>
+        )
+      }
       notices={
         <>
           <SearchField value={typed} onChange={type} />
@@ -75,4 +86,4 @@ export function SearchScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ heading: { marginBottom: space.small } });
+const styles = StyleSheet.create({ heading: { marginBottom: space.small }, sample: { marginRight: 12 } });

@@ -25,6 +25,7 @@ export function ScreenList<Item>({ onRefresh, resetKey, ...props }: ScreenListPr
     <FlatList
       ref={list}
       {...scroll}
+      style={styles.list}
       contentContainerStyle={[scroll.contentContainerStyle, styles.content]}
       ItemSeparatorComponent={Gap}
       windowSize={7}
@@ -34,7 +35,9 @@ export function ScreenList<Item>({ onRefresh, resetKey, ...props }: ScreenListPr
 }
 
 const styles = StyleSheet.create({
+  // Scrolled rows stop short of a control that is pinned above them.
+  list: { marginTop: space.small },
   // A FlatList does not count a flex gap in the height of the rows that it leaves undrawn.
-  content: { gap: 0 },
+  content: { gap: 0, paddingTop: space.tight },
   gap: { height: space.gap },
 });

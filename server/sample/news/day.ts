@@ -6,7 +6,8 @@ import { ISSUES } from './issues';
 /** Each of these names means "sample" or "made up". */
 export const OUTLETS = ['샘플경제', '예시일보', '가상통신', '모의뉴스', '견본신문', '본보기데일리'];
 
-const COMPANIES = STARTER_LISTING.slice(0, 100).map(({ name }) => name);
+/** A preferred share's code does not end in 0, and no headline names one. */
+const COMPANIES = STARTER_LISTING.slice(0, 100).flatMap(({ code, name }) => (code.endsWith('0') ? name : []));
 const WHENS = '연내 내달 내년 하반기 상반기 연말 내후년 조만간'.split(' ');
 const KINDS = 'AI 친환경 로봇 디지털 스마트 차세대 자동화 에너지 보안 클라우드 소재 모빌리티'.split(' ');
 const PLACES = '북미 유럽 동남아 중동 일본 인도 호주 중남미 부산 판교 울산 대전 광주 송도'.split(' ');
