@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
@@ -47,7 +46,11 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
   try {
     await addCommonHeaders(app, context);
     await addRateLimit(app, context);
-    await app.register(compress, { encodings: ['gzip'], threshold: GZIP_FROM_BYTES, globalDecompression: false });
+    await app.register(import('@fastify/compress'), {
+      encodings: ['gzip'],
+      threshold: GZIP_FROM_BYTES,
+      globalDecompression: false,
+    });
     await addOpenApi(app);
     for (const feature of FEATURES) await app.register(feature, { context });
   } catch (error) {

@@ -139,3 +139,12 @@ test('/openapi.json describes the routes from their own schemas', async () => {
   const described = responses[200].content['application/json'].schema.items.properties;
   expect(Object.keys(described).sort()).toEqual(Object.keys(quote).sort());
 });
+
+test('replies sent at the same time never get each other’s bytes', async () => {
+  const { relay } = await startOnSample(AT);
+  const lists = Array.from({ length: 200 }, (_, at) => codes(100).slice(at % 70, (at % 70) + 15 + (at % 16)));
+  const replies = await Promise.all(
+    lists.map((list, at) => relay.get(`/quote?codes=${list}`, { 'accept-encoding': at % 3 ? 'identity' : 'gzip' })),
+  );
+  expect(replies.map(({ body }) => body.map(({ code }: { code: string }) => code))).toEqual(lists);
+});

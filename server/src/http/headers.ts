@@ -1,4 +1,3 @@
-import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 
 import { SAMPLE_HEADER } from '@/domain/contract';
@@ -25,7 +24,7 @@ export async function addCommonHeaders(app: FastifyInstance, { clock, settings }
     done();
   });
 
-  await app.register(cors, {
+  await app.register(import('@fastify/cors'), {
     methods: 'GET, HEAD',
     exposedHeaders: `Date, Age, ETag, Retry-After, ${SAMPLE_HEADER}`,
     maxAge: DAY / SECOND,

@@ -1,4 +1,3 @@
-import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
@@ -6,7 +5,7 @@ import { sendCached } from './send';
 
 /** Describes the routes added after it, from their own schemas. */
 export async function addOpenApi(app: FastifyInstance): Promise<void> {
-  await app.register(swagger, {
+  await app.register(import('@fastify/swagger'), {
     openapi: { openapi: '3.1.0', info: { title: 'Stock Quote Widget relay', version: '1' } },
     transform: jsonSchemaTransform,
   });

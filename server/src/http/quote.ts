@@ -10,9 +10,23 @@ import { sendOnce } from './send';
 
 const [OPEN, COMMA, CLOSE] = Buffer.from('[,]') as unknown as [number, number, number];
 
+/** Holds a full list. */
+const SPARE_SIZE = 16 * 1024;
+const MOST_SPARES = 64;
+const spares: Buffer[] = [];
+
+/** Node pools small buffers itself. A large one for each reply would keep the collector busy, so those are reused. */
+function borrowBuffer(reply: FastifyReply, size: number): Buffer {
+  if (size < Buffer.poolSize / 2 || size > SPARE_SIZE) return Buffer.allocUnsafe(size);
+  const spare = spares.pop() ?? Buffer.allocUnsafeSlow(SPARE_SIZE);
+  // By then the system has taken every byte.
+  reply.raw.on('finish', () => spares.length < MOST_SPARES && spares.push(spare));
+  return spare.subarray(0, size);
+}
+
 function sendQuotes(reply: FastifyReply, quotes: Buffer[]): void {
   const size = quotes.reduce((sum, json) => sum + json.length + 1, 1);
-  const body = Buffer.allocUnsafe(Math.max(size, 2));
+  const body = borrowBuffer(reply, Math.max(size, 2));
   let at = 0;
   for (const json of quotes) {
     body[at] = COMMA;

@@ -1,4 +1,3 @@
-import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 
 import { MINUTE } from '@/domain/time';
@@ -11,7 +10,7 @@ const NO_COUNT_HEADERS = { 'x-ratelimit-limit': false, 'x-ratelimit-remaining': 
 
 /** Counted in Redis where relays share one. While that is away requests go uncounted, rather than unanswered. */
 export async function addRateLimit(app: FastifyInstance, { settings, store }: Plumbing): Promise<void> {
-  await app.register(rateLimit, {
+  await app.register(import('@fastify/rate-limit'), {
     max: settings.rateLimit,
     timeWindow: MINUTE,
     cache: ADDRESSES_COUNTED,

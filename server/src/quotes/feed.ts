@@ -29,10 +29,20 @@ export interface QuoteFeed {
   unavailable(watch: Watch): HttpError;
 }
 
+/** A code in base 36. Hashing thirty new strings was the largest cost of a request after the write itself. */
+function numberOf(code: string): number {
+  let number = 0;
+  for (let at = 0; at < code.length; at++) {
+    const char = code.charCodeAt(at);
+    number = number * 36 + char - (char < 65 ? 48 : 55);
+  }
+  return number | 0;
+}
+
 export function createQuoteFeed(plumbing: Plumbing, listing: Listing): QuoteFeed {
   const { clock, every } = plumbing;
   const source = createQuoteSource(plumbing, listing);
-  const known = new Map<string, Watch>();
+  const known = new Map<number, Watch>();
   const unknown = new LRUCache<string, Watch>({ max: MOST_UNKNOWN_CODES });
   const waiters = new Set<() => void>();
   let requests = 0;
@@ -45,16 +55,16 @@ export function createQuoteFeed(plumbing: Plumbing, listing: Listing): QuoteFeed
 
   every('forget-watches', FORGET_AFTER, () => {
     const since = clock.now() - FORGET_AFTER;
-    for (const [code, { askedAt }] of known) if (askedAt < since) known.delete(code);
+    for (const [key, { askedAt }] of known) if (askedAt < since) known.delete(key);
   });
 
   function add(code: string): Watch {
-    const watch = unknown.get(code) ?? newWatch(code, source.table.get(code));
+    const watch = unknown.get(numberOf(code)) ?? newWatch(code, source.table.get(code));
     if (source.isKnown(code)) {
-      known.set(code, watch);
+      known.set(numberOf(code), watch);
       unknown.delete(code);
     } else {
-      unknown.set(code, watch);
+      unknown.set(numberOf(code), watch);
     }
     return watch;
   }
@@ -83,7 +93,7 @@ export function createQuoteFeed(plumbing: Plumbing, listing: Listing): QuoteFeed
       const watches: Watch[] = [];
       requests += 1;
       for (const code of codes) {
-        const watch = known.get(code) ?? add(code);
+        const watch = known.get(numberOf(code)) ?? add(code);
         if (watch.request !== requests) watches.push(watch);
         watch.request = requests;
         watch.askedAt = now;

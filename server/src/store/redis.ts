@@ -1,7 +1,5 @@
 import { once } from 'node:events';
 
-import { Redis } from 'ioredis';
-
 import { DAY, SECOND } from '@/domain/time';
 
 import { within } from '../cache/within';
@@ -17,6 +15,8 @@ const QUEUE_LIFE = 10 * SECOND;
 
 /** Memory in front of a Redis or Valkey. While that is away, each relay carries on by itself. */
 export async function redisStore(url: string, clock: Clock, health: SourceHealth): Promise<Store> {
+  // Imported here, so that a relay on files does not carry it in memory.
+  const { Redis } = await import('ioredis');
   const redis = new Redis(url, {
     keyPrefix: 'stock-quote-widget:',
     enableOfflineQueue: false,
