@@ -43,7 +43,7 @@ export function createQuoteFeed(plumbing: Plumbing, listing: Listing): QuoteFeed
   const { clock, every } = plumbing;
   const source = createQuoteSource(plumbing, listing);
   const known = new Map<number, Watch>();
-  const unknown = new LRUCache<string, Watch>({ max: MOST_UNKNOWN_CODES });
+  const unknown = new LRUCache<number, Watch>({ max: MOST_UNKNOWN_CODES });
   const waiters = new Set<() => void>();
   let requests = 0;
 
@@ -62,7 +62,7 @@ export function createQuoteFeed(plumbing: Plumbing, listing: Listing): QuoteFeed
     const watch = unknown.get(numberOf(code)) ?? newWatch(code, source.table.get(code));
     if (source.isKnown(code)) {
       known.set(numberOf(code), watch);
-      unknown.delete(code);
+      unknown.delete(numberOf(code));
     } else {
       unknown.set(numberOf(code), watch);
     }
