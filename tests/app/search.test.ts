@@ -102,15 +102,18 @@ describe('a code that the table lacks', () => {
 describe('the full table', () => {
   beforeEach(() => void device.relay.data.listing.push(NEW_STOCK));
 
-  test('is asked for after the first price, and kept for offline use', async () => {
+  test('is asked for only after the first price', async () => {
     watch('005930');
     device.relay.switches.delayMs = 1000;
     const app = await launch();
     expect(requestsTo('/listing')).toEqual([]);
     await wait(1250);
     expect(app.getByText('278,500')).toBeTruthy();
-    await wait(1500);
+    expect(requestsTo('/listing')).toHaveLength(1);
+  });
 
+  test('is kept for offline use', async () => {
+    await launch();
     device.connected = false;
     expect(await finds('새길전자')).toBe(true);
   });
