@@ -9,6 +9,7 @@ import { HttpError } from '../errors';
 import type { DailyBar } from '../providers/portal/dailyBars';
 import type { QuoteFeed } from '../quotes/feed';
 import type { Watch } from '../quotes/watches';
+import type { Held } from '../store/types';
 import type { CallBudget } from './callBudget';
 import { basisDateByBars } from './kospiBars';
 import type { Listing } from './listing';
@@ -30,11 +31,40 @@ export interface PivotSources {
 /** Throws a 404 for an unknown stock, and a 503 for whatever could not be looked up. */
 export type StockPivots = (code: string) => Promise<Pivot>;
 
+interface Basis {
+  date: IsoDate;
+  /** When the session that its ladder is for takes over. */
+  start: number;
+}
+
+interface BasisDays {
+  second: number;
+  bars: Held<DailyBar[]> | undefined;
+  byBars: Basis;
+  byCalendar: Basis;
+}
+
+function basisOn(date: IsoDate): Basis {
+  return { date, start: ladderStart(date) };
+}
+
 function noLadder(code: string, basisDate: IsoDate, reason: Pivot['reason']): Pivot {
   return { code, p: null, r1: null, r2: null, s1: null, s2: null, basisDate, reason };
 }
 
 export function createStockPivots({ clock, feed, listing, kospiBars, sessions, budget }: PivotSources): StockPivots {
+  let days: BasisDays | undefined;
+
+  /** The same for every stock, and costly beside the rest of a request, so worked out once a second. */
+  function basisDays(bars: BasisDays['bars']): BasisDays {
+    const now = clock.now();
+    const second = Math.floor(now / SECOND);
+    if (days?.second !== second || days.bars !== bars) {
+      days = { second, bars, byBars: basisOn(basisDateByBars(bars, now)), byCalendar: basisOn(pivotBasisDate(now)) };
+    }
+    return days;
+  }
+
   async function regularRange(code: string, date: IsoDate, deadline: number): Promise<SessionRange | null> {
     const key = sessionKey(code, date);
     if (sessions.isDue(key)) {
@@ -69,15 +99,14 @@ export function createStockPivots({ clock, feed, listing, kospiBars, sessions, b
       throw watch.unknown ? new HttpError(404, `No stock has the code ${code}.`) : feed.unavailable(watch);
     }
 
-    const now = clock.now();
-    const [byBars, byCalendar] = [basisDateByBars(bars, now), pivotBasisDate(now)];
+    const { byBars, byCalendar } = basisDays(bars);
     // KOSPI's bars lack the calendar's day after a holiday, but also when they lag. The stock's own trades tell which.
-    const tradedAnyway = byBars < byCalendar && (await regularRange(code, byCalendar, deadline));
-    const basisDate = tradedAnyway ? byCalendar : byBars;
+    const tradedAnyway = byBars.date < byCalendar.date && (await regularRange(code, byCalendar.date, deadline));
+    const { date: basisDate, start } = tradedAnyway ? byCalendar : byBars;
 
     const range = await regularRange(code, basisDate, deadline);
     if (!range) return noLadder(code, basisDate, 'NO_TRADES');
-    if (isAdjusted(watch, range.close, basisDate, ladderStart(basisDate))) {
+    if (isAdjusted(watch, range.close, basisDate, start)) {
       return noLadder(code, basisDate, 'PRICE_ADJUSTED');
     }
     return { code, ...pivotLevels(range, 0), basisDate, reason: null };
