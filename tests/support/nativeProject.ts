@@ -1,0 +1,25 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+import { EXPO_CLI, QUIET_EXPO } from '@/scripts/expo';
+
+import { runToEnd, type Place } from './commands';
+
+/** A copy of the checkout in which native folders can be generated. The caller removes it. */
+export function scratchCopy() {
+  const dir = mkdtempSync(join(tmpdir(), 'native-project-'));
+  const files = execFileSync('git', ['ls-files', '-z', '--cached', '--others', '--exclude-standard']).toString();
+  for (const file of files.split('\0').filter(existsSync)) cpSync(file, join(dir, file));
+  symlinkSync(resolve('node_modules'), join(dir, 'node_modules'));
+  return dir;
+}
+
+export async function expo(command: string, { cwd, env }: Place = {}) {
+  const { status, stdout, stderr } = await runToEnd([process.execPath, EXPO_CLI, ...command.split(' ')], {
+    cwd,
+    env: { ...QUIET_EXPO, CI: '1', ...env },
+  });
+  return { status, printed: stdout + stderr };
+}
