@@ -1,0 +1,15 @@
+import type { Glance } from '@/domain/glance';
+import type { Surface } from '@/presenters/glance';
+
+export interface WidgetContent extends Glance {
+  /** Where a widget that fetches for itself gets newer rows. Empty with no stocks. */
+  refreshUrl: string;
+  /** The relay's time less the device's, in whole milliseconds. */
+  clockOffset: number;
+}
+
+/** The home-screen and lock-screen widgets. */
+export interface Widgets {
+  surface: Surface;
+  show(content: WidgetContent): Promise<void>;
+}

@@ -1,0 +1,9 @@
+/** Makes a runner whose jobs never overlap. A job that fails does not hold up the next. */
+export function createTurns(): <Result>(job: () => Promise<Result>) => Promise<Result> {
+  let last: Promise<unknown> = Promise.resolve();
+  return (job) => {
+    const result = last.then(job);
+    last = result.catch(() => undefined);
+    return result;
+  };
+}

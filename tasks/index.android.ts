@@ -1,0 +1,2 @@
+import './androidWidgets';
+import './backgroundRefresh';

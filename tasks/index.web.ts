@@ -1,0 +1,2 @@
+// A browser runs nothing without a screen.
+export {};

@@ -1,0 +1,59 @@
+// The native side of expo-widgets and of the background task, after their Swift sources. Their JavaScript is real.
+import { phone as mockPhone, resetPhone } from '../support/phone';
+
+jest.mock('expo-widgets/build/ExpoWidgets', () => {
+  const storable = (value: unknown): boolean =>
+    value != null && (typeof value !== 'object' || Object.values(value).every(storable));
+
+  class Widget {
+    constructor(name: string, layout: string) {
+      Object.assign(mockPhone.widget, { name, layout });
+    }
+    updateTimeline(entries: typeof mockPhone.widget.timeline) {
+      if (!storable(entries)) throw new Error('Attempt to insert non-property list object');
+      mockPhone.widget.timeline = JSON.parse(JSON.stringify(entries));
+      mockPhone.widget.reloads++;
+    }
+    getTimeline = () => mockPhone.widget.timeline;
+  }
+
+  function handleOf(activity: (typeof mockPhone.activities)[number]) {
+    const find = () => {
+      if (activity.state === 'dismissed') throw new Error('Live Activity not found');
+      return activity;
+    };
+    return {
+      async update(props: string, staleDate?: number) {
+        Object.assign(find(), { props, staleDate }).updates.push(Date.now());
+      },
+      async end(policy: string) {
+        find().state = policy === 'immediate' ? 'dismissed' : 'ended';
+      },
+    };
+  }
+
+  class LiveActivityFactory {
+    constructor(_name: string, layout: string) {
+      mockPhone.activityLayout = layout;
+    }
+    start(props: string, url: string, staleDate?: number) {
+      if (!mockPhone.activitiesAllowed) throw new Error('Live Activities are not supported');
+      mockPhone.activities.push({ props, url, staleDate, state: 'active', updates: [Date.now()] });
+      return handleOf(mockPhone.activities.at(-1)!);
+    }
+    getInstances = () => mockPhone.activities.filter(({ state }) => state === 'active').map(handleOf);
+  }
+
+  return { Widget, LiveActivityFactory };
+});
+
+jest.mock('expo-task-manager', () => ({
+  defineTask: (name: string, task: () => Promise<unknown>) => mockPhone.tasks.set(name, task),
+}));
+
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: async (name: string, options: object) => void (mockPhone.scheduled = { name, ...options }),
+}));
+
+beforeEach(resetPhone);
