@@ -2,7 +2,7 @@ import { colors } from '@/constants/theme';
 import { MINUTE } from '@/domain/time';
 import { colorOf, renderLayout, textsOf, unsupportedIn } from '@/tests/support/widgetRuntime';
 
-import { device, launch, quit, requestsTo, setAppState, store, wait, watch } from './support';
+import { device, launch, quit, requestsTo, setAppState, store, stored, wait, watch } from './support';
 import { HYNIX, runBackgroundTask, SAMSUNG, setPrice } from './support/glances';
 import { phone } from './support/phone';
 
@@ -114,6 +114,24 @@ test('it starts for the picked stock, and ends when that stock is deleted', asyn
 
   await app.press('Live card', 'switch');
   expect(banner()[0]).toBe('삼성전자');
+});
+
+test('picking another stock in Settings moves the card to it, and starts none that is off', async () => {
+  watch(SAMSUNG, HYNIX);
+  const app = await launch();
+  await app.press('Settings');
+  await app.press('Stock to show, First stock');
+  await app.press('SK하이닉스', 'radio');
+  expect(stored('live-code')).toBe(HYNIX);
+  expect(phone.activities).toEqual([]);
+
+  await app.press('Back');
+  await app.press('Live card', 'switch');
+  await app.press('Settings');
+  await app.press('Stock to show, SK하이닉스');
+  await app.press('First stock', 'radio');
+  expect(banner()[0]).toBe('삼성전자');
+  expect(onLockScreen()[0].url).toBe('stockquote://stand?code=005930');
 });
 
 test('when the system ends it, the toggle follows and the frozen card is removed', async () => {

@@ -5,6 +5,7 @@ import { createStandIn, SESSION_TIMES } from '@/server/stand-in/standIn';
 import { serveStocks } from '@/tests/support/watchlist';
 import { colorOf, modifierOf, nodesOf, renderLayout, textsOf, unsupportedIn } from '@/tests/support/widgetRuntime';
 
+import { mockNotifications } from './mocks/notifications';
 import { device, launch, requestsTo, setAppState, wait, watch } from './support';
 import { HYNIX, runBackgroundTask, SAMSUNG, setPrice, widgetView } from './support/glances';
 import { phone } from './support/phone';
@@ -142,6 +143,14 @@ test('the background task refreshes the widgets, saves the quotes, and keeps bot
   device.relay.switches.fail = true;
   await runBackgroundTask();
   expect(medium()).toEqual(['삼성전자', 'Delayed 10:35', '281,000', '+2.20%']);
+});
+
+test('the background task checks the alerts too', async () => {
+  mockNotifications.permission = 'granted';
+  await launch();
+  device.relay.switches.fxJump = true;
+  await runBackgroundTask();
+  expect(mockNotifications.posted).toHaveLength(1);
 });
 
 test('a watchlist that cannot be read does not empty the widgets', async () => {

@@ -21,8 +21,9 @@ export function widgetView(widgetFamily: string, at = Date.now()) {
 export function wakeHeadless(entry: string) {
   quit();
   device.appState = 'background';
-  globalThis.fetch = fetchFromStandIn as unknown as typeof fetch;
   jest.requireActual(entry);
+  // Loading Expo installs its own.
+  globalThis.fetch = fetchFromStandIn as unknown as typeof fetch;
 }
 
 export async function runBackgroundTask() {
