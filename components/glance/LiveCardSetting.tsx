@@ -29,9 +29,7 @@ export function LiveCardSetting(): ReactNode {
 
   return (
     <Card title={t.liveCard}>
-      <AppText variant="caption" tone="secondary">
-        {Platform.select({ ...t.about, default: t.needsPhone })}
-      </AppText>
+      <AppText tone="secondary">{Platform.select({ ...t.about, default: t.needsPhone })}</AppText>
       <View>
         <Touchable
           aria-label={`${t.stock}, ${picked.name}`}
