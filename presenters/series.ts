@@ -79,7 +79,7 @@ export function presentLine(series: IndexSeries, period: SeriesPeriod, language:
     points,
     name,
     unit,
-    since: t.since(start.shortDay),
+    since: points.length > 1 ? t.since(start.shortDay) : t.nothingEarlier,
     start: start.value,
     high: high.value,
     low: low.value,

@@ -22,5 +22,5 @@ export const seriesResource: Resource<IndexSeries> = {
     }
     return { ...reply, data: { ...data, points: mergePoints(data.points) } };
   },
-  refreshAt: ({ data: { symbol }, askedAt }) => nextSeriesRefresh(symbol, askedAt, symbol === chartChoice.get().symbol),
+  refreshAt: ({ data, askedAt }) => nextSeriesRefresh(data, askedAt, data.symbol === chartChoice.get().symbol),
 };

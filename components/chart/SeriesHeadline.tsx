@@ -54,12 +54,12 @@ export function SeriesHeadline({ line, stamp, cursor }: SeriesProps): ReactNode 
         {line.unit !== null && <Aside text={line.unit} />}
       </View>
       <View style={styles.figures}>
-        {[day.change, day.changePct].map((figure, place) => (
+        {(last > 0 ? [day.change, day.changePct] : [day.change]).map((figure, place) => (
           <Figure key={place} tone={delayed ? 'flat' : day.direction} {...oneLine} maxFontSizeMultiplier={1.15}>
             {figure}
           </Figure>
         ))}
-        {last > 0 && <Aside text={line.since} />}
+        <Aside text={line.since} />
       </View>
     </View>
   );

@@ -22,8 +22,10 @@ function movesFrom(symbol: SeriesSymbol, at: number): number {
   return Math.max(at, hoursFrom(symbol, at - SETTLING).start);
 }
 
-export function nextSeriesRefresh(symbol: SeriesSymbol, askedAt: number, shown: boolean): number {
-  return Math.min(movesFrom(symbol, askedAt) + (shown ? SHOWN_REFRESH : HIDDEN_REFRESH), askedAt + CLOSED_REFRESH);
+/** Quick while the value can have moved since the relay read it, and slow while its market is closed. */
+export function nextSeriesRefresh(series: IndexSeries, askedAt: number, shown: boolean): number {
+  const moving = Math.max(askedAt, movesFrom(series.symbol, readTime(series) ?? askedAt));
+  return Math.min(moving + (shown ? SHOWN_REFRESH : HIDDEN_REFRESH), askedAt + CLOSED_REFRESH);
 }
 
 /**
