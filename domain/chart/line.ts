@@ -1,5 +1,3 @@
-import { area, line } from 'd3-shape';
-
 import type { SeriesPoint } from '@/domain/contract';
 
 import { axisHeight, dateTicks, type NameTick, type Tick } from './axis';
@@ -38,6 +36,12 @@ export interface LineLabels {
   nameTick: NameTick;
 }
 
+type Corner = [x: number, y: number];
+
+function join(corners: Corner[]): string {
+  return `M${corners.map(([x, y]) => `${x.toFixed(2)},${y.toFixed(2)}`).join('L')}`;
+}
+
 /** Weekends take no room, but holidays and missing closes do, so that a slope means the same everywhere. */
 function stepsOf(points: SeriesPoint[]): number[] {
   const weekdays = points.map(({ date }) => weekdayNumber(date));
@@ -68,18 +72,12 @@ export function layOutLine(points: SeriesPoint[], frame: Frame, labels: LineLabe
   const xs = spread(steps, DOT_ROOM, frame.width - DOT_ROOM);
   const ys = points.map(({ value }) => top + (bottom - top) * (0.5 - (value - middle) / range));
 
-  const runs: [number, number][][] = [];
+  const runs: Corner[][] = [];
   steps.forEach((step, index) => {
     if (index === 0 || step > LONGEST_STEP) runs.push([]);
     runs.at(-1)!.push([xs[index]!, ys[index]!]);
   });
-  const [join, fill] = [
-    line().digits(2),
-    area()
-      .y0(floor)
-      .y1(([, y]) => y)
-      .digits(2),
-  ];
+  const fill = (run: Corner[]): string => `${join([...run, [run.at(-1)![0], floor], [run[0]![0], floor]])}Z`;
 
   function mark(index: number, text: string, offset: number): Mark {
     const [x, y] = [xs[index]!, ys[index]!];
