@@ -19,7 +19,8 @@ async function measure(app: App, testID = 'line-chart') {
 
 const openQuotes = async () => measure(await launch('/quotes'));
 const headline = (app: App) => app.getByTestId('series-headline');
-const path = (app: App) => app.getByTestId('chart-line').props.d;
+const drawnLine = (app: App) => app.getByTestId('chart-line', { includeHiddenElements: true });
+const path = (app: App) => drawnLine(app).props.d;
 const askedFor = (symbol: string) => requestsTo('/series').filter((request) => request.includes(symbol)).length;
 
 async function everyChart(app: App) {
@@ -149,7 +150,7 @@ test('a drag reads a day with a haptic, without rendering the line again, and le
   const app = await openQuotes();
   const { getByGestureTestId } = jest.requireActual<typeof GestureTesting>('react-native-gesture-handler/jest-utils');
   const { handlers } = getByGestureTestId('chart-drag') as { handlers };
-  const { props } = app.getByTestId('chart-line');
+  const { props } = drawnLine(app);
 
   await happen(() => handlers.onStart({ x: 0 }));
   expect(headline(app)).toHaveTextContent(/^KOSPITue, Jun 30, 2026[\d,.]+0\.000\.00%/);
@@ -159,7 +160,7 @@ test('a drag reads a day with a haptic, without rendering the line again, and le
   await happen(() => handlers.onUpdate({ x: 315 }));
   expect(headline(app)).toHaveTextContent(/^KOSPITue, Sep 29, 20266,117\.58/);
   expect(device.haptics).toBe(2);
-  expect(app.getByTestId('chart-line').props).toBe(props);
+  expect(drawnLine(app).props).toBe(props);
 
   await happen(() => handlers.onEnd({}));
   expect(headline(app)).toHaveTextContent(/Trading6,006\.25/);
