@@ -14,8 +14,7 @@
       body {
         overflow: hidden;
         background: #0a0a0f;
-        /* The figure face is bold already, and Korean words break at spaces. */
-        font-synthesis: none;
+        /* Korean words break at spaces. */
         word-break: keep-all;
       }
       #root {

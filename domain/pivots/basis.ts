@@ -1,6 +1,8 @@
 import { isTradingDay, nextTradingDay, previousTradingDay } from '@/domain/market';
 import { kstDate, kstInstant, type IsoDate } from '@/domain/time';
 
+import type { Levels } from './levels';
+
 /** The last trade of the day, when the ladder rolls to the next session. */
 const ROLL_TIME = '20:00';
 /** When the exchange's base price becomes the previous close. */
@@ -18,4 +20,20 @@ export function pivotBasisDate(at: number): IsoDate {
  */
 export function ladderStart(basisDate: IsoDate): number {
   return kstInstant(nextTradingDay(basisDate), BASE_RESET_TIME);
+}
+
+/**
+ * Whether a ladder that was asked for at `askedAt` is too old to place a quote that was read at `readAt`:
+ * the day has rolled since, or the session has begun from a base price that is not the ladder's close (a split).
+ */
+export function isOutdated(
+  ladder: { levels: Levels; basisDate: IsoDate; askedAt: number },
+  quote: { prevClose: number | null; readAt: number },
+): boolean {
+  if (pivotBasisDate(quote.readAt) > pivotBasisDate(ladder.askedAt)) return true;
+  const start = ladderStart(ladder.basisDate);
+  if (ladder.askedAt >= start || quote.readAt < start || quote.prevClose === null) return false;
+  const { p, r1, s1 } = ladder.levels;
+  // R1 + S1 − P is the close, give or take the rounding of the three.
+  return Math.abs(r1 + s1 - p - quote.prevClose) > 1.5;
 }

@@ -14,14 +14,6 @@ export function zoneOf(price: number, levels: Levels): Zone {
   return { index, floor: LEVELS[index - 1] ?? null, ceiling: LEVELS[index] ?? null };
 }
 
-/** The closer of the zone's two edges; the ceiling on a tie, and when the price stands on the floor. */
-export function nextLevel(price: number, levels: Levels): Level {
-  const { floor, ceiling } = zoneOf(price, levels);
-  if (!floor || !ceiling) return floor ?? 's2';
-  const down = price - levels[floor];
-  return down > 0 && down < levels[ceiling] - price ? floor : ceiling;
-}
-
 /**
  * The price's height on a ladder with evenly spaced rungs: S2 is 0 and R2 is 4.
  * Beyond the ends it nears, and never reaches, −1 and 5.

@@ -7,8 +7,10 @@ import { FIGURE_FONT } from '@/constants/theme';
 // Figures show in the system font until the face arrives, and stay in it if it never does.
 loadAsync(FIGURE_FONT, { uri: face, display: FontDisplay.SWAP }).catch(() => undefined);
 
-export const figureFont: TextStyle = {
+export const figureFont: TextStyle & { fontSynthesis: string } = {
   fontFamily: `${FIGURE_FONT}, system-ui, sans-serif`,
   fontWeight: '700',
+  // The face is bold already.
+  fontSynthesis: 'none',
   fontVariant: ['tabular-nums'],
 };

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { colors } from '@/constants/theme';
+import type { Cycle } from '@/hooks/useCycle';
+
+const FILL = { from: { transform: [{ translateX: '-100%' }] }, to: { transform: [{ translateX: '0%' }] } } as const;
+
+/** One segment a stock. The current one fills as its time runs out, off the JavaScript thread. */
+export function ProgressStrip({ cycle }: { cycle: Cycle }): ReactNode {
+  const reducedMotion = useReducedMotion();
+  const { count, index, turn, durationMs, running, paused } = cycle;
+  const filling = {
+    animationName: FILL,
+    animationDuration: durationMs,
+    animationTimingFunction: 'linear',
+    animationPlayState: running ? 'running' : 'paused',
+  } as const;
+  return (
+    <View aria-hidden style={[styles.strip, { gap: count > 12 ? 2 : 4 }]}>
+      {Array.from({ length: count > 1 ? count : 0 }, (_, segment) => (
+        <View key={segment} style={[styles.segment, segment <= index && styles.reached]}>
+          {segment === index && (
+            <Animated.View
+              key={turn}
+              testID="cycle-progress"
+              style={[styles.fill, paused && styles.paused, !reducedMotion && filling]}
+            />
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', height: 3 },
+  segment: { flex: 1, borderRadius: 2, overflow: 'hidden', backgroundColor: colors.border },
+  reached: { backgroundColor: colors.rule },
+  fill: { flex: 1, backgroundColor: colors.accent },
+  paused: { backgroundColor: colors.caution },
+});

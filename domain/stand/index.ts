@@ -1,0 +1,3 @@
+export * from './burnIn';
+export * from './nextOpening';
+export * from './yearRange';

@@ -1,0 +1,22 @@
+// Text is sized by arithmetic, not by measuring, so that a stock is right in its first frame on every platform.
+
+/** Advance widths in ems: exact for the figure face's digits and signs, generous for everything else. */
+const WIDTHS: [RegExp, number][] = [
+  [/[\d+−]/, 0.647],
+  [/[,.: ]/, 0.28],
+  [/[ijlrtf/()·’]/, 0.4],
+  [/[mwMW%&]/, 1.02],
+  [/[a-z–-]/, 0.62],
+  [/[A-Z]/, 0.76],
+];
+/** Hangul, arrows and the dash. */
+const FULL_WIDTH = 1.05;
+
+function widthInEms(text: string): number {
+  return [...text].reduce((sum, letter) => sum + (WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? FULL_WIDTH), 0);
+}
+
+/** The largest whole font size, up to `largest`, at which every text fits on one line of `width`. */
+export function fitSize(texts: string | string[], width: number, largest: number): number {
+  return Math.floor(Math.min(largest, ...[texts].flat().map((text) => width / widthInEms(text))));
+}
