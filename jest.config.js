@@ -17,7 +17,5 @@ module.exports = {
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
-  // d3 ships only ES modules.
-  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(d3-|')),
   testTimeout: 180_000,
 };

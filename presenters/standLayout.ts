@@ -33,7 +33,7 @@ export function standLayout({ width, height, textScale }: StandRoom): StandLayou
   const reference = REFERENCE[landscape ? 'landscape' : 'portrait'];
   const unit = Math.min(width / reference.width, height / reference.height);
   // Small text follows the system's size as far as the room allows.
-  const boost = clamp(textScale, 1, unit < 0.9 ? 1.05 : 1.25);
+  const boost = clamp(textScale, 1, unit < 0.9 ? 1.05 : landscape ? 1.1 : 1.25);
   const gap = Math.round(unit < 0.9 ? 5 * unit : 10 * unit);
   const heroWidth = landscape ? Math.round(width * 0.58) : width;
   const small = (points: number, least: number): number => Math.round(Math.max(least, points * unit) * boost);
@@ -48,7 +48,7 @@ export function standLayout({ width, height, textScale }: StandRoom): StandLayou
     font: {
       price: Math.floor(
         landscape
-          ? Math.min(heroWidth / 3.6, height * (unit < 0.9 ? 0.22 : 0.3))
+          ? Math.min(heroWidth / 3.6, height * (unit < 0.9 ? 0.22 : 0.29 / boost))
           : Math.min(width / 3.8, height * 0.125),
       ),
       name: Math.round((landscape || unit < 0.9 ? 28 : 33) * unit),

@@ -31,6 +31,7 @@ export function TabBar({ state, navigation, insets, banner }: BottomTabBarProps 
   const t = useMessages(commonMessages);
   return (
     <View role="navigation" style={[styles.dock, { bottom: insets.bottom + space.gap }]}>
+      {banner && <View style={[styles.backing, { bottom: -insets.bottom - space.gap }]} />}
       {banner && (
         <View testID="ad-banner" style={styles.banner}>
           <LocalAdSlot label={t.ad} textColor={colors.secondary} nonPersonalised />
@@ -74,6 +75,8 @@ const styles = StyleSheet.create({
     gap: space.small,
     pointerEvents: 'box-none',
   },
+  // Keeps scrolled text from showing in the gaps around the banner.
+  backing: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.page },
   banner: {
     height: size.banner,
     backgroundColor: colors.inset,

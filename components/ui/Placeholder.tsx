@@ -51,5 +51,5 @@ export function Placeholder({ state, skeleton = cardsSkeleton }: PlaceholderProp
 
 const styles = StyleSheet.create({
   bar: { borderRadius: 6, backgroundColor: colors.border },
-  skeleton: { gap: space.gap },
+  skeleton: { flexGrow: 1, gap: space.gap },
 });

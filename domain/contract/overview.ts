@@ -20,6 +20,8 @@ export const todaySchema = z.object({
   fxPct: figure,
   /** The price that `fxPct` is measured from. It names the move, which can run past midnight. */
   fxBase: figure,
+  fxFetchedAt: orNull(instantSchema),
+  oilFetchedAt: orNull(instantSchema),
   oilClose: figure,
   oilPct: figure,
   oilBase: figure,

@@ -38,6 +38,9 @@ export async function happen(event: () => unknown) {
 /** Starts the real app from its routes, cold. A second call is a restart. */
 export async function launch(path = '/') {
   quit();
+  // Reanimated's last clean-up must not run in the new process.
+  await jest.advanceTimersByTimeAsync(0);
+  quit();
   // Loading the testing library restarts the fake clock.
   const time = Date.now();
   jest.requireActual('@testing-library/react-native');

@@ -16,7 +16,7 @@ function newDevice() {
     haptics: 0,
     /** How far the device's clock is ahead of the relay's. */
     clockError: 0,
-    relay: createStandIn(() => Date.now() - state.clockError),
+    relay: createStandIn(() => Date.now() - device.clockError),
   };
   return state;
 }
