@@ -20,6 +20,7 @@ export const todaySchema = z.object({
   fxPct: figure,
   /** The price that `fxPct` is measured from. It names the move, which can run past midnight. */
   fxBase: figure,
+  /** Alerts go by the age of their own figure, whatever the other sources do. */
   fxFetchedAt: orNull(instantSchema),
   oilFetchedAt: orNull(instantSchema),
   oilClose: figure,

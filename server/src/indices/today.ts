@@ -18,8 +18,6 @@ import { present, readingFromCloses, type Readings, type UsReadings } from './re
 import { isOvertaken } from './sessions';
 
 type Maybe<T> = Held<T> | undefined;
-/** Alerts go by the age of their own figure, whatever the other sources do. */
-type Brief = TodayBrief & Record<'fxFetchedAt' | 'oilFetchedAt', string | null>;
 
 /** Only from a bar that was read after its session had ended. */
 function kospiPivot(bars: Maybe<DailyBar[]>, now: number): Pivot | null {
@@ -60,7 +58,7 @@ type Inputs = [
   oil: Maybe<Reading | null>,
 ];
 
-function assemble(now: number, ...[kospi, bars, turnover, usIndices, usStocks, heldFx, heldOil]: Inputs): Brief {
+function assemble(now: number, ...[kospi, bars, turnover, usIndices, usStocks, heldFx, heldOil]: Inputs): TodayBrief {
   // The score, FX and oil carry no date but the brief's, so they are left out once a newer session has begun.
   const current = (market: 'us' | 'fx' | 'oil', held: Maybe<Reading>): Maybe<Reading> =>
     held && !isOvertaken(market, held.fetchedAt, now) ? held : undefined;
