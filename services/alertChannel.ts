@@ -1,4 +1,5 @@
-import { movesIn, type Alert, type AlertBrief } from '@/domain/alerts';
+import { movesIn, type Alert } from '@/domain/alerts';
+import type { TodayBrief } from '@/domain/contract';
 import { kstIso } from '@/domain/time';
 import { notifications } from '@/integrations/notifications';
 
@@ -23,7 +24,7 @@ const LOCAL_TOKEN = 'local';
 
 const listeners = new Set<AlertListener>();
 
-async function examine({ data, sample }: Reply<AlertBrief>): Promise<void> {
+async function examine({ data, sample }: Reply<TodayBrief>): Promise<void> {
   const thresholds = await alertThresholds.load();
   const at = now();
   const moves = movesIn(data, at);

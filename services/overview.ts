@@ -1,5 +1,4 @@
-import { alertBriefSchema, type AlertBrief } from '@/domain/alerts';
-import { flowsSchema, type Flows } from '@/domain/contract';
+import { flowsSchema, todaySchema, type Flows, type TodayBrief } from '@/domain/contract';
 import { nextOverviewRefresh } from '@/domain/overview';
 
 import { createObservable } from './observable';
@@ -7,13 +6,13 @@ import type { Resource } from './queryClient';
 import { askRelay, type Reply } from './relay';
 
 /** The last brief that came from the relay in this run. A saved one never passes through here. */
-export const receivedBrief = createObservable<Reply<AlertBrief> | null>(null);
+export const receivedBrief = createObservable<Reply<TodayBrief> | null>(null);
 
-export const todayResource: Resource<AlertBrief> = {
+export const todayResource: Resource<TodayBrief> = {
   name: 'today',
-  schema: alertBriefSchema,
+  schema: todaySchema,
   async load() {
-    const reply = await askRelay('/today', alertBriefSchema);
+    const reply = await askRelay('/today', todaySchema);
     receivedBrief.set(reply);
     return reply;
   },

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { instantSchema, orNull, todaySchema } from '@/domain/contract';
+import { instantSchema, type TodayBrief } from '@/domain/contract';
 import { isStale } from '@/domain/overview';
 import { DAY, kstDate, kstIso } from '@/domain/time';
 
@@ -26,13 +26,6 @@ type Firing = z.infer<typeof firingSchema>;
 export const alertHistorySchema = z.object({ OIL: z.optional(firingSchema), FX: z.optional(firingSchema) });
 export type AlertHistory = z.infer<typeof alertHistorySchema>;
 
-/** The brief's own `fetchedAt` is its oldest read, so by that alone a dead US source would silence both alerts. */
-export const alertBriefSchema = z.extend(todaySchema, {
-  oilFetchedAt: orNull(instantSchema),
-  fxFetchedAt: orNull(instantSchema),
-});
-export type AlertBrief = z.infer<typeof alertBriefSchema>;
-
 /** A day's change in oil or the exchange rate. */
 export interface Move extends Pick<Alert, 'kind' | 'pct' | 'price'> {
   /** The price that it is measured from. The portal carries a move past midnight, so this names it, not the date. */
@@ -45,7 +38,7 @@ const LONGEST_MOVE = 10 * DAY;
 const BASE_TOLERANCE = 1e-4;
 
 /** The moves that a brief can vouch for at `now`. */
-export function movesIn(brief: AlertBrief, now: number): Move[] {
+export function movesIn(brief: TodayBrief, now: number): Move[] {
   const figures = [
     { kind: 'OIL', pct: brief.oilPct, price: brief.oilClose, base: brief.oilBase, readAt: brief.oilFetchedAt },
     { kind: 'FX', pct: brief.fxPct, price: brief.fxClose, base: brief.fxBase, readAt: brief.fxFetchedAt },

@@ -1,15 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import {
-  alertBriefSchema,
-  dueMoves,
-  movesIn,
-  parseThreshold,
-  withFired,
-  type AlertHistory,
-  type Move,
-} from '@/domain/alerts';
+import { dueMoves, movesIn, parseThreshold, withFired, type AlertHistory, type Move } from '@/domain/alerts';
+import { todaySchema } from '@/domain/contract';
 import { DAY, HOUR, kstDate, kstInstant, kstIso, MINUTE } from '@/domain/time';
 import { presentAlert } from '@/presenters/alert';
 
@@ -17,7 +10,7 @@ const NOW = kstInstant('2026-09-30', '10:15');
 const DEFAULTS = { OIL: 2, FX: 1 };
 
 const fx = (pct: number, base: number | null = 1365): Move => ({ kind: 'FX', pct, price: null, base });
-const briefOf = (fields: object) => alertBriefSchema.parse({ date: '2026-09-30', fetchedAt: kstIso(NOW), ...fields });
+const briefOf = (fields: object) => todaySchema.parse({ date: '2026-09-30', fetchedAt: kstIso(NOW), ...fields });
 const fires = (move: Move, history: AlertHistory = {}, at = NOW) => dueMoves([move], DEFAULTS, history, at).length > 0;
 
 describe('when an alert fires', () => {
