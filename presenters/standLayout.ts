@@ -31,9 +31,11 @@ const REFERENCE = { portrait: { width: 358, height: 720 }, landscape: { width: 7
 export function standLayout({ width, height, textScale }: StandRoom): StandLayout {
   const landscape = width > height;
   const reference = REFERENCE[landscape ? 'landscape' : 'portrait'];
-  const unit = Math.min(width / reference.width, height / reference.height);
+  // A tablet is squarer than a phone, so upright it scales by less, to leave the ladder its room.
+  const tallest = landscape ? Infinity : Math.max(0.95, height / 830);
+  const unit = Math.min(width / reference.width, height / reference.height, tallest);
   // Small text follows the system's size as far as the room allows.
-  const boost = clamp(textScale, 1, unit < 0.9 ? 1.05 : landscape ? 1.1 : 1.25);
+  const boost = clamp(textScale, 1, unit < 0.9 ? 1.05 : landscape ? 1.1 : 1.15);
   const gap = Math.round(unit < 0.9 ? 5 * unit : 10 * unit);
   const heroWidth = landscape ? Math.round(width * 0.58) : width;
   const small = (points: number, least: number): number => Math.round(Math.max(least, points * unit) * boost);

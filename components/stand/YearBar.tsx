@@ -8,22 +8,24 @@ import { useMessages } from '@/contexts/language';
 import { standMessages } from '@/locales/stand';
 import type { StandText } from '@/presenters/stand';
 import type { StandLayout } from '@/presenters/standLayout';
+import { fitSize } from '@/presenters/textFit';
 
 import { Sized } from './Sized';
 import { glide, shared } from './styles';
 
-export function YearBar({ text, layout: { font } }: { text: StandText; layout: StandLayout }): ReactNode {
+export function YearBar({ text, layout: { font, sideWidth } }: { text: StandText; layout: StandLayout }): ReactNode {
   const t = useMessages(standMessages);
   const reducedMotion = useReducedMotion();
   const { position, percent, low, high, extreme } = text.year;
   const dot = font.label;
+  const labelSize = fitSize(`${t.yearPosition}${extreme ?? ''}${percent}`, sideWidth - 36, font.label);
   return (
     <View accessible testID="year-bar">
       <View style={[shared.row, { height: Math.round(font.label * 1.4) + 4 }]}>
-        <Sized size={font.label} tone="secondary">
+        <Sized size={labelSize} tone="secondary">
           {t.yearPosition}
         </Sized>
-        {extreme && <Badge label={extreme} tone="caution" fontSize={font.label} />}
+        {extreme && <Badge label={extreme} tone="caution" fontSize={labelSize} />}
         <View style={shared.fill} />
         <Sized figure size={font.value}>
           {percent}
