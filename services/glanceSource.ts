@@ -5,9 +5,8 @@ import { presentGlance, type Surface } from '@/presenters/glance';
 
 import { clockOffset, now } from './clock';
 import { languageFor, languagePreference } from './languagePreference';
-import { keyOf, queryClient } from './queryClient';
 import { quotesResource } from './quotes';
-import { heldReply, refresh, resourceOptions } from './resources';
+import { heldReply, isDue, refresh } from './resources';
 import { restoreReplies } from './savedReplies';
 import { storageProblems } from './storageProblems';
 import { watchlist } from './watchlist';
@@ -30,17 +29,6 @@ export function glanceOf(surface: Surface, stocks: Watchlist): Glance {
   return presentGlance({ surface, stocks, quotes, sample, now: now(), language: glanceLanguage() });
 }
 
-/** Goes by the screens' own pace and back-off, so it adds no request while one of them is polling. */
 export async function refreshQuotesIfDue(): Promise<void> {
-  const { refetchOnMount: verdict } = resourceOptions(quotesResource);
-  const query = queryClient.getQueryCache().find({ queryKey: keyOf(quotesResource) });
-  const due = !query || (typeof verdict === 'function' && verdict(query as never) === 'always');
-  if (due) await refresh(quotesResource);
-}
-
-export function onQuotes(listener: () => void): void {
-  queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.query.queryKey[0] !== quotesResource.name) return;
-    if (event.action.type === 'success' || event.action.type === 'error') listener();
-  });
+  if (isDue(quotesResource)) await refresh(quotesResource);
 }

@@ -46,6 +46,12 @@ function dueIn<Data>(resource: Resource<Data>, id: string, state: QueryState<Rep
   return resource.refreshAt(state.data) - now();
 }
 
+/** Goes by the screens' own pace and back-off, so a task that asks first adds no request while one is polling. */
+export function isDue<Data>(resource: Resource<Data>, id = ''): boolean {
+  const state = queryClient.getQueryState<Reply<Data>>(keyOf(resource, id));
+  return !state || dueIn(resource, id, state) <= 0;
+}
+
 type ResourceOptions<Data> = UseQueryOptions<Reply<Data>, Error, Reply<Data>, [string, string]>;
 
 /** The wait is worked out from the shared query, so any number of observers make one request a tick. */

@@ -17,7 +17,8 @@ async function loadParts(): Promise<void> {
     if (parts.get()) return;
     parts.set(loaded);
     loaded.startAppWideWork();
-  } catch {
+  } catch (error) {
+    console.error(error);
     failed.set(true);
   }
 }

@@ -66,12 +66,16 @@ function findPhase(at: number): MarketPhase {
     : { session: 'CLOSED', start: latest.end, end: next.start, latest, next };
 }
 
-let lastPhase: MarketPhase | undefined;
+const REMEMBERED_PHASES = 8;
+let recentPhases: MarketPhase[] = [];
 
-/** Asked on every request and tick, so the last answer is reused while it holds. */
+/** Asked on every request and tick, about now and the times around it, so recent answers are reused. */
 export function phaseAt(at: number): MarketPhase {
-  if (!lastPhase || at < lastPhase.start || at >= lastPhase.end) lastPhase = findPhase(at);
-  return lastPhase;
+  const known = recentPhases.find(({ start, end }) => start <= at && at < end);
+  if (known) return known;
+  const phase = findPhase(at);
+  recentPhases = [phase, ...recentPhases].slice(0, REMEMBERED_PHASES);
+  return phase;
 }
 
 export function sessionAt(at: number): Session {
