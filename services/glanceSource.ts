@@ -5,6 +5,7 @@ import { presentGlance, type Surface } from '@/presenters/glance';
 
 import { clockOffset, now } from './clock';
 import { languageFor, languagePreference } from './languagePreference';
+import { queryClient } from './queryClient';
 import { quotesResource } from './quotes';
 import { heldReply, isDue, refresh } from './resources';
 import { restoreReplies } from './savedReplies';
@@ -31,4 +32,11 @@ export function glanceOf(surface: Surface, stocks: Watchlist): Glance {
 
 export async function refreshQuotesIfDue(): Promise<void> {
   if (isDue(quotesResource)) await refresh(quotesResource);
+}
+
+export function onQuotes(listener: () => void): void {
+  queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.query.queryKey[0] !== quotesResource.name) return;
+    if (event.action.type === 'success' || event.action.type === 'error') listener();
+  });
 }
