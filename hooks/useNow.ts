@@ -1,7 +1,7 @@
 import { useEffect, useReducer } from 'react';
 
 import { phaseAt } from '@/domain/market';
-import { DAY, kstDate, kstInstant } from '@/domain/time';
+import { DAY, kstMidnight } from '@/domain/time';
 import { clockOffset, now } from '@/services/clock';
 
 import { useValue } from './useValue';
@@ -16,7 +16,7 @@ export function useNow(deadlines: number[] = []): number {
   const visible = useVisible();
   const offset = useValue(clockOffset);
   const time = now();
-  const midnight = kstInstant(kstDate(time)) + DAY;
+  const midnight = kstMidnight(time) + DAY;
   const wakeAt = Math.min(phaseAt(time).end, midnight, ...deadlines.filter((deadline) => deadline > time));
 
   useEffect(() => {

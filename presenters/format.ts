@@ -1,6 +1,6 @@
 import type { Language } from '@/domain/contract';
 import { roundTo } from '@/domain/numbers';
-import { calendarDay, formatKst, kstDate, type IsoDate } from '@/domain/time';
+import { calendarDay, formatKst, kstMidnight, type IsoDate } from '@/domain/time';
 import { commonMessages } from '@/locales/common';
 
 export const MISSING = '—';
@@ -66,5 +66,5 @@ export function formatWeekday(date: IsoDate, language: Language): string {
 
 /** A KST time, with its date when that is not today: `10:15` or `9/29 20:00`. */
 export function formatStamp(at: number, now: number, pattern = 'HH:mm'): string {
-  return formatKst(at, kstDate(at) === kstDate(now) ? pattern : `M/D ${pattern}`);
+  return formatKst(at, kstMidnight(at) === kstMidnight(now) ? pattern : `M/D ${pattern}`);
 }

@@ -3,7 +3,7 @@ import { colors } from '@/constants/theme';
 import type { Language, Quote } from '@/domain/contract';
 import { isDelayed, readTime } from '@/domain/freshness';
 import { cardDelayedFrom, changesOf, widgetDelayedFrom, type Glance, type GlanceRow, type Look } from '@/domain/glance';
-import { DAY, kstDate, kstInstant } from '@/domain/time';
+import { DAY, kstMidnight } from '@/domain/time';
 import { commonMessages } from '@/locales/common';
 import { quoteMessages } from '@/locales/quote';
 import { watchlistMessages } from '@/locales/watchlist';
@@ -15,18 +15,21 @@ export type Surface = 'widget' | 'picture' | 'card';
 
 type Named = Parameters<typeof presentQuote>[0];
 
-export interface GlanceInput {
+interface RowInput {
   surface: Surface;
-  stocks: Named[];
   quotes: Record<string, Quote | undefined>;
   sample: boolean;
   now: number;
   language: Language;
 }
 
+export interface GlanceInput extends RowInput {
+  stocks: Named[];
+}
+
 const ANOTHER_DAY = 0;
 
-function delayedFrom(quote: Quote | undefined, { surface, now }: GlanceInput): number {
+function delayedFrom(quote: Quote | undefined, { surface, now }: RowInput): number {
   if (!quote) return Infinity;
   const readAt = readTime(quote);
   // A read with no time, or from the future, is delayed from the start.
@@ -34,7 +37,7 @@ function delayedFrom(quote: Quote | undefined, { surface, now }: GlanceInput): n
   return surface === 'card' ? cardDelayedFrom(readAt, now) : widgetDelayedFrom(readAt);
 }
 
-function lookAt(at: number, stock: Named, delayed: boolean, input: GlanceInput): Look {
+function lookAt(at: number, stock: Named, delayed: boolean, input: RowInput): Look {
   const { surface, quotes, now, language } = input;
   const quote = quotes[stock.code];
   const t = quoteMessages[language];
@@ -58,11 +61,11 @@ function lookAt(at: number, stock: Named, delayed: boolean, input: GlanceInput):
   };
 }
 
-function presentRow(stock: Named, input: GlanceInput): GlanceRow {
+export function presentRow(stock: Named, input: RowInput): GlanceRow {
   const { quotes, sample, now, language } = input;
   const quote = quotes[stock.code];
   const limit = delayedFrom(quote, input);
-  const midnight = kstInstant(kstDate(now)) + DAY;
+  const midnight = kstMidnight(now) + DAY;
   const later = [...new Set([limit, midnight])].filter((at) => at > now && at < Infinity).sort((a, b) => a - b);
   const looks = [now, ...later].map((at) => lookAt(at, stock, at >= limit, input));
   return {

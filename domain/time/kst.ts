@@ -23,6 +23,11 @@ export function kstDate(at: number): IsoDate {
   return kstIso(at).slice(0, 10);
 }
 
+/** The start of the KST day that `at` is in. */
+export function kstMidnight(at: number): number {
+  return Math.floor((at + KST_OFFSET) / DAY) * DAY - KST_OFFSET;
+}
+
 /** `2026-09-15T16:05:14+09:00`, rounded down to the second. */
 export function kstIso(at: number): string {
   return `${new Date(at + KST_OFFSET).toISOString().slice(0, 19)}+09:00`;

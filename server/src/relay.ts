@@ -13,7 +13,6 @@ import { addOpenApi } from './http/openapi';
 import { pivotRoute } from './http/pivot';
 import { quoteRoute } from './http/quote';
 import { addRateLimit } from './http/rateLimit';
-import { GZIP_FROM_BYTES } from './http/send';
 import { widgetRoute } from './http/widget';
 import { indices } from './indices';
 import { news } from './news';
@@ -46,11 +45,6 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
   try {
     await addCommonHeaders(app, context);
     await addRateLimit(app, context);
-    await app.register(import('@fastify/compress'), {
-      encodings: ['gzip'],
-      threshold: GZIP_FROM_BYTES,
-      globalDecompression: false,
-    });
     await addOpenApi(app);
     for (const feature of FEATURES) await app.register(feature, { context });
   } catch (error) {

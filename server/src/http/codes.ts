@@ -7,11 +7,18 @@ const CODE_AND_COMMA = 7;
 /** Room for a full list with spaces and repeats. */
 const LONGEST_LIST = 1000;
 
+/** Several times faster than `split`. */
+function cutCleanList(list: string): string[] {
+  const codes: string[] = [];
+  for (let at = 0; at < list.length; at += CODE_AND_COMMA) codes.push(list.slice(at, at + CODE_AND_COMMA - 1));
+  return codes;
+}
+
 /** The codes, or what is wrong with the list. */
 function readCodes(list: string, most: number): string[] | string {
   const tooMany = `give at most ${most === 1 ? 'one code' : `${most} codes`}`;
   if (list.length > LONGEST_LIST) return `is too long: ${tooMany}`;
-  if (list.length < most * CODE_AND_COMMA && CLEAN_LIST.test(list)) return list.split(',');
+  if (list.length < most * CODE_AND_COMMA && CLEAN_LIST.test(list)) return cutCleanList(list);
   const typed = list
     .normalize('NFKC')
     .split(',')

@@ -13,5 +13,5 @@ export const pivotRoute: RelayPlugin = async (app, { context: { stockPivots } })
     response: { 200: pivotSchema, 404: errorSchema, ...errorResponses },
   };
 
-  app.get('/pivot', { schema, compress: false }, (request) => stockPivots(request.query.code[0]!));
+  app.get('/pivot', { schema }, (request) => stockPivots(request.query.code[0]!));
 };

@@ -1,23 +1,13 @@
 import { createHash } from 'node:crypto';
-import { gzipSync, type ZlibOptions } from 'node:zlib';
+import { gzipSync } from 'node:zlib';
 
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
+import { gzip } from './gzip';
+
 export const JSON_TYPE = 'application/json; charset=utf-8';
 /** Below this, gzip saves less than a packet. */
-export const GZIP_FROM_BYTES = 1024;
-
-/** A phone on a stand pays for every byte, all day. So the quick gzip is only for a relay that is busy. */
-const TIGHT_GZIPS_A_SECOND = 200;
-const TIGHT_GZIP = { level: 6 };
-const QUICK_GZIP = { level: 1, windowBits: 14, memLevel: 7, chunkSize: 4000 };
-let gzips = { second: 0, count: 0 };
-
-function gzipOptions(): ZlibOptions {
-  const second = Math.floor(performance.now() / 1000);
-  if (second !== gzips.second) gzips = { second, count: 0 };
-  return ++gzips.count > TIGHT_GZIPS_A_SECOND ? QUICK_GZIP : TIGHT_GZIP;
-}
+const GZIP_FROM_BYTES = 1024;
 
 interface Encoded {
   plain: Buffer;
@@ -27,7 +17,7 @@ interface Encoded {
 
 const encodings = new WeakMap<object, Encoded>();
 
-export function acceptsGzip(request: FastifyRequest): boolean {
+function acceptsGzip(request: FastifyRequest): boolean {
   return /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i.test(request.headers['accept-encoding'] ?? '');
 }
 
@@ -55,5 +45,5 @@ export function sendCached(reply: FastifyReply, value: object): FastifyReply {
 export function sendOnce(reply: FastifyReply, json: Buffer): void {
   reply.header('content-type', JSON_TYPE);
   if (json.length < GZIP_FROM_BYTES || !acceptsGzip(reply.request)) reply.send(json);
-  else reply.header('content-encoding', 'gzip').send(gzipSync(json, gzipOptions()));
+  else gzip(json, (packed) => reply.header('content-encoding', 'gzip').send(packed));
 }

@@ -1,15 +1,19 @@
 import * as z from 'zod/mini';
 
-import { LANGUAGES } from '@/domain/contract';
-import { WIDGET_ROWS, widgetReplySchema } from '@/domain/glance';
-import { presentGlance } from '@/presenters/glance';
+import { LANGUAGES, type Language, type Quote } from '@/domain/contract';
+import { changesOf, WIDGET_ROWS, widgetReplySchema, type GlanceRow } from '@/domain/glance';
+import { presentRow } from '@/presenters/glance';
 
 import type { RelayPlugin } from '../context';
 import { codesParameter } from './codes';
 import { errorResponses } from './errors';
-import { sendOnce } from './send';
+import { sendJoined } from './sendJoined';
 
-export const widgetRoute: RelayPlugin = async (app, { context }) => {
+const OPEN = Buffer.from('{"rows":[');
+
+type FinishedRow = GlanceRow & { json: Buffer };
+
+export const widgetRoute: RelayPlugin = async (app, { context: { clock, listing, quotes, settings } }) => {
   const schema = {
     summary: 'Finished text for the iOS widget; a stock with no quote is left out, so the widget keeps its last one',
     querystring: z.object({
@@ -19,17 +23,25 @@ export const widgetRoute: RelayPlugin = async (app, { context }) => {
     response: { 200: widgetReplySchema, ...errorResponses },
   };
 
-  app.get('/widget', { schema, compress: false }, async ({ query }, reply) => {
-    const quotes = await context.quotes.get(query.codes);
-    const { rows, changes } = presentGlance({
-      surface: 'widget',
-      stocks: quotes.map(({ code }) => ({ code, name: context.listing.find(code)?.name ?? code })),
-      quotes: Object.fromEntries(quotes.map((quote) => [quote.code, quote])),
-      sample: context.settings.sample,
-      now: context.clock.now(),
-      language: query.lang,
-    });
-    sendOnce(reply, Buffer.from(JSON.stringify({ rows, changes })));
+  // A row carries its own future, so it holds for as long as the quote's bytes are reused.
+  const finished = { ko: new WeakMap<Buffer, FinishedRow>(), en: new WeakMap<Buffer, FinishedRow>() };
+
+  function finishRow(bytes: Buffer, language: Language): FinishedRow {
+    const quote = JSON.parse(bytes.toString()) as Quote;
+    const { code } = quote;
+    const row = presentRow(
+      { code, name: listing.find(code)?.name ?? code },
+      { surface: 'widget', quotes: { [code]: quote }, sample: settings.sample, now: clock.now(), language },
+    );
+    const finishedRow = { ...row, json: Buffer.from(JSON.stringify(row)) };
+    finished[language].set(bytes, finishedRow);
+    return finishedRow;
+  }
+
+  app.get('/widget', { schema }, async ({ query: { codes, lang } }, reply) => {
+    const rows = (await quotes.serve(codes)).map((bytes) => finished[lang].get(bytes) ?? finishRow(bytes, lang));
+    const values = rows.map(({ json }) => json);
+    sendJoined(reply, OPEN, values, Buffer.from(`],"changes":[${changesOf(rows)}]}`));
     return reply;
   });
 };

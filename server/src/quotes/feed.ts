@@ -90,15 +90,15 @@ export function createQuoteFeed(plumbing: Plumbing, listing: Listing): QuoteFeed
 
   return {
     watch(codes, now) {
-      const watches: Watch[] = [];
+      // Two passes, so that the processor can fetch the watches from memory side by side.
+      const watches = codes.map((code) => known.get(numberOf(code)) ?? add(code));
       requests += 1;
-      for (const code of codes) {
-        const watch = known.get(numberOf(code)) ?? add(code);
-        if (watch.request !== requests) watches.push(watch);
+      return watches.filter((watch) => {
+        const isRepeat = watch.request === requests;
         watch.request = requests;
         watch.askedAt = now;
-      }
-      return watches;
+        return !isRepeat;
+      });
     },
     areReady,
     untilReady,

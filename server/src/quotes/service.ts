@@ -1,4 +1,3 @@
-import type { Quote } from '@/domain/contract';
 import { phaseAt } from '@/domain/market';
 import { SECOND } from '@/domain/time';
 
@@ -15,10 +14,12 @@ const REUSE_FOR = 5 * SECOND;
 /** The same for a quote that is already too old, as in an outage. */
 const REUSE_OLD_FOR = SECOND / 2;
 
-/** Quotes come in the order asked, without unknown codes. Both throw a 503 when the source fails and nothing is held. */
+/** Quotes come in the order asked, without unknown codes. It throws a 503 when the source fails and nothing is held. */
 export interface QuoteService {
-  get(codes: string[]): Promise<Quote[]>;
-  /** Each quote as UTF-8 JSON. No promise when nothing has to be waited for, which is nearly always. */
+  /**
+   * Each quote as UTF-8 JSON, in the same buffer for as long as it stands, which is 5 s at most. No promise when
+   * nothing has to be waited for, which is nearly always.
+   */
   serve(codes: string[]): Buffer[] | Promise<Buffer[]>;
 }
 
@@ -77,5 +78,5 @@ export function createQuoteService(
       .then(() => withDetails(watches, clock.now(), Math.min(WAIT_FOR_DETAILS, deadline - performance.now())));
   }
 
-  return { serve, get: async (codes) => (await serve(codes)).map((json) => JSON.parse(json.toString()) as Quote) };
+  return { serve };
 }
