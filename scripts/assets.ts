@@ -7,10 +7,16 @@ import { colors, FIGURE_FONT } from '@/constants/theme';
 
 import { chromiumOptions } from './chromium';
 
-// `npm run assets`: redraws the icons and cuts the figure face down to the characters that figures use.
+// `npm run assets`: redraws the app's icon, and cuts the figure face and the icon font down to what is used.
 
 const INTER = 'node_modules/@expo-google-fonts/inter';
 const FIGURE_CHARACTERS = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ .,:%/+-−–—·▲▼()$';
+
+const VECTOR_ICONS = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';
+const ICON_NAMES =
+  `angle-down angle-left angle-right angle-up arrow-left bars bell bolt chain-broken check chevron-right clock-o
+  close cog desktop exchange exclamation-circle external-link hourglass-o info-circle line-chart minus
+  newspaper-o pause play plug plus search star star-o sun-o times-circle wifi`.split(/\s+/);
 
 /** A rising arrow on a pivot ladder. */
 function mark({
@@ -37,7 +43,19 @@ const IMAGES = [
   { name: 'notification', size: 96, svg: mark({ arrow: 'white', rung: 'white', scale: 1.4 }) },
 ];
 
+async function cutIconFont(): Promise<void> {
+  const all = JSON.parse(await readFile(`${VECTOR_ICONS}/glyphmaps/FontAwesome.json`, 'utf8')) as Record<
+    string,
+    number
+  >;
+  const glyphs = Object.fromEntries(ICON_NAMES.map((name) => [name, all[name]!]));
+  const face = await readFile(`${VECTOR_ICONS}/Fonts/FontAwesome.ttf`);
+  await writeFile('assets/fonts/Icons.ttf', await subsetFont(face, String.fromCodePoint(...Object.values(glyphs))));
+  await writeFile('assets/fonts/Icons.json', `${JSON.stringify(glyphs, null, 2)}\n`);
+}
+
 async function main(): Promise<void> {
+  await cutIconFont();
   const face = await readFile(`${INTER}/700Bold/Inter_700Bold.ttf`);
   await writeFile(`assets/fonts/${FIGURE_FONT}.ttf`, await subsetFont(face, FIGURE_CHARACTERS));
   await copyFile(`${INTER}/LICENSE_FONT`, 'assets/fonts/OFL.txt');

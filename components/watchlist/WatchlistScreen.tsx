@@ -19,25 +19,14 @@ import { presentQuote } from '@/presenters/quote';
 import { moveStock, removeStock, restoreStock, watchlist } from '@/services/watchlist';
 
 import { AddFirstStock } from './AddFirstStock';
-import { QuoteRow, type RowActions, type RowsProps } from './QuoteRow';
+import { PlainRows } from './PlainRows';
+import type { RowActions } from './QuoteRow';
 
 const MESSAGE_TIME = 8 * SECOND;
 
 interface Message {
   text: string;
   action?: { label: string; onPress: () => void };
-}
-
-/** The same rows without gestures, drawn while the gesture code loads. */
-function PlainRows({ rows, actions, onRefresh, footer }: RowsProps): ReactNode {
-  return (
-    <ScreenScroll onRefresh={onRefresh}>
-      {rows.map((row, index) => (
-        <QuoteRow key={row.code} row={row} index={index} actions={actions} />
-      ))}
-      {footer}
-    </ScreenScroll>
-  );
 }
 
 export function WatchlistScreen(): ReactNode {
