@@ -23,13 +23,14 @@ export const colors = {
   glassEdge: '#FFFFFF1A',
 } as const;
 
-export type Tone = 'text' | 'secondary' | 'accent' | 'onAccent' | 'up' | 'down' | 'flat' | 'caution';
+export const TONES = ['text', 'secondary', 'accent', 'onAccent', 'up', 'down', 'flat', 'caution'] as const;
+export type Tone = (typeof TONES)[number];
 
 export const radius = { badge: 6, input: 8, control: 10, card: 12, tabBar: 22 } as const;
 
 export const space = { tight: 4, small: 8, gap: 10, card: 14, gutter: 16 } as const;
 
-export const size = { target: 44, column: 720, tabBar: 64, banner: 50 } as const;
+export const size = { target: 44, column: 720, header: 58, tabBar: 64, banner: 50 } as const;
 
 export const typeScale = {
   hero: { fontSize: 34, lineHeight: 41, fontWeight: '800' },

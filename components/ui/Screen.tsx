@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   rule: { borderBottomWidth: 1, borderBottomColor: colors.border },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center', paddingHorizontal: space.gutter },
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: 58, paddingRight: space.tight },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: size.header, paddingRight: space.tight },
   back: { marginLeft: -12 },
   titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.small },
   // With the empty first child, the gap opens only above a notice that is there.
