@@ -23,7 +23,7 @@ export const commonMessages = defineMessages(
       READ_FAILED: (what: string) => `저장된 ${what}을 열지 못했습니다. 저장된 내용은 그대로 있습니다.`,
       WRITE_FAILED: (what: string) => `${what}을 저장하지 못했습니다. 저장 공간을 확인하고 다시 시도하세요.`,
     },
-    stored: { watchlist: '관심종목', settings: '설정' },
+    stored: { watchlist: '관심종목', settings: '설정', alerts: '알림 기록' },
     weekdays: ['일', '월', '화', '수', '목', '금', '토'],
     /** Each step up the scale: the value from which it applies, its divisor, decimal places and suffix. */
     volumeUnits: [
@@ -52,7 +52,7 @@ export const commonMessages = defineMessages(
       READ_FAILED: (what) => `Your saved ${what} couldn’t be opened. Nothing has been overwritten.`,
       WRITE_FAILED: (what) => `Your ${what} couldn’t be saved. Free some storage and retry.`,
     },
-    stored: { watchlist: 'watchlist', settings: 'settings' },
+    stored: { watchlist: 'watchlist', settings: 'settings', alerts: 'alert history' },
     weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
     volumeUnits: [
       { from: 1e9, unit: 1e9, places: 2, suffix: 'B' },

@@ -19,7 +19,7 @@ function createHistory(key: string): Claim {
     version: 1,
     schema: alertHistorySchema,
     fallback: null,
-    subject: 'settings',
+    subject: 'alerts',
   });
 
   return async (moves, thresholds, now) => {

@@ -2,7 +2,7 @@ import { createObservable } from './observable';
 
 export interface StorageProblem {
   key: string;
-  subject: 'watchlist' | 'settings';
+  subject: 'watchlist' | 'settings' | 'alerts';
   kind: 'UNREADABLE' | 'NEWER' | 'READ_FAILED' | 'WRITE_FAILED';
   /** Present when trying again can help. */
   retry?: () => void;

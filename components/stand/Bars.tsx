@@ -7,6 +7,7 @@ import { colors, radius, size, space } from '@/constants/theme';
 import { useMessages } from '@/contexts/language';
 import type { Cycle } from '@/hooks/useCycle';
 import { commonMessages } from '@/locales/common';
+import { quoteMessages } from '@/locales/quote';
 import { standMessages } from '@/locales/stand';
 import type { StandText } from '@/presenters/stand';
 import type { StandLayout } from '@/presenters/standLayout';
@@ -46,9 +47,10 @@ export function TopBar({
   onClose,
 }: BarProps & { text: StandText; onClose: () => void }): ReactNode {
   const t = useMessages(standMessages);
+  const { delayed } = useMessages(quoteMessages);
   const { landscape, width, font } = layout;
   const room = width - (landscape ? 4 : 2) * size.target - (text.delayed ? 28 : 8);
-  const fontSize = fitSize(`${text.sessionLabel}${text.delayed ? 'Delayed' : ''}${text.time}`, room, font.label + 1);
+  const fontSize = fitSize(`${text.sessionLabel}${text.delayed ? delayed : ''}${text.time}`, room, font.label + 1);
   return (
     <View style={[styles.bar, styles.outdentRight]}>
       <View style={[shared.row, shared.fill, styles.status]}>

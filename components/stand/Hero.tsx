@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
+import { Badge, badgeHeight } from '@/components/ui/Badge';
 import { space } from '@/constants/theme';
 import type { StandText } from '@/presenters/stand';
 import { LINE_HEIGHT, PRICE_LINE_HEIGHT, type StandLayout } from '@/presenters/standLayout';
@@ -44,7 +44,7 @@ export function Hero({ text, flags, layout: { heroWidth, nameBox, font } }: Hero
           {text.name}
         </Sized>
       </View>
-      <View style={[shared.row, styles.wrap, { minHeight: Math.round(font.label * 1.4) + 4 }]}>
+      <View style={[shared.row, styles.wrap, { minHeight: badgeHeight(font.label) }]}>
         <Sized figure size={font.label} tone="secondary">
           {text.code}
         </Sized>

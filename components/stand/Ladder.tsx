@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { colors, radius, space } from '@/constants/theme';
+import { clamp } from '@/domain/numbers';
 import type { LadderText } from '@/presenters/ladder';
 import type { StandText } from '@/presenters/stand';
 import { LINE_HEIGHT, type StandLayout } from '@/presenters/standLayout';
@@ -17,7 +18,7 @@ const TOTAL = 4 + 2 * END_BAND;
 
 /** How far down the ladder a height (S2 is 0, R2 is 4, the ends are −1 and 5) lies. */
 function depthOf(height: number): number {
-  const rungs = Math.min(4, Math.max(0, height));
+  const rungs = clamp(height, 0, 4);
   return ((4 + END_BAND - rungs - (height - rungs) * END_BAND) / TOTAL) * 100;
 }
 
@@ -73,7 +74,7 @@ function Rungs({ ladder: { rungs, place }, text, layout: { font } }: LadderProps
             styles.marker,
             track,
             // Beyond the ends it keeps to the inner half of the band, where it still fits.
-            { top: `${depthOf((place.height + Math.min(4, Math.max(0, place.height))) / 2)}%` },
+            { top: `${depthOf((place.height + clamp(place.height, 0, 4)) / 2)}%` },
             { marginTop: -Math.round(font.label * LINE_HEIGHT) / 2 - 1 },
             glide('top', reducedMotion),
           ]}

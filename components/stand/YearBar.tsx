@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { Badge } from '@/components/ui/Badge';
+import { Badge, badgeHeight } from '@/components/ui/Badge';
 import { colors, space } from '@/constants/theme';
 import { useMessages } from '@/contexts/language';
 import { standMessages } from '@/locales/stand';
@@ -21,7 +21,7 @@ export function YearBar({ text, layout: { font, sideWidth } }: { text: StandText
   const labelSize = fitSize(`${t.yearPosition}${extreme ?? ''}${percent}`, sideWidth - 36, font.label);
   return (
     <View accessible testID="year-bar">
-      <View style={[shared.row, { height: Math.round(font.label * 1.4) + 4 }]}>
+      <View style={[shared.row, { height: badgeHeight(font.label) }]}>
         <Sized size={labelSize} tone="secondary">
           {t.yearPosition}
         </Sized>

@@ -9,7 +9,7 @@ export const shared = StyleSheet.create({
 });
 
 /** How a marker travels to its new place. It runs off the JavaScript thread. */
-export function glide<Property extends 'top' | 'left' | 'width'>(
+export function glide<Property extends 'top' | 'width'>(
   property: Property,
   reducedMotion: boolean,
 ): { transitionProperty: Property; transitionDuration: number; transitionTimingFunction: 'ease-in-out' } {

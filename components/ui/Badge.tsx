@@ -14,6 +14,13 @@ interface BadgeProps {
   fontSize?: number;
 }
 
+const lineHeightOf = (fontSize: number): number => Math.round(fontSize * 1.4);
+
+/** With its padding and border, for a row that keeps its height whether or not it holds one. */
+export function badgeHeight(fontSize: number): number {
+  return lineHeightOf(fontSize) + 4;
+}
+
 export function Badge({ label, tone = 'secondary', fontSize }: BadgeProps): ReactNode {
   return (
     <View style={[styles.badge, styles[tone]]}>
@@ -22,7 +29,7 @@ export function Badge({ label, tone = 'secondary', fontSize }: BadgeProps): Reac
         tone={tone}
         numberOfLines={1}
         maxFontSizeMultiplier={fontSize ? 1 : 1.5}
-        style={fontSize ? { fontSize, lineHeight: Math.round(fontSize * 1.4) } : styles.label}
+        style={fontSize ? { fontSize, lineHeight: lineHeightOf(fontSize) } : styles.label}
       >
         {label}
       </AppText>

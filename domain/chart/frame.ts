@@ -31,7 +31,7 @@ function advanceOf(character: string): number {
   return /[\da-ln-vx-z]/.test(character) ? 0.68 : 1;
 }
 
-export function labelWidth(text: string, { fontSize }: Frame): number {
+function labelWidth(text: string, { fontSize }: Frame): number {
   return Math.ceil([...text].reduce((ems, character) => ems + advanceOf(character), 0) * fontSize);
 }
 

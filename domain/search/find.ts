@@ -5,7 +5,7 @@ import { fold } from './fold';
 import { patternsFor } from './patterns';
 
 /** Longer than any listed name, so that a pasted paragraph costs nothing. */
-export const MAX_QUERY_LENGTH = 60;
+const MAX_QUERY_LENGTH = 60;
 
 type Entry = {
   stock: Stock;

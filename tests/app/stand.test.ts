@@ -1,7 +1,8 @@
+import { colors } from '@/constants/theme';
 import { kstInstant } from '@/domain/time';
 import { SESSION_TIMES } from '@/server/stand-in/standIn';
 
-import { device, launch, requestsTo, setAppState, wait, watch } from './support';
+import { device, happen, launch, requestsTo, setAppState, wait, watch } from './support';
 
 const shown = (app, id = 'stand-name') => app.getByTestId(id).props.children;
 
@@ -88,4 +89,54 @@ test('quote and ladder survive a failed refetch, a restart and ten days, and nev
   for (const text of ['Closed', 'Delayed', 'Offline, last updated 9/30 10:15']) {
     expect(app.getByText(text)).toBeTruthy();
   }
+});
+
+test('with no stocks it offers Search and Close, and lets the screen sleep', async () => {
+  const app = await launch('/stand');
+  expect(app.getByText('Add your first stock')).toBeTruthy();
+  expect([device.wakeLocks.size, requestsTo('/quote').length]).toEqual([0, 0]);
+  await app.press('Search');
+  expect(app.getPathname()).toBe('/search');
+});
+
+test('a swipe gives the next stock its whole time', async () => {
+  watch('005930', '000660', '035420');
+  const app = await launch('/stand');
+  const { fireGestureHandler, getByGestureTestId } = jest.requireActual('react-native-gesture-handler/jest-utils');
+  await wait(10_000);
+  await happen(() => fireGestureHandler(getByGestureTestId('stand-swipe'), [{ translationX: -120 }]));
+  await wait(14_500);
+  expect(shown(app)).toBe('SK하이닉스');
+  await wait(1000);
+  expect(shown(app)).toBe('NAVER');
+});
+
+test('a new price brings a cue in the colour of its tick, and a new stock brings none', async () => {
+  watch('005930', '000660');
+  const app = await launch('/stand');
+  await app.press('Pause cycling');
+  const cue = () => app.queryByTestId('price-cue');
+  expect(cue()).toBeNull();
+  for (const [step, backgroundColor] of [
+    [500, colors.up],
+    [-100, colors.down],
+  ] as const) {
+    device.relay.data.quotes[0].regular.price += step;
+    await wait(7100);
+    expect(cue()).toHaveStyle({ backgroundColor });
+  }
+  await app.press('Next stock');
+  expect(cue()).toBeNull();
+});
+
+test.each([
+  ['a phone only Stand mode rotates', { width: 390, height: 844 }, 'portrait_up'],
+  ['a tablet everything rotates', { width: 1024, height: 768 }, 'all'],
+])('on %s', async (_, screen, tabs) => {
+  Object.assign(device.screen, screen);
+  watch('005930');
+  const app = await launch('/');
+  await app.press('Stand mode');
+  const screens = app.UNSAFE_root.findAll(({ type }) => type === 'RNSScreen');
+  expect(screens.flatMap(({ props }) => props.screenOrientation ?? [])).toEqual([tabs, 'all']);
 });

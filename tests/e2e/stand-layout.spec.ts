@@ -1,4 +1,5 @@
-import { EXTREME_CODES, serveExtremes, STAND_SCENES, STAND_SIZES } from '@/tests/support/standCases';
+import { SESSION_TIMES } from '@/server/stand-in/standIn';
+import { EXTREME_CODES, serveExtremes, STAND_SIZES } from '@/tests/support/standCases';
 
 import { expect, test, watch } from './support';
 
@@ -25,15 +26,15 @@ function faults() {
 }
 
 for (const locale of ['ko', 'en']) {
-  for (const scene of ['regular', 'closed'] as const) {
+  for (const scene of ['REGULAR', 'CLOSED'] as const) {
     test.describe(locale, () => {
       test.use({ locale, reducedMotion: 'reduce' });
       // The fullest screen: closed, sample data, offline and delayed, with large text.
-      const fullest = scene === 'closed';
+      const fullest = scene === 'CLOSED';
 
       test(`nothing is clipped or overlaps at any size while ${scene}`, async ({ app, page, context }) => {
         serveExtremes(app.relay);
-        app.setTime(STAND_SCENES[scene]);
+        app.setTime(SESSION_TIMES[scene]);
         app.relay.switches.sample = fullest;
         await page.clock.install();
         await watch(context, ...EXTREME_CODES);

@@ -77,3 +77,20 @@ test('keys, a swipe and a tap move and pause it, and rotation keeps both', async
   await page.keyboard.press(' ');
   await expect(page.getByText(/Paused/)).toHaveCount(0);
 });
+
+test('the marker glides to a new price instead of jumping', async ({ app, page, context }) => {
+  await watch(context, '005930');
+  await page.goto('/stand');
+  const marker = page.getByTestId('zone-marker');
+  await expect(marker).toHaveText('278,500');
+  const glided = marker.evaluate(
+    (element) =>
+      new Promise((resolve) =>
+        element.addEventListener('transitionend', (end) => resolve([end.propertyName, end.elapsedTime])),
+      ),
+  );
+  const before = (await marker.boundingBox())!.y;
+  app.relay.data.quotes[0]!.regular.price = 270_000;
+  expect(await glided).toEqual(['top', 0.6]);
+  expect((await marker.boundingBox())!.y).toBeGreaterThan(before + 20);
+});

@@ -2,7 +2,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 
 import { serveWithStandIn } from '@/tests/support/browser';
 
-export { store, watch } from '@/tests/support/browser';
+export { watch } from '@/tests/support/browser';
 export { expect };
 
 /** Each test gets its own stand-in as `app`, which paths are relative to. An error on the page fails the test. */

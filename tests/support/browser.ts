@@ -24,7 +24,7 @@ export async function serveWithStandIn() {
 }
 
 /** Stores a value before the app first opens. A reload keeps whatever the app has stored since. */
-export async function store(context: BrowserContext, key: string, value: unknown) {
+async function store(context: BrowserContext, key: string, value: unknown) {
   await context.addInitScript(
     ([name, text]) => {
       if (location.protocol !== 'http:' || sessionStorage.getItem(name)) return;

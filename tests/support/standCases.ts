@@ -1,4 +1,4 @@
-import { SESSION_TIMES, type StandIn } from '@/server/stand-in/standIn';
+import type { StandIn } from '@/server/stand-in/standIn';
 
 const levels = (p: number, step: number) => ({ p, r1: p + step, r2: p + 2 * step, s1: p - step, s2: p - 2 * step });
 const none = { p: null, r1: null, r2: null, s1: null, s2: null };
@@ -102,10 +102,3 @@ export const STAND_SIZES = [
   { width: short!, height: long! },
   { width: long!, height: short! },
 ]);
-
-/** The quietest screen, and the fullest: closed, with sample data, then offline and delayed. */
-export const STAND_SCENES = {
-  regular: SESSION_TIMES.REGULAR,
-  after: SESSION_TIMES.AFTER,
-  closed: SESSION_TIMES.CLOSED,
-};

@@ -1,7 +1,4 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -13,28 +10,10 @@ import { defaultListing, startSampleMarket } from '@/server/sample';
 import { clockFrom } from '@/server/src/clock';
 
 import { eventually, kst, PER_STOCK_CALLS, QUOTE_CALLS, tempDir } from '../relay/support';
+import { freePort, startRedis } from '../support/redis';
 import { buildServer, startBuiltRelay, stopProcess, type Started } from '../support/relayProcess';
 
 const CODES = defaultListing().map(({ code }) => code);
-
-async function freePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
-
-async function startRedis(port: number) {
-  const args = ['--port', String(port), '--bind', '127.0.0.1', '--save', '', '--dir', tempDir()];
-  const redis = spawn('redis-server', args);
-  onTestFinished(() => stopProcess(redis));
-  await new Promise((resolve, reject) => {
-    redis.on('error', reject).on('exit', () => reject(new Error('redis-server ended before it was ready')));
-    redis.stdout.on('data', (line) => /Ready to accept/.test(line) && resolve(null));
-  });
-  return redis;
-}
 
 async function startWorld() {
   const clock = clockFrom(kst('2026-10-14 10:15'));

@@ -74,7 +74,7 @@ function limitsOf(stock: SampleStock, base: number): StockDay['limits'] {
   return [onTick(stock, base * 0.7, Math.ceil), onTick(stock, base * 1.3, Math.floor)];
 }
 
-export function regularClose(exchange: Exchange, stock: SampleStock, date: IsoDate): number {
+function regularClose(exchange: Exchange, stock: SampleStock, date: IsoDate): number {
   const level = usualLevel(stock, dayNumber(date));
   const scenario = exchange.scenarios[stock.code];
   if (!scenario || scenario.kind === 'first-day') return onTick(stock, level);

@@ -7,7 +7,7 @@ import type { Held, Table } from '../store/types';
 import type { Reading } from './reading';
 
 /** A stock is refreshed for this long after it was last asked for. */
-export const WATCH_FOR = 10 * SECOND;
+const WATCH_FOR = 10 * SECOND;
 
 /** Ages of a quote: one that rides along with a call, one that causes a call, and one that a reply won't send. */
 const AGES = {

@@ -48,6 +48,7 @@ export async function launch(path = '/') {
   library = jest.requireActual<typeof RouterTesting>('expo-router/testing-library');
   // Reanimated sets itself up in a timer, which renderRouter would drop.
   jest.runOnlyPendingTimers();
+  jest.requireActual('react-native').Dimensions.set({ window: device.screen, screen: device.screen });
   globalThis.fetch = fetchFromStandIn as unknown as typeof fetch;
   const screen = library.renderRouter('./app', { initialUrl: path });
   await wait(50, 5);

@@ -8,6 +8,7 @@ function newDevice() {
     failWrites: false,
     writes: [] as string[],
     language: 'en',
+    screen: { width: 750, height: 1334, scale: 2, fontScale: 2 },
     connected: true,
     connectionListeners: new Set<(state: object) => void>(),
     appState: 'active',
