@@ -53,7 +53,7 @@ export function Stats({ text: { stats, venue, delayed }, layout }: StatsProps): 
   );
 
   return (
-    <View>
+    <View style={{ marginBottom: gap / 2, gap: gap / 4 }}>
       <View style={[shared.row, { height: Math.round(font.label * LINE_HEIGHT) }]}>
         {venue && (
           <Sized variant="label" size={font.label}>

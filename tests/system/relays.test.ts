@@ -117,6 +117,14 @@ describe('three relays on one Redis', () => {
     expect(statuses).toEqual([200, 200, 200, 200, 200, 200, 429, 429, 429]);
   });
 
+  test('each still count an address while Redis is away', async () => {
+    const { redis, relays } = await startCluster({ RELAY_RATE_LIMIT: '2' });
+    await stopProcess(redis);
+    const statuses = [];
+    for (let request = 0; request < 3; request++) statuses.push((await fetch(`${relays[0]!.url}/openapi.json`)).status);
+    expect(statuses).toEqual([200, 200, 429]);
+  });
+
   test('go on answering when one is killed, then Redis, and share again when it is back', async () => {
     const { clock, port, redis, relays } = await startCluster();
     await expectFreshQuotes(relays, 0);

@@ -1,3 +1,4 @@
+import type { RateLimitPluginOptions } from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 
 import { MINUTE } from '@/domain/time';
@@ -8,16 +9,16 @@ import type { Plumbing } from '../plumbing';
 const ADDRESSES_COUNTED = 20_000;
 const NO_COUNT_HEADERS = { 'x-ratelimit-limit': false, 'x-ratelimit-remaining': false, 'x-ratelimit-reset': false };
 
-/** Counted in Redis where relays share one. While that is away requests go uncounted, rather than unanswered. */
-export async function addRateLimit(app: FastifyInstance, { settings, store }: Plumbing): Promise<void> {
-  await app.register(import('@fastify/rate-limit'), {
+/** Each relay counts by itself, and in Redis too where they share one, so a limit still holds while that is away. */
+export async function addRateLimit(app: FastifyInstance, { settings, store: { redis } }: Plumbing): Promise<void> {
+  const limit: RateLimitPluginOptions = {
     max: settings.rateLimit,
     timeWindow: MINUTE,
-    cache: ADDRESSES_COUNTED,
-    redis: store.redis,
-    skipOnError: true,
     addHeadersOnExceeding: NO_COUNT_HEADERS,
     errorResponseBuilder: (_request, { max, after }) =>
       new HttpError(429, `More than ${max} requests a minute from this address. Try again in ${after}.`),
-  });
+  };
+  const rateLimit = import('@fastify/rate-limit');
+  await app.register(rateLimit, { ...limit, cache: ADDRESSES_COUNTED });
+  if (redis) await app.register(rateLimit, { ...limit, redis, skipOnError: true });
 }
