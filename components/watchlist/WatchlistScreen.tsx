@@ -19,8 +19,8 @@ import { presentQuote } from '@/presenters/quote';
 import { moveStock, removeStock, restoreStock, watchlist } from '@/services/watchlist';
 
 import { AddFirstStock } from './AddFirstStock';
-import { PlainRows } from './PlainRows';
-import type { RowActions } from './QuoteRow';
+import { QuoteRow, type RowActions, type RowsProps } from './QuoteRow';
+import { useRowsToDraw } from './useRowsToDraw';
 
 const MESSAGE_TIME = 8 * SECOND;
 
@@ -29,10 +29,22 @@ interface Message {
   action?: { label: string; onPress: () => void };
 }
 
+/** The same rows without gestures, drawn while the gesture code loads. */
+function PlainRows({ rows, actions, onRefresh, footer }: RowsProps): ReactNode {
+  return (
+    <ScreenScroll onRefresh={onRefresh}>
+      {rows.map((row, index) => (
+        <QuoteRow key={row.code} row={row} index={index} actions={actions} />
+      ))}
+      {footer}
+    </ScreenScroll>
+  );
+}
+
 export function WatchlistScreen(): ReactNode {
   const t = useMessages(watchlistMessages);
   const language = useLanguage();
-  const items = useValue(watchlist);
+  const items = useRowsToDraw(useValue(watchlist));
   const state = useQuotes();
   const Rows = useLaterParts(state.reply !== undefined || state.failing)?.EditableRows ?? PlainRows;
   const [message, setMessage] = useState<Message | null>(null);
