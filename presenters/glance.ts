@@ -8,7 +8,7 @@ import { commonMessages } from '@/locales/common';
 import { quoteMessages } from '@/locales/quote';
 import { watchlistMessages } from '@/locales/watchlist';
 
-import { presentQuote, quoteTime } from './quote';
+import { presentQuote, presentSession, quoteTime, type QuoteText } from './quote';
 
 /** A `picture` is a widget that cannot change by itself, as on Android. */
 export type Surface = 'widget' | 'picture' | 'card';
@@ -37,11 +37,12 @@ function delayedFrom(quote: Quote | undefined, { surface, now }: RowInput): numb
   return surface === 'card' ? cardDelayedFrom(readAt, now) : widgetDelayedFrom(readAt);
 }
 
-function lookAt(at: number, stock: Named, delayed: boolean, input: RowInput): Look {
+function lookAt(at: number, text: QuoteText, delayed: boolean, input: RowInput): Look {
   const { surface, quotes, now, language } = input;
-  const quote = quotes[stock.code];
+  const quote = quotes[text.code];
   const t = quoteMessages[language];
-  const { name, price, changePct, direction, sessionLabel, statusLabel } = presentQuote(stock, quote, at, language);
+  const { name, price, changePct, direction, statusLabel } = text;
+  const { sessionLabel } = presentSession(quote, at, language);
   // A picture, and a card that nobody redraws, may still be up tomorrow.
   const dated = surface === 'picture' || (surface === 'card' && delayed);
   const time = quote ? quoteTime(quote, dated ? ANOTHER_DAY : at, surface === 'card' ? 'HH:mm:ss' : 'HH:mm') : '';
@@ -67,7 +68,8 @@ export function presentRow(stock: Named, input: RowInput): GlanceRow {
   const limit = delayedFrom(quote, input);
   const midnight = kstMidnight(now) + DAY;
   const later = [...new Set([limit, midnight])].filter((at) => at > now && at < Infinity).sort((a, b) => a - b);
-  const looks = [now, ...later].map((at) => lookAt(at, stock, at >= limit, input));
+  const text = presentQuote(stock, quote, now, language);
+  const looks = [now, ...later].map((at) => lookAt(at, text, at >= limit, input));
   return {
     code: stock.code,
     url: `${APP_LINK}stand?code=${stock.code}`,

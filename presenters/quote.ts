@@ -38,6 +38,16 @@ export function quoteTime(quote: Quote | undefined, now: number, pattern?: strin
   return at ? formatStamp(at, now, pattern) : MISSING;
 }
 
+export function presentSession(
+  quote: Quote | undefined,
+  now: number,
+  language: Language,
+): Pick<QuoteText, 'session' | 'sessionLabel'> {
+  const t = quoteMessages[language];
+  const session = quote ? shownSession(quote, now) : null;
+  return { session, sessionLabel: session ? t.session[session] : t.noQuote };
+}
+
 export function presentQuote(
   stock: { code: string; name: string },
   quote: Quote | undefined,
@@ -45,7 +55,7 @@ export function presentQuote(
   language: Language,
 ): QuoteText {
   const t = quoteMessages[language];
-  const session = quote ? shownSession(quote, now) : null;
+  const { session, sessionLabel } = presentSession(quote, now, language);
   const delayed = quote !== undefined && isDelayed(quote, now);
   const direction = directionOf(quote?.change ?? quote?.changePct);
   const text = {
@@ -57,7 +67,7 @@ export function presentQuote(
     tone: delayed ? 'flat' : direction,
     direction,
     session,
-    sessionLabel: session ? t.session[session] : t.noQuote,
+    sessionLabel,
     statusLabel: quote?.status && quote.status !== 'NORMAL' ? t.status[quote.status] : null,
     delayed,
     time: quoteTime(quote, now),
@@ -70,5 +80,5 @@ export function presentQuote(
     text.statusLabel,
     delayed && `${t.delayed} ${text.time}`,
   ];
-  return { ...text, spoken: spoken.filter(Boolean).join(', ') };
+  return Object.assign(text, { spoken: spoken.filter(Boolean).join(', ') });
 }

@@ -49,6 +49,7 @@ export interface Glance extends z.infer<typeof widgetReplySchema> {
 }
 
 export function changesOf(rows: GlanceRow[]): number[] {
-  const times = rows.flatMap(({ looks }) => looks.slice(1).map(({ from }) => from));
-  return [...new Set(times)].sort((a, b) => a - b);
+  const times: number[] = [];
+  for (const { looks } of rows) for (const { from } of looks) if (from !== 0 && !times.includes(from)) times.push(from);
+  return times.sort((a, b) => a - b);
 }

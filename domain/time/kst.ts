@@ -19,8 +19,13 @@ export function formatKst(at: number, pattern: string): string {
   return dayjs.utc(at + KST_OFFSET).format(pattern);
 }
 
+let lastDay = { midnight: NaN, date: '' };
+
+/** Nearly every call is about the same day, and writing a date out is slow. */
 export function kstDate(at: number): IsoDate {
-  return kstIso(at).slice(0, 10);
+  const midnight = kstMidnight(at);
+  if (midnight !== lastDay.midnight) lastDay = { midnight, date: new Date(at + KST_OFFSET).toISOString().slice(0, 10) };
+  return lastDay.date;
 }
 
 /** The start of the KST day that `at` is in. */
@@ -30,7 +35,9 @@ export function kstMidnight(at: number): number {
 
 /** `2026-09-15T16:05:14+09:00`, rounded down to the second. */
 export function kstIso(at: number): string {
-  return `${new Date(at + KST_OFFSET).toISOString().slice(0, 19)}+09:00`;
+  const time = at - kstMidnight(at);
+  const part = (unit: number): string => String(Math.floor(time / unit) % 60).padStart(2, '0');
+  return `${kstDate(at)}T${part(HOUR)}:${part(MINUTE)}:${part(SECOND)}+09:00`;
 }
 
 /** The instant of a KST date at `HH:mm` or `HH:mm:ss`. */

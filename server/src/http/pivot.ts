@@ -5,6 +5,7 @@ import { errorSchema, pivotSchema } from '@/domain/contract';
 import type { RelayPlugin } from '../context';
 import { codesParameter } from './codes';
 import { errorResponses } from './errors';
+import { sendOnce } from './send';
 
 export const pivotRoute: RelayPlugin = async (app, { context: { stockPivots } }) => {
   const schema = {
@@ -13,5 +14,7 @@ export const pivotRoute: RelayPlugin = async (app, { context: { stockPivots } })
     response: { 200: pivotSchema, 404: errorSchema, ...errorResponses },
   };
 
-  app.get('/pivot', { schema }, (request) => stockPivots(request.query.code[0]!));
+  app.get('/pivot', { schema }, async (request, reply) =>
+    sendOnce(reply, Buffer.from(JSON.stringify(await stockPivots(request.query.code[0]!)))),
+  );
 };

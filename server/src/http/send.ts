@@ -42,8 +42,9 @@ export function sendCached(reply: FastifyReply, value: object): FastifyReply {
 }
 
 /** Sends JSON bytes that were made for this request alone. */
-export function sendOnce(reply: FastifyReply, json: Buffer): void {
+export function sendOnce(reply: FastifyReply, json: Buffer): FastifyReply {
   reply.header('content-type', JSON_TYPE);
-  if (json.length < GZIP_FROM_BYTES || !acceptsGzip(reply.request)) reply.send(json);
-  else gzip(json, (packed) => reply.header('content-encoding', 'gzip').send(packed));
+  if (json.length < GZIP_FROM_BYTES || !acceptsGzip(reply.request)) return reply.send(json);
+  gzip(json, (packed) => reply.header('content-encoding', 'gzip').send(packed));
+  return reply;
 }

@@ -19,7 +19,7 @@ function borrowBuffer(reply: FastifyReply, size: number): Buffer {
 }
 
 /** Sends finished JSON values, with commas between them, inside `open` and `close`. */
-export function sendJoined(reply: FastifyReply, open: Buffer, values: Buffer[], close: Buffer): void {
+export function sendJoined(reply: FastifyReply, open: Buffer, values: Buffer[], close: Buffer): FastifyReply {
   const commas = Math.max(0, values.length - 1);
   const size = values.reduce((sum, json) => sum + json.length, open.length + commas + close.length);
   const body = borrowBuffer(reply, size);
@@ -31,5 +31,5 @@ export function sendJoined(reply: FastifyReply, open: Buffer, values: Buffer[], 
     body[at++] = COMMA;
   }
   body.set(close, size - close.length);
-  sendOnce(reply, body);
+  return sendOnce(reply, body);
 }

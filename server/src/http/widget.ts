@@ -41,7 +41,6 @@ export const widgetRoute: RelayPlugin = async (app, { context: { clock, listing,
   app.get('/widget', { schema }, async ({ query: { codes, lang } }, reply) => {
     const rows = (await quotes.serve(codes)).map((bytes) => finished[lang].get(bytes) ?? finishRow(bytes, lang));
     const values = rows.map(({ json }) => json);
-    sendJoined(reply, OPEN, values, Buffer.from(`],"changes":[${changesOf(rows)}]}`));
-    return reply;
+    return sendJoined(reply, OPEN, values, Buffer.from(`],"changes":[${changesOf(rows)}]}`));
   });
 };
