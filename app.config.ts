@@ -5,7 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { colors, FIGURE_FONT } from './constants/theme';
 import { version } from './package.json';
-import { withGlances } from './plugins/glances';
+import { withWidgets } from './plugins/widgets';
 
 const APP_ID = process.env.APP_ID ?? 'com.example.stockquotewidget';
 
@@ -40,4 +40,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withGlances(config);
+export default withWidgets(config);

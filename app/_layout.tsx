@@ -1,4 +1,4 @@
-import { startUp } from '@/services/startup';
+import { startUp } from '@/services/app/startup';
 
 export { CrashScreen as ErrorBoundary, RootLayout as default } from '@/components/shell/RootLayout';
 

@@ -4,7 +4,7 @@ import type { Language } from '@/domain/contract';
 import { useValue } from '@/hooks/useValue';
 import { declareLanguage } from '@/integrations/device/page';
 import type { Messages } from '@/locales/define';
-import { languageFor, languagePreference } from '@/services/languagePreference';
+import { languageFor, languagePreference } from '@/services/app/languagePreference';
 
 const LanguageContext = createContext<Language>(languageFor('system'));
 

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { openPage } from '@/integrations/browser/openPage';
-import { online } from '@/services/appState';
+import { online } from '@/services/app/state';
 
 export type OpenProblem = 'OFFLINE' | 'NO_BROWSER';
 

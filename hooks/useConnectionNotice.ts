@@ -1,9 +1,9 @@
 import { useMessages } from '@/contexts/language';
 import { commonMessages } from '@/locales/common';
 import { formatStamp } from '@/presenters/format';
-import { online } from '@/services/appState';
-import { now } from '@/services/clock';
-import type { Reply } from '@/services/relay';
+import { now } from '@/services/app/clock';
+import { online } from '@/services/app/state';
+import type { Reply } from '@/services/relay/ask';
 
 import { useValue } from './useValue';
 

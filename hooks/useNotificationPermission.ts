@@ -2,8 +2,8 @@ import { useCallback, useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 
 import { notifications, type NotificationPermission } from '@/integrations/notifications';
-import { alertChannel } from '@/services/alertChannel';
-import { deviceToken } from '@/services/deviceToken';
+import { alertChannel } from '@/services/alerts/channel';
+import { deviceToken } from '@/services/alerts/deviceToken';
 
 import { useVisible } from './useVisible';
 

@@ -2,7 +2,7 @@ import { useEffect, useReducer } from 'react';
 
 import { phaseAt } from '@/domain/market';
 import { DAY, kstMidnight } from '@/domain/time';
-import { clockOffset, now } from '@/services/clock';
+import { clockOffset, now } from '@/services/app/clock';
 
 import { useValue } from './useValue';
 import { useVisible } from './useVisible';

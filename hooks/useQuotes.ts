@@ -1,5 +1,5 @@
 import { liveUntil, readTime } from '@/domain/freshness';
-import { quotesResource, type QuoteBook } from '@/services/quotes';
+import { quotesResource, type QuoteBook } from '@/services/quotes/quotes';
 
 import { useNow } from './useNow';
 import { useResource, type ResourceState } from './useResource';

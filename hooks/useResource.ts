@@ -1,8 +1,8 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Resource } from '@/services/queryClient';
-import type { Reply } from '@/services/relay';
-import { refresh, resourceOptions } from '@/services/resources';
+import type { Reply } from '@/services/relay/ask';
+import type { Resource } from '@/services/relay/queryClient';
+import { refresh, resourceOptions } from '@/services/relay/resources';
 
 import { useVisible } from './useVisible';
 

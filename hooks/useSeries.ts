@@ -3,11 +3,11 @@ import { useEffect, useState } from 'react';
 import { seriesStatus, type SeriesStatus } from '@/domain/chart';
 import { SERIES_SYMBOLS, type IndexSeries, type SeriesSymbol } from '@/domain/contract';
 import { readTime } from '@/domain/freshness';
-import { online } from '@/services/appState';
-import { chartChoice } from '@/services/chartChoice';
-import { now } from '@/services/clock';
-import { restoreReplies } from '@/services/savedReplies';
-import { seriesResource } from '@/services/series';
+import { now } from '@/services/app/clock';
+import { online } from '@/services/app/state';
+import { chartChoice } from '@/services/charts/choice';
+import { seriesResource } from '@/services/charts/series';
+import { restoreReplies } from '@/services/relay/savedReplies';
 
 import { useNow } from './useNow';
 import { useResources, type ResourceState } from './useResource';

@@ -2,8 +2,8 @@ import { useEffect, useMemo } from 'react';
 
 import type { Market } from '@/domain/contract';
 import { findStocks, indexListing, typedCode } from '@/domain/search';
-import { codeLookupResource } from '@/services/codeLookup';
-import { listing, renewListing, type Listing } from '@/services/listing';
+import { codeLookupResource } from '@/services/search/codeLookup';
+import { listing, renewListing, type Listing } from '@/services/search/listing';
 
 import { useResources, type ResourceState } from './useResource';
 import { useValue } from './useValue';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { parseThreshold, type AlertKind, type ThresholdProblem } from '@/domain/alerts';
-import { alertThresholds } from '@/services/alertThresholds';
-import { createObservable } from '@/services/observable';
+import { alertThresholds } from '@/services/alerts/thresholds';
+import { createObservable } from '@/services/state/observable';
 
 import { useValue } from './useValue';
 import { useVisible } from './useVisible';

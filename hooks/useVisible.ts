@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 
-import { foreground } from '@/services/appState';
+import { foreground } from '@/services/app/state';
 
 import { useValue } from './useValue';
 

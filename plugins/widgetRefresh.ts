@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { withFinalizedMod } from 'expo/config-plugins';
 
-import { IOS_WIDGET } from '../constants/glances';
+import { IOS_WIDGET } from '../constants/widgets';
 
 const STOCK_PROVIDER = 'provider: WidgetsTimelineProvider(name: name)';
 

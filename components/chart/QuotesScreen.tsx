@@ -11,7 +11,7 @@ import { useChartsRestored, useSeries } from '@/hooks/useSeries';
 import { useValue } from '@/hooks/useValue';
 import { chartMessages } from '@/locales/chart';
 import { commonMessages } from '@/locales/common';
-import { chartChoice, type ChartChoice } from '@/services/chartChoice';
+import { chartChoice, type ChartChoice } from '@/services/charts/choice';
 
 import { SeriesCard } from './SeriesCard';
 

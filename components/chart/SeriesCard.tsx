@@ -11,7 +11,7 @@ import { useLanguage, useMessages } from '@/contexts/language';
 import type { SeriesState } from '@/hooks/useSeries';
 import { chartMessages } from '@/locales/chart';
 import { presentLine, presentStamp } from '@/presenters/series';
-import type { ChartChoice } from '@/services/chartChoice';
+import type { ChartChoice } from '@/services/charts/choice';
 
 import { createCursor, type Cursor } from './cursor';
 import { Baseline, LineChart } from './LineChart';

@@ -1,6 +1,6 @@
 import { SECOND } from '@/domain/time';
 import { haptics } from '@/integrations/device/haptics';
-import { createObservable, type Observable } from '@/services/observable';
+import { createObservable, type Observable } from '@/services/state/observable';
 
 const TAP_LINGERS = 3 * SECOND;
 /** Any closer, and the ticks of a quick drag would run together into a buzz. */

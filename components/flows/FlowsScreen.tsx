@@ -4,7 +4,7 @@ import { OverviewScreen } from '@/components/overview/OverviewScreen';
 import { useMessages } from '@/contexts/language';
 import { useResource } from '@/hooks/useResource';
 import { flowsMessages } from '@/locales/flows';
-import { flowsResource } from '@/services/overview';
+import { flowsResource } from '@/services/overview/resources';
 
 import { BreadthCard } from './BreadthCard';
 import { ForeignFlowCard } from './ForeignFlowCard';

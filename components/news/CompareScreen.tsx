@@ -14,7 +14,7 @@ import { useArticleOpener } from '@/hooks/useArticleOpener';
 import { useNow } from '@/hooks/useNow';
 import { useResource } from '@/hooks/useResource';
 import { newsMessages } from '@/locales/news';
-import { newsResource } from '@/services/news';
+import { newsResource } from '@/services/news/headlines';
 
 import { OpenProblemNotice } from './OpenProblemNotice';
 import { OutletCard } from './OutletCard';

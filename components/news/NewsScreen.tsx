@@ -15,8 +15,8 @@ import { useResource } from '@/hooks/useResource';
 import { useValue } from '@/hooks/useValue';
 import { newsMessages } from '@/locales/news';
 import { formatStamp } from '@/presenters/format';
-import { newsResource } from '@/services/news';
-import { watchlist } from '@/services/watchlist';
+import { newsResource } from '@/services/news/headlines';
+import { watchlist } from '@/services/watchlist/watchlist';
 
 import { HeadlineCard } from './HeadlineCard';
 import { OpenProblemNotice } from './OpenProblemNotice';

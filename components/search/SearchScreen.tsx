@@ -17,7 +17,7 @@ import { haptics } from '@/integrations/device/haptics';
 import { commonMessages } from '@/locales/common';
 import { searchMessages } from '@/locales/search';
 import { formatNumber } from '@/presenters/format';
-import { addStock, watchlist } from '@/services/watchlist';
+import { addStock, watchlist } from '@/services/watchlist/watchlist';
 
 import { NoMatch } from './NoMatch';
 import { ResultRow } from './ResultRow';

@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { useMessages } from '@/contexts/language';
 import { useValue } from '@/hooks/useValue';
 import { settingsMessages } from '@/locales/settings';
-import { adsRemoved } from '@/services/adsRemoved';
-import { buyRemoveAds, restorePurchase, type PurchaseOutcome } from '@/services/purchase';
+import { adsRemoved } from '@/services/ads/adsRemoved';
+import { buyRemoveAds, restorePurchase, type PurchaseOutcome } from '@/services/ads/purchase';
 
 const REQUESTS = { bought: buyRemoveAds, restored: restorePurchase };
 

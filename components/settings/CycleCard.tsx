@@ -9,7 +9,7 @@ import { clamp } from '@/domain/numbers';
 import { useValue } from '@/hooks/useValue';
 import { haptics } from '@/integrations/device/haptics';
 import { settingsMessages } from '@/locales/settings';
-import { CYCLE_SECONDS, cyclePreference } from '@/services/cyclePreference';
+import { CYCLE_SECONDS, cyclePreference } from '@/services/stand/cyclePreference';
 
 import { controlStyles } from './controlStyles';
 

@@ -6,7 +6,7 @@ import { useMessages } from '@/contexts/language';
 import { LANGUAGES } from '@/domain/contract';
 import { useValue } from '@/hooks/useValue';
 import { settingsMessages } from '@/locales/settings';
-import { languagePreference } from '@/services/languagePreference';
+import { languagePreference } from '@/services/app/languagePreference';
 
 export function LanguageCard(): ReactNode {
   const t = useMessages(settingsMessages).language;

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 
-import { LiveCardSetting } from '@/components/glance/LiveCardSetting';
+import { LiveCardSetting } from '@/components/liveCard/LiveCardSetting';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';

@@ -9,8 +9,8 @@ import { colors } from '@/constants/theme';
 import { LanguageProvider, useMessages } from '@/contexts/language';
 import { useValue } from '@/hooks/useValue';
 import { commonMessages } from '@/locales/common';
-import { queryClient } from '@/services/queryClient';
-import { started } from '@/services/startup';
+import { started } from '@/services/app/startup';
+import { queryClient } from '@/services/relay/queryClient';
 
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page, primary: colors.accent } };
 

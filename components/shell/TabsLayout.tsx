@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { FloatingHeight } from '@/components/ui/ScreenScroll';
 import { useValue } from '@/hooks/useValue';
-import { adsRemoved } from '@/services/adsRemoved';
+import { adsRemoved } from '@/services/ads/adsRemoved';
 
 import { TabBar, tabBarHeight, TABS } from './TabBar';
 

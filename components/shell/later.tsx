@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 
 import { Placeholder } from '@/components/ui/Placeholder';
 import { useValue } from '@/hooks/useValue';
-import { createObservable } from '@/services/observable';
+import { createObservable } from '@/services/state/observable';
 
 import type * as Parts from './laterParts';
 

@@ -11,4 +11,4 @@ export { SettingsScreen } from '@/components/settings/SettingsScreen';
 export { StandScreen } from '@/components/stand/StandScreen';
 export { TodayScreen } from '@/components/today/TodayScreen';
 export { EditableRows } from '@/components/watchlist/EditableRows';
-export { startAppWideWork } from '@/services/appWideWork';
+export { startAppWideWork } from '@/services/app/appWideWork';

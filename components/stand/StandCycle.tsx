@@ -15,7 +15,7 @@ import { standMessages } from '@/locales/stand';
 import { presentLadder, type HeldPivot } from '@/presenters/ladder';
 import { presentStand } from '@/presenters/stand';
 import type { StandLayout } from '@/presenters/standLayout';
-import { cyclePreference } from '@/services/cyclePreference';
+import { cyclePreference } from '@/services/stand/cyclePreference';
 
 import { Footer, TopBar, WarningBar } from './Bars';
 import { ProgressStrip } from './ProgressStrip';

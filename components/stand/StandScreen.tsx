@@ -16,9 +16,9 @@ import { watchKeys } from '@/integrations/device/keyboard';
 import { textScale } from '@/integrations/device/textScale';
 import { standMessages } from '@/locales/stand';
 import { standLayout } from '@/presenters/standLayout';
-import { pivotResource } from '@/services/pivots';
-import { guestCode } from '@/services/quotes';
-import { watchlist } from '@/services/watchlist';
+import { guestCode } from '@/services/quotes/quotes';
+import { pivotResource } from '@/services/stand/pivots';
+import { watchlist } from '@/services/watchlist/watchlist';
 
 import { CloseButton } from './Bars';
 import { StandCycle } from './StandCycle';

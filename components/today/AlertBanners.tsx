@@ -14,7 +14,7 @@ import { useNow } from '@/hooks/useNow';
 import { useValue } from '@/hooks/useValue';
 import { alertMessages } from '@/locales/alerts';
 import { presentAlert } from '@/presenters/alert';
-import { alertBanners, closeBanner } from '@/services/alertBanners';
+import { alertBanners, closeBanner } from '@/services/alerts/banners';
 
 /** Today's alerts that no notification carried, from the market that the screen shows. */
 export function AlertBanners({ sample }: { sample: boolean | undefined }): ReactNode {

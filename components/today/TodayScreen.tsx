@@ -5,10 +5,10 @@ import { useMessages } from '@/contexts/language';
 import { useResource } from '@/hooks/useResource';
 import { useValue } from '@/hooks/useValue';
 import { todayMessages } from '@/locales/today';
-import { todayResource } from '@/services/overview';
-import { quotesResource } from '@/services/quotes';
-import { refresh } from '@/services/resources';
-import { watchlist } from '@/services/watchlist';
+import { todayResource } from '@/services/overview/resources';
+import { quotesResource } from '@/services/quotes/quotes';
+import { refresh } from '@/services/relay/resources';
+import { watchlist } from '@/services/watchlist/watchlist';
 
 import { AlertBanners } from './AlertBanners';
 import { DirectionCard } from './DirectionCard';

@@ -5,7 +5,7 @@ import { colors, space } from '@/constants/theme';
 import { useMessages } from '@/contexts/language';
 import { useValue } from '@/hooks/useValue';
 import { commonMessages } from '@/locales/common';
-import { online } from '@/services/appState';
+import { online } from '@/services/app/state';
 
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useMessages } from '@/contexts/language';
 import { useValue } from '@/hooks/useValue';
 import { commonMessages } from '@/locales/common';
-import { clearStorageProblems, storageProblems, type StorageProblem } from '@/services/storageProblems';
+import { clearStorageProblems, storageProblems, type StorageProblem } from '@/services/storage/problems';
 
 import { Notice } from './Notice';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { LiveCardToggle } from '@/components/glance/LiveCardToggle';
+import { LiveCardToggle } from '@/components/liveCard/LiveCardToggle';
 import { useLaterParts } from '@/components/shell/later';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
@@ -16,7 +16,7 @@ import { useValue } from '@/hooks/useValue';
 import { haptics } from '@/integrations/device/haptics';
 import { watchlistMessages } from '@/locales/watchlist';
 import { presentQuote } from '@/presenters/quote';
-import { moveStock, removeStock, restoreStock, watchlist } from '@/services/watchlist';
+import { moveStock, removeStock, restoreStock, watchlist } from '@/services/watchlist/watchlist';
 
 import { AddFirstStock } from './AddFirstStock';
 import { QuoteRow, type RowActions, type RowsProps } from './QuoteRow';

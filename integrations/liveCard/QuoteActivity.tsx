@@ -1,8 +1,8 @@
 import type { LiveActivityEnvironment, LiveActivityLayout } from 'expo-widgets';
 import type { JSX } from 'react';
 
-import type { WidgetRuntime } from '../widgets/runtime';
 import type { CardContent } from './types';
+import type { WidgetRuntime } from '../widgets/runtime';
 
 /** The lock-screen card and the Dynamic Island. */
 export function QuoteActivity(props: CardContent, environment: LiveActivityEnvironment): LiveActivityLayout {

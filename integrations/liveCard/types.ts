@@ -1,9 +1,9 @@
-import type { Glance, Look } from '@/domain/glance';
+import type { Snapshot, Look } from '@/domain/widgets';
 
 export interface CardContent {
   url: string;
   sample: string;
-  colors: Glance['colors'];
+  colors: Snapshot['colors'];
   current: Look;
   /** What to show if no update has come by `staleAt`. */
   stale: Look;

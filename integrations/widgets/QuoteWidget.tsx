@@ -1,7 +1,7 @@
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { JSX } from 'react';
 
-import type { GlanceRow, Look } from '@/domain/glance';
+import type { SnapshotRow, Look } from '@/domain/widgets';
 
 import type { WidgetRuntime } from './runtime';
 import type { WidgetContent } from './types';
@@ -19,7 +19,7 @@ export function QuoteWidget(props: Partial<WidgetContent>, environment: WidgetEn
 
   // An entry's date can lose a millisecond on its way through Swift.
   const time = environment.date.getTime() + (props.clockOffset ?? 0) + 1;
-  const lookOf = (row: GlanceRow): Look => row.looks.filter((look) => look.from <= time).pop()!;
+  const lookOf = (row: SnapshotRow): Look => row.looks.filter((look) => look.from <= time).pop()!;
 
   // The lock screen has its own tint, in which a darker colour is only harder to read.
   const text = (content: string, size: number, color = props.colors?.text, scale = 0.7): JSX.Element => (
@@ -63,7 +63,7 @@ export function QuoteWidget(props: Partial<WidgetContent>, environment: WidgetEn
     </VStack>
   );
 
-  const line = (row: GlanceRow, look: Look): JSX.Element => (
+  const line = (row: SnapshotRow, look: Look): JSX.Element => (
     <Link key={row.code} destination={row.url} modifiers={[ui.accessibilityLabel(spoken(look))]}>
       <HStack spacing={8} modifiers={[ui.frame({ maxHeight: 44 })]}>
         <VStack alignment="leading" spacing={0}>

@@ -1,8 +1,8 @@
 import { requestWidgetUpdate } from 'react-native-android-widget';
 
-import { ANDROID_WIDGETS } from '@/constants/glances';
+import { ANDROID_WIDGETS } from '@/constants/widgets';
 
-import { pictureOf } from './pictures';
+import { pictureOf } from './androidLayout';
 import type { Widgets } from './types';
 
 export const widgets: Widgets = {

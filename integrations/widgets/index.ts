@@ -1,8 +1,8 @@
 // iOS. Android has its twin, and the web build imports neither.
 import { createWidget } from 'expo-widgets';
 
-import { IOS_WIDGET } from '@/constants/glances';
-import { changesOf, type GlanceRow } from '@/domain/glance';
+import { IOS_WIDGET } from '@/constants/widgets';
+import { changesOf, type SnapshotRow } from '@/domain/widgets';
 
 import { QuoteWidget } from './QuoteWidget';
 import type { WidgetContent, Widgets } from './types';
@@ -10,7 +10,7 @@ import type { WidgetContent, Widgets } from './types';
 const widget = createWidget<Partial<WidgetContent>>(IOS_WIDGET, QuoteWidget);
 
 /** The widget fetches for itself, so it may hold a later quote than the app does. */
-function laterOf(row: GlanceRow, held: GlanceRow[]): GlanceRow {
+function laterOf(row: SnapshotRow, held: SnapshotRow[]): SnapshotRow {
   const other = held.find(({ code, sample }) => code === row.code && sample === row.sample);
   return other && other.quotedAt > row.quotedAt ? other : row;
 }

@@ -1,7 +1,7 @@
-import type { Glance } from '@/domain/glance';
-import type { Surface } from '@/presenters/glance';
+import type { Snapshot } from '@/domain/widgets';
+import type { Surface } from '@/presenters/snapshot';
 
-export interface WidgetContent extends Glance {
+export interface WidgetContent extends Snapshot {
   /** Where a widget that fetches for itself gets newer rows. Empty with no stocks. */
   refreshUrl: string;
   /** The relay's time less the device's, in whole milliseconds. */

@@ -3,11 +3,11 @@ import closeWithGrace from 'close-with-grace';
 import { formatKst, SECOND } from '@/domain/time';
 import { version } from '@/package.json';
 
-import { clockFrom, systemClock } from '../src/clock';
-import { readSettings, SettingsError } from '../src/settings';
 import { HELP, readCommand, UsageError, type Command } from './arguments';
 import { checkSources, countProblems, formatFindings } from './check';
 import { serve, type Running } from './serve';
+import { clockFrom, systemClock } from '../src/clock';
+import { readSettings, SettingsError } from '../src/settings';
 
 const SHUTDOWN_LIMIT = 8 * SECOND;
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;

@@ -1,9 +1,9 @@
 import type { AddressInfo } from 'node:net';
 
+import { serveWebApp } from './web';
 import type { Clock } from '../src/clock';
 import { createRelay } from '../src/relay';
 import { SettingsError, type Settings } from '../src/settings';
-import { serveWebApp } from './web';
 
 export interface Running {
   url: string;

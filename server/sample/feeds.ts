@@ -3,8 +3,8 @@ import type { FastifyInstance } from 'fastify';
 
 import { DAY, formatKst } from '@/domain/time';
 
-import type { Feed } from '../src/providers/feeds';
 import { OUTLETS, sampleDay } from './news/day';
+import type { Feed } from '../src/providers/feeds';
 
 /** The made-up outlets' feeds, as the sample market at `origin` serves them. */
 export function sampleFeeds(origin: string): Feed[] {

@@ -1,10 +1,10 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import type { LastGood } from './cache/lastGood';
-import type { Plumbing } from './plumbing';
 import type { DailyBar } from './providers/portal/dailyBars';
 import { createQuoteFeed } from './quotes/feed';
 import { createQuoteService, type QuoteService } from './quotes/service';
+import type { Runtime } from './runtime';
 import { createCallBudget } from './stocks/callBudget';
 import { createKospiBars } from './stocks/kospiBars';
 import { createListing, type Listing } from './stocks/listing';
@@ -12,7 +12,7 @@ import { createStockPivots, type StockPivots } from './stocks/pivots';
 import { createRegularSessions } from './stocks/regularSessions';
 
 /** What every feature of the relay is given. */
-export interface RelayContext extends Plumbing {
+export interface RelayContext extends Runtime {
   listing: Listing;
   /** Thirteen months, oldest first, with today's unfinished bar. */
   kospiBars: LastGood<DailyBar[]>;
@@ -22,16 +22,16 @@ export interface RelayContext extends Plumbing {
 
 export type RelayPlugin = FastifyPluginAsyncZod<{ context: RelayContext }>;
 
-export function createContext(plumbing: Plumbing): RelayContext {
-  const listing = createListing(plumbing);
-  const kospiBars = createKospiBars(plumbing);
-  const feed = createQuoteFeed(plumbing, listing);
-  const perStock = { budget: createCallBudget(plumbing), sessions: createRegularSessions(plumbing) };
+export function createContext(runtime: Runtime): RelayContext {
+  const listing = createListing(runtime);
+  const kospiBars = createKospiBars(runtime);
+  const feed = createQuoteFeed(runtime, listing);
+  const perStock = { budget: createCallBudget(runtime), sessions: createRegularSessions(runtime) };
   return {
-    ...plumbing,
+    ...runtime,
     listing,
     kospiBars,
-    quotes: createQuoteService(plumbing, feed, perStock),
-    stockPivots: createStockPivots({ clock: plumbing.clock, feed, listing, kospiBars, ...perStock }),
+    quotes: createQuoteService(runtime, feed, perStock),
+    stockPivots: createStockPivots({ clock: runtime.clock, feed, listing, kospiBars, ...perStock }),
   };
 }

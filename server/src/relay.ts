@@ -16,7 +16,7 @@ import { addRateLimit } from './http/rateLimit';
 import { widgetRoute } from './http/widget';
 import { indices } from './indices';
 import { news } from './news';
-import { createPlumbing, type RelayOptions } from './plumbing';
+import { createRuntime, type RelayOptions } from './runtime';
 
 const FEATURES = [quoteRoute, pivotRoute, listingRoute, indices, news, widgetRoute, healthRoute];
 
@@ -41,7 +41,7 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
   app.setErrorHandler(sendError);
   app.server.prependListener('clientError', refuseOversized);
 
-  const context = createContext(await createPlumbing(app, options));
+  const context = createContext(await createRuntime(app, options));
   try {
     await addCommonHeaders(app, context);
     await addRateLimit(app, context);

@@ -19,9 +19,9 @@ const FX_UP = 'KRW/USD is up +1.30%';
 const titles = () => system.posted.map(({ title }) => title);
 
 /** Starts the app's code with no screen, as the system does for the background task. */
-function wakeInBackground(): typeof import('@/services/alerts') {
+function wakeInBackground(): typeof import('@/services/alerts/checks') {
   quit();
-  const alerts = jest.requireActual('@/services/alerts');
+  const alerts = jest.requireActual('@/services/alerts/checks');
   // Loading Expo installs its own fetch.
   globalThis.fetch = fetchFromStandIn as unknown as typeof fetch;
   return alerts;

@@ -1,9 +1,9 @@
 // The Android twins under the real screens. Both libraries' JavaScript is real; their native modules are faked below.
-import { ANDROID_WIDGETS } from '@/constants/glances';
+import { ANDROID_WIDGETS } from '@/constants/widgets';
 import { HOUR } from '@/domain/time';
 
 import { device, happen, launch, requestsTo, setAppState, wait, watch } from './support';
-import { HYNIX, SAMSUNG, setPrice, wakeHeadless } from './support/glances';
+import { HYNIX, SAMSUNG, setPrice, wakeHeadless } from './support/widgets';
 
 const SERVICE_TASK = 'app.notifee.foreground-service-headless-task';
 const EVENT_TASK = 'app.notifee.notification-event';

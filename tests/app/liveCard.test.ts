@@ -3,8 +3,8 @@ import { MINUTE } from '@/domain/time';
 import { colorOf, renderLayout, textsOf, unsupportedIn } from '@/tests/support/widgetRuntime';
 
 import { device, launch, quit, requestsTo, setAppState, store, stored, wait, watch } from './support';
-import { HYNIX, runBackgroundTask, SAMSUNG, setPrice } from './support/glances';
 import { phone } from './support/phone';
+import { HYNIX, runBackgroundTask, SAMSUNG, setPrice } from './support/widgets';
 
 const onLockScreen = () => phone.activities.filter(({ state }) => state !== 'dismissed');
 

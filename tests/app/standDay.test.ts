@@ -8,7 +8,7 @@ test('08:00 to 20:00 with 30 stocks and two outages: every session, one request 
   store('cycle-sec', 60);
   watch(...serveStocks(device.relay, 30));
   const app = await launch('/stand');
-  const cache = jest.requireActual('@/services/queryClient').queryClient.getQueryCache();
+  const cache = jest.requireActual('@/services/relay/queryClient').queryClient.getQueryCache();
   const load = () => ({ queries: cache.getAll().length, listeners: device.appStateListeners.size });
   const [loadAtStart, timersAtStart] = [load(), jest.getTimerCount()];
   const sessions: string[] = [];

@@ -1,7 +1,7 @@
 import { device, happen, launch, stored, watch } from './support';
 
 const KEY = 'stock-quote-widget/watchlist';
-const service = () => jest.requireActual('@/services/watchlist');
+const service = () => jest.requireActual('@/services/watchlist/watchlist');
 const add = (code: string) => service().addStock({ code, name: code });
 const codes = () => stored('watchlist').map(({ code }) => code);
 

@@ -1,5 +1,5 @@
-import { IOS_WIDGET } from '@/constants/glances';
 import { colors } from '@/constants/theme';
+import { IOS_WIDGET } from '@/constants/widgets';
 import { DAY, HOUR, kstInstant, MINUTE } from '@/domain/time';
 import { createStandIn, SESSION_TIMES } from '@/server/stand-in/standIn';
 import { serveStocks } from '@/tests/support/watchlist';
@@ -7,8 +7,8 @@ import { colorOf, modifierOf, nodesOf, renderLayout, textsOf, unsupportedIn } fr
 
 import { mockNotifications } from './mocks/notifications';
 import { device, launch, requestsTo, setAppState, wait, watch } from './support';
-import { HYNIX, runBackgroundTask, SAMSUNG, setPrice, widgetView } from './support/glances';
 import { phone } from './support/phone';
+import { HYNIX, runBackgroundTask, SAMSUNG, setPrice, widgetView } from './support/widgets';
 
 const FAMILIES = ['systemSmall', 'systemMedium', 'accessoryRectangular'];
 const medium = (at?: number) => textsOf(widgetView('systemMedium', at));

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { MINUTE } from '@/domain/time';
-import { presentGlance } from '@/presenters/glance';
+import { presentSnapshot } from '@/presenters/snapshot';
 
 import { kst, startOnSample } from './support';
 
@@ -9,7 +9,7 @@ describe('/widget', () => {
   it('gives the very text that the app writes for the same quotes', async () => {
     const { relay, quotes, clock } = await startOnSample('2026-10-14 10:15', { sample: true });
     const held = await quotes('000660', '005930');
-    const { rows, changes } = presentGlance({
+    const { rows, changes } = presentSnapshot({
       surface: 'widget',
       stocks: held.map(({ code }) => ({ code, name: '' })),
       quotes: Object.fromEntries(held.map((quote) => [quote.code, quote])),

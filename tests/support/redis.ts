@@ -4,8 +4,8 @@ import { createServer, type AddressInfo } from 'node:net';
 
 import { onTestFinished } from 'vitest';
 
-import { tempDir } from '../relay/support';
 import { stopProcess } from './relayProcess';
+import { tempDir } from '../relay/support';
 
 export async function freePort() {
   const server = createServer().listen(0, '127.0.0.1');

@@ -4,7 +4,7 @@ import { join, resolve } from 'node:path';
 
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { presentGlance } from '@/presenters/glance';
+import { presentSnapshot } from '@/presenters/snapshot';
 import { QUIET_EXPO } from '@/scripts/expo';
 import { exportNative } from '@/scripts/nativeExport';
 
@@ -54,7 +54,7 @@ it('the iOS layouts still run alone once compiled for release', async () => {
     return Object.values(exports)[0] as string;
   };
   const stocks = [{ code: '005930', name: '삼성전자' }];
-  const glance = presentGlance({ surface: 'widget', stocks, quotes: {}, sample: false, now: 1, language: 'en' });
+  const glance = presentSnapshot({ surface: 'widget', stocks, quotes: {}, sample: false, now: 1, language: 'en' });
   const widget = compiled('integrations/widgets/QuoteWidget.tsx');
   for (const widgetFamily of ['systemSmall', 'systemMedium', 'accessoryRectangular']) {
     expect(textsOf(renderLayout(widget, glance, { widgetFamily, timestamp: 1 }))).toContain('삼성전자');

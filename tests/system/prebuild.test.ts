@@ -5,7 +5,7 @@ import { AndroidConfig } from 'expo/config-plugins';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { Language, Parser, type Node } from 'web-tree-sitter';
 
-import { ANDROID_WIDGETS, APP_LINK, IOS_WIDGET } from '@/constants/glances';
+import { ANDROID_WIDGETS, APP_LINK, IOS_WIDGET } from '@/constants/widgets';
 import lockfile from '@/package-lock.json';
 import { installProvider } from '@/plugins/widgetRefresh';
 

@@ -1,10 +1,10 @@
+import { feedProbes, portalProbes, type Probe } from './probes';
 import type { Clock } from '../../src/clock';
 import { messageOf } from '../../src/errors';
 import { createDownload } from '../../src/providers/download';
 import { loadFeeds } from '../../src/providers/feeds';
 import { createPortal } from '../../src/providers/portal/client';
 import type { Settings } from '../../src/settings';
-import { feedProbes, portalProbes, type Probe } from './probes';
 
 export interface Finding {
   source: string;

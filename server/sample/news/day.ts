@@ -1,7 +1,7 @@
 import { STARTER_LISTING } from '@/domain/listing';
 
-import { trait } from '../model/noise';
 import { ISSUES } from './issues';
+import { trait } from '../model/noise';
 
 /** Each of these names means "sample" or "made up". */
 export const OUTLETS = ['샘플경제', '예시일보', '가상통신', '모의뉴스', '견본신문', '본보기데일리'];

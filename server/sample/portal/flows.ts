@@ -1,8 +1,8 @@
 import { clamp, percentChange } from '@/domain/numbers';
 import type { IsoDate } from '@/domain/time';
 
-import { trait } from '../model/noise';
 import { compactDate, signed, type Call, type Json } from './wire';
+import { trait } from '../model/noise';
 
 const HUNDRED_MILLION = 1e8;
 const KOSPI_SHARES = 930;

@@ -1,9 +1,6 @@
 import { percentChange } from '@/domain/numbers';
 import { HOUR, kstIso, type IsoDate } from '@/domain/time';
 
-import { newYorkOffset } from '../model/days';
-import type { Instrument } from '../model/instruments';
-import { trait } from '../model/noise';
 import { kospiTurnover } from './rankings';
 import {
   chartBounds,
@@ -17,6 +14,9 @@ import {
   type Call,
   type Json,
 } from './wire';
+import { newYorkOffset } from '../model/days';
+import type { Instrument } from '../model/instruments';
+import { trait } from '../model/noise';
 
 /** A US session reaches the history this long after its close. */
 const US_HISTORY_LAG = 4.5 * HOUR;

@@ -1,9 +1,6 @@
 import { percentChange } from '@/domain/numbers';
 import { kstIso, MINUTE } from '@/domain/time';
 
-import { koreanHours } from '../model/days';
-import { stockDay, type SampleStock, type StockDay } from '../model/stocks';
-import { joinBars, type Span } from '../model/tape';
 import {
   direction,
   exchangeType,
@@ -15,6 +12,9 @@ import {
   type Call,
   type Json,
 } from './wire';
+import { koreanHours } from '../model/days';
+import { stockDay, type SampleStock, type StockDay } from '../model/stocks';
+import { joinBars, type Span } from '../model/tape';
 
 const MAX_CODES = 1000;
 const NXT_SHARE = 0.45;

@@ -1,8 +1,8 @@
 import { kstIso } from '@/domain/time';
 
+import { grouped, pageBounds, priceFields, type Call, type Json } from './wire';
 import { koreanHours } from '../model/days';
 import { stockDay, type SampleStock } from '../model/stocks';
-import { grouped, pageBounds, priceFields, type Call, type Json } from './wire';
 
 /** The shares that a short listing leaves out still trade: this part of the listed ones' value. */
 const UNLISTED_TURNOVER = 0.5;

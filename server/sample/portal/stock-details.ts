@@ -1,10 +1,10 @@
 import { MINUTE } from '@/domain/time';
 
+import { chartBounds, compactDate, compactTime, found, grouped, type Call, type Json } from './wire';
 import { SAMPLE_STOCKS } from '../model/listing';
 import { trait } from '../model/noise';
 import { stockDay, usualLevel, type SampleStock } from '../model/stocks';
 import { dayNumber, type Span } from '../model/tape';
-import { chartBounds, compactDate, compactTime, found, grouped, type Call, type Json } from './wire';
 
 /** The portal keeps minute bars for about this many trading days. */
 const MINUTE_HISTORY = 6;

@@ -7,10 +7,10 @@ import { SECOND } from '@/domain/time';
 import type { Clock } from '../clock';
 import { HttpError, isRefusalOfKey, messageOf } from '../errors';
 import type { Health, Warn } from '../health';
-import { isAhead } from '../store/memory';
-import type { Held, Store } from '../store/types';
 import { backOff, isWaiting, type Backoff } from './backoff';
 import { within } from './within';
+import { isAhead } from '../store/memory';
+import type { Held, Store } from '../store/types';
 
 /** Leaves time to answer inside the app's 5 s. */
 export const WAIT_WITH_NOTHING = 3.5 * SECOND;

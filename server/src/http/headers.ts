@@ -3,13 +3,13 @@ import type { FastifyInstance } from 'fastify';
 import { SAMPLE_HEADER } from '@/domain/contract';
 import { DAY, SECOND } from '@/domain/time';
 
-import type { Plumbing } from '../plumbing';
+import type { Runtime } from '../runtime';
 
 /** The web app has pages at these paths too, chosen by the request's `Accept`. */
 const SHARED_WITH_APP = /^\/(today|flows|news)(\?|$)/;
 
 /** Headers of every reply, errors included. */
-export async function addCommonHeaders(app: FastifyInstance, { clock, settings }: Plumbing): Promise<void> {
+export async function addCommonHeaders(app: FastifyInstance, { clock, settings }: Runtime): Promise<void> {
   let second = NaN;
   let date = '';
 

@@ -4,13 +4,13 @@ import type { FastifyInstance } from 'fastify';
 import { MINUTE } from '@/domain/time';
 
 import { HttpError } from '../errors';
-import type { Plumbing } from '../plumbing';
+import type { Runtime } from '../runtime';
 
 const ADDRESSES_COUNTED = 20_000;
 const NO_COUNT_HEADERS = { 'x-ratelimit-limit': false, 'x-ratelimit-remaining': false, 'x-ratelimit-reset': false };
 
 /** Each relay counts by itself, and in Redis too where they share one, so a limit still holds while that is away. */
-export async function addRateLimit(app: FastifyInstance, { settings, store: { redis } }: Plumbing): Promise<void> {
+export async function addRateLimit(app: FastifyInstance, { settings, store: { redis } }: Runtime): Promise<void> {
   const limit: RateLimitPluginOptions = {
     max: settings.rateLimit,
     timeWindow: MINUTE,

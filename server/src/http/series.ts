@@ -3,9 +3,9 @@ import * as z from 'zod/mini';
 
 import { SERIES_PERIODS, SERIES_SYMBOLS, seriesSchema } from '@/domain/contract';
 
-import type { GetSeries } from '../indices/series';
 import { errorResponses } from './errors';
 import { sendCached } from './send';
+import type { GetSeries } from '../indices/series';
 
 const schema = {
   summary: 'Daily closes of an index or the exchange rate, ending with its latest value',

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 
 import { LANGUAGES, type Language, type Quote } from '@/domain/contract';
-import { changesOf, WIDGET_ROWS, widgetReplySchema, type GlanceRow } from '@/domain/glance';
-import { presentRow } from '@/presenters/glance';
+import { changesOf, WIDGET_ROWS, widgetReplySchema, type SnapshotRow } from '@/domain/widgets';
+import { presentRow } from '@/presenters/snapshot';
 
 import type { RelayPlugin } from '../context';
 import { codesParameter } from './codes';
@@ -11,7 +11,7 @@ import { sendJoined } from './sendJoined';
 
 const OPEN = Buffer.from('{"rows":[');
 
-type FinishedRow = GlanceRow & { json: Buffer };
+type FinishedRow = SnapshotRow & { json: Buffer };
 
 export const widgetRoute: RelayPlugin = async (app, { context: { clock, listing, quotes, settings } }) => {
   const schema = {

@@ -6,11 +6,11 @@ import { MINUTE, type IsoDate } from '@/domain/time';
 import type { LastGood } from '../cache/lastGood';
 import { SourceError } from '../errors';
 import type { Warn } from '../health';
-import type { Plumbing } from '../plumbing';
+import { isCleared, READING_LIFE } from './readings';
 import type { Portal } from '../providers/portal/client';
 import { fetchKospi } from '../providers/portal/readings';
 import { fetchTopTurnovers } from '../providers/portal/turnover';
-import { isCleared, READING_LIFE } from './readings';
+import type { Runtime } from '../runtime';
 
 export interface Crowding {
   date: IsoDate;
@@ -31,7 +31,7 @@ async function fetchCrowding(portal: Portal, now: number, warn: Warn): Promise<C
   return { date: market.date, percent, isFinal: now >= settledAt(market.date) };
 }
 
-export function createCrowding({ cache, clock, every, portal }: Plumbing): LastGood<Crowding | null> {
+export function createCrowding({ cache, clock, every, portal }: Runtime): LastGood<Crowding | null> {
   const held = cache<Crowding | null>({
     name: 'turnover',
     max: 1,

@@ -4,7 +4,10 @@ import { settledAt } from '@/domain/quotes';
 import { kstDate, kstIso, MINUTE, SECOND } from '@/domain/time';
 
 import { HttpError } from '../errors';
-import type { Plumbing } from '../plumbing';
+import { withLivePoint } from './line';
+import { memoLast } from './memo';
+import { present } from './readings';
+import { hasOpened } from './sessions';
 import { fetchCloses, YIELD_TABLES } from '../providers/portal/closes';
 import {
   fetchDayFlows,
@@ -13,11 +16,8 @@ import {
   type DayFlows,
   type NetBuying,
 } from '../providers/portal/flows';
+import type { Runtime } from '../runtime';
 import type { Held } from '../store/types';
-import { withLivePoint } from './line';
-import { memoLast } from './memo';
-import { present } from './readings';
-import { hasOpened } from './sessions';
 
 const FLOWS_LIFE = 30 * SECOND;
 const YIELD_LIFE = 10 * MINUTE;
@@ -65,7 +65,7 @@ function assemble(
 }
 
 /** Throws a 503 when it has no figure at all. The same reply is the same object. */
-export function createFlows({ cache, clock, portal }: Plumbing): () => Promise<Flows> {
+export function createFlows({ cache, clock, portal }: Runtime): () => Promise<Flows> {
   const day = cache<DayFlows | null>({
     name: 'flows',
     max: 1,

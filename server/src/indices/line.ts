@@ -3,10 +3,10 @@ import { isTradingDay, previousTradingDay } from '@/domain/market';
 import { mergePoints } from '@/domain/series';
 import { MINUTE } from '@/domain/time';
 
+import { hasOpened } from './sessions';
 import type { DailyBar } from '../providers/portal/dailyBars';
 import type { Reading } from '../providers/portal/readings';
 import type { Held } from '../store/types';
-import { hasOpened } from './sessions';
 
 /** Closes that end with the latest value. */
 export interface Line {

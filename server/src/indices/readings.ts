@@ -5,7 +5,7 @@ import { kstDate, SECOND, shiftDate } from '@/domain/time';
 import type { LastGood } from '../cache/lastGood';
 import { messageOf } from '../errors';
 import type { Warn } from '../health';
-import type { Plumbing } from '../plumbing';
+import { hasOpened } from './sessions';
 import { fetchCloses, usIndexTable } from '../providers/portal/closes';
 import { fetchDailyBars } from '../providers/portal/dailyBars';
 import {
@@ -17,8 +17,8 @@ import {
   US_STOCKS,
   type Reading,
 } from '../providers/portal/readings';
+import type { Runtime } from '../runtime';
 import type { Held } from '../store/types';
-import { hasOpened } from './sessions';
 
 /** Nothing here is polled: a source is read when someone asks, and at most this often. */
 export const READING_LIFE = 15 * SECOND;
@@ -57,7 +57,7 @@ export function isCleared({ isReset, date, asOf }: Reading): boolean {
   return isReset || !hasOpened(date, asOf ?? Infinity);
 }
 
-export function createReadings({ cache, clock, portal }: Plumbing): Readings {
+export function createReadings({ cache, clock, portal }: Runtime): Readings {
   function single(name: string, fetchRow: (warn: Warn) => Promise<Reading>): LastGood<Reading | null> {
     return cache({
       name,

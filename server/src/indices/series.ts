@@ -5,12 +5,12 @@ import { kstDate, kstIso, MINUTE } from '@/domain/time';
 import type { LastGood } from '../cache/lastGood';
 import type { RelayContext } from '../context';
 import { SourceError } from '../errors';
-import { fetchCloses, FX_TABLE, usIndexTable, type CloseTable } from '../providers/portal/closes';
-import { US_INDICES, type Reading } from '../providers/portal/readings';
-import type { Held } from '../store/types';
 import { inItsFxSession, kospiCloses, withLivePoint } from './line';
 import { memoLast } from './memo';
 import { present, type Readings } from './readings';
+import { fetchCloses, FX_TABLE, usIndexTable, type CloseTable } from '../providers/portal/closes';
+import { US_INDICES, type Reading } from '../providers/portal/readings';
+import type { Held } from '../store/types';
 
 /** A year has about 250 sessions. The rest is for the close before it, and for a history that lags. */
 const YEAR_OF_CLOSES = 300;

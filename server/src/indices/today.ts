@@ -7,15 +7,15 @@ import { kstDate, kstIso, MINUTE } from '@/domain/time';
 
 import type { RelayContext } from '../context';
 import { HttpError } from '../errors';
-import type { DailyBar } from '../providers/portal/dailyBars';
-import { US_INDICES, US_STOCKS, type Reading } from '../providers/portal/readings';
-import { basisDateByBars } from '../stocks/kospiBars';
-import type { Held } from '../store/types';
 import { createCrowding, type Crowding } from './crowding';
 import { kospiCloses, withLivePoint } from './line';
 import { memoLast } from './memo';
 import { present, readingFromCloses, type Readings, type UsReadings } from './readings';
 import { isOvertaken } from './sessions';
+import type { DailyBar } from '../providers/portal/dailyBars';
+import { US_INDICES, US_STOCKS, type Reading } from '../providers/portal/readings';
+import { basisDateByBars } from '../stocks/kospiBars';
+import type { Held } from '../store/types';
 
 type Maybe<T> = Held<T> | undefined;
 

@@ -1,8 +1,8 @@
 import { backOff } from '../cache/backoff';
-import type { Plumbing } from '../plumbing';
 import { MOST_CODES_A_CALL } from '../providers/portal/quotes';
 import type { QuoteSource } from '../quotes/source';
 import { cutoff, isReadSince, olderThan, pullNewest, takeNewest, type Watch } from '../quotes/watches';
+import type { Runtime } from '../runtime';
 
 /** Between the starts of two quote calls, of all relays together: under two a second. */
 const CALL_GAP_MS = 510;
@@ -20,7 +20,7 @@ export interface PollerTools {
 
 /** Keeps the watched stocks fresh. Returns a function that makes it look at once. */
 export function startQuotePoller(
-  { clock, every, store }: Plumbing,
+  { clock, every, store }: Runtime,
   { source, watches, changed }: PollerTools,
 ): () => void {
   const { table } = source;

@@ -4,8 +4,8 @@ import { NEWS_WINDOW } from '@/domain/news';
 import { MINUTE } from '@/domain/time';
 
 import type { LastGood } from '../cache/lastGood';
-import type { Plumbing } from '../plumbing';
 import { type Feed, type FeedItem, readFeed } from '../providers/feeds';
+import type { Runtime } from '../runtime';
 
 export const POLL_INTERVAL = 2 * MINUTE;
 
@@ -29,7 +29,7 @@ export function feedSourceName(url: string): string {
 const turnAt = (now: number): number => Math.floor(now / POLL_INTERVAL);
 
 /** A feed is asked once a turn, whether it answers or not, however many relays share the store. */
-export function createArchive({ cache, clock, download, store }: Plumbing, { outlet, url }: Feed): Archive {
+export function createArchive({ cache, clock, download, store }: Runtime, { outlet, url }: Feed): Archive {
   const name = feedSourceName(url);
   let lastTurn: number | undefined;
 

@@ -2,13 +2,13 @@ import { phaseAt } from '@/domain/market';
 import { HOUR, kstInstant, MINUTE } from '@/domain/time';
 
 import type { LastGood } from '../cache/lastGood';
-import type { Plumbing } from '../plumbing';
 import { fetchFundamentals, type Fundamentals } from '../providers/portal/fundamentals';
-import type { CallBudget } from '../stocks/callBudget';
-import { sessionKey, type RegularSessions } from '../stocks/regularSessions';
+import type { Runtime } from '../runtime';
 import type { Details, Reading } from './reading';
 import { MOST_STOCKS } from './source';
 import { isWatched, type Watch } from './watches';
+import type { CallBudget } from '../stocks/callBudget';
+import { sessionKey, type RegularSessions } from '../stocks/regularSessions';
 
 /** The ratios move with the price. */
 const RENEW_WHILE_TRADING = 20 * MINUTE;
@@ -37,9 +37,9 @@ interface Call {
   key: string;
 }
 
-export function createQuoteDetails(plumbing: Plumbing, { budget, sessions, changed }: DetailSources): QuoteDetails {
-  const { clock, every, portal } = plumbing;
-  const fundamentals = plumbing.cache<Fundamentals>({
+export function createQuoteDetails(runtime: Runtime, { budget, sessions, changed }: DetailSources): QuoteDetails {
+  const { clock, every, portal } = runtime;
+  const fundamentals = runtime.cache<Fundamentals>({
     name: 'fundamentals',
     max: MOST_STOCKS,
     fresh: ({ fetchedAt }, now) =>

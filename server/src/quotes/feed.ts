@@ -2,15 +2,15 @@ import { LRUCache } from 'lru-cache';
 
 import { MINUTE, SECOND } from '@/domain/time';
 
+import { cutoff, isReadSince, newWatch, pullNewest, type Watch } from './watches';
 import { isWaiting } from '../cache/backoff';
 import { unavailable, WAIT_WITH_NOTHING, WAIT_WITH_OLD_VALUE } from '../cache/lastGood';
 import { within } from '../cache/within';
 import type { HttpError } from '../errors';
 import { startQuotePoller } from '../jobs/quotePoller';
-import type { Plumbing } from '../plumbing';
-import type { Listing } from '../stocks/listing';
+import type { Runtime } from '../runtime';
 import { createQuoteSource } from './source';
-import { cutoff, isReadSince, newWatch, pullNewest, type Watch } from './watches';
+import type { Listing } from '../stocks/listing';
 
 /** Invented codes are kept apart, so no number of them pushes a real stock out. */
 const MOST_UNKNOWN_CODES = 2000;
@@ -39,15 +39,15 @@ function numberOf(code: string): number {
   return number | 0;
 }
 
-export function createQuoteFeed(plumbing: Plumbing, listing: Listing): QuoteFeed {
-  const { clock, every } = plumbing;
-  const source = createQuoteSource(plumbing, listing);
+export function createQuoteFeed(runtime: Runtime, listing: Listing): QuoteFeed {
+  const { clock, every } = runtime;
+  const source = createQuoteSource(runtime, listing);
   const known = new Map<number, Watch>();
   const unknown = new LRUCache<number, Watch>({ max: MOST_UNKNOWN_CODES });
   const waiters = new Set<() => void>();
   let requests = 0;
 
-  const lookNow = startQuotePoller(plumbing, {
+  const lookNow = startQuotePoller(runtime, {
     source,
     watches: () => [...known.values(), ...unknown.values()],
     changed: () => waiters.forEach((check) => check()),

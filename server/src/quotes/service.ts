@@ -2,7 +2,7 @@ import { phaseAt } from '@/domain/market';
 import { SECOND } from '@/domain/time';
 
 import { ANSWER_WITHIN, within } from '../cache/within';
-import type { Plumbing } from '../plumbing';
+import type { Runtime } from '../runtime';
 import { createQuoteDetails, type DetailSources } from './details';
 import type { QuoteFeed } from './feed';
 import { toQuote } from './reading';
@@ -30,12 +30,12 @@ function reuseUntil(fetchedAt: number, now: number): number {
 }
 
 export function createQuoteService(
-  plumbing: Plumbing,
+  runtime: Runtime,
   feed: QuoteFeed,
   sources: Omit<DetailSources, 'changed'>,
 ): QuoteService {
-  const { clock } = plumbing;
-  const details = createQuoteDetails(plumbing, { ...sources, changed: (watch) => (watch.jsonUntil = 0) });
+  const { clock } = runtime;
+  const details = createQuoteDetails(runtime, { ...sources, changed: (watch) => (watch.jsonUntil = 0) });
 
   function requestDetails(watches: Watch[], now: number): Promise<void>[] {
     const awaited: Promise<void>[] = [];

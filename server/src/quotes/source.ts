@@ -2,11 +2,11 @@ import { SECOND } from '@/domain/time';
 
 import { backOff, isWaiting, type Backoff } from '../cache/backoff';
 import { isRefusalOfKey, messageOf, SourceError } from '../errors';
-import type { Plumbing } from '../plumbing';
 import { fetchQuoteRows, type QuoteReply } from '../providers/portal/quotes';
+import type { Runtime } from '../runtime';
+import { currentAt, FROZEN_AFTER, toReading, type Reading } from './reading';
 import type { Listing } from '../stocks/listing';
 import type { Entry, Table } from '../store/types';
-import { currentAt, FROZEN_AFTER, toReading, type Reading } from './reading';
 
 /** More than there are listed stocks. */
 export const MOST_STOCKS = 6000;
@@ -32,7 +32,7 @@ const LEFT_OUT = new SourceError('the reply leaves the stock out');
 const UNREADABLE = new SourceError('its row could not be read');
 const OUTDATED = new SourceError('the reply is older than the last one');
 
-export function createQuoteSource({ clock, health, portal, store }: Plumbing, listing: Listing): QuoteSource {
+export function createQuoteSource({ clock, health, portal, store }: Runtime, listing: Listing): QuoteSource {
   const table = store.table<Reading>('quotes.v1', MOST_STOCKS);
   const source = health.source('quotes');
   let outage: Backoff | undefined;

@@ -1,10 +1,10 @@
 import { phaseAt } from '@/domain/market';
 import { SECOND } from '@/domain/time';
 
+import type { Reading } from './reading';
 import { isWaiting, type Backoff } from '../cache/backoff';
 import { isAhead } from '../store/memory';
 import type { Held, Table } from '../store/types';
-import type { Reading } from './reading';
 
 /** A stock is refreshed for this long after it was last asked for. */
 const WATCH_FOR = 10 * SECOND;

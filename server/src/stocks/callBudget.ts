@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@/domain/time';
 
 import type { LastGood } from '../cache/lastGood';
-import type { Plumbing } from '../plumbing';
+import type { Runtime } from '../runtime';
 
 const CALLS_A_SECOND = 10;
 const BURST = 30;
@@ -23,7 +23,7 @@ export interface CallBudget {
   load(cache: PerStockCache, key: string, maxWaitMs?: number): Promise<void> | null;
 }
 
-export function createCallBudget({ clock, store }: Plumbing): CallBudget {
+export function createCallBudget({ clock, store }: Runtime): CallBudget {
   let tokens = BURST;
   let filledAt = clock.now();
 

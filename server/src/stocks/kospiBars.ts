@@ -5,14 +5,14 @@ import { kstDate, MINUTE, shiftDate, type IsoDate } from '@/domain/time';
 
 import type { LastGood } from '../cache/lastGood';
 import { SourceError } from '../errors';
-import type { Plumbing } from '../plumbing';
 import { fetchDailyBars, type DailyBar } from '../providers/portal/dailyBars';
+import type { Runtime } from '../runtime';
 import type { Held } from '../store/types';
 
 /** A year's chart starts at the last close on or before a year ago. */
 const MONTHS_HELD = 13;
 
-export function createKospiBars({ cache, clock, portal }: Plumbing): LastGood<DailyBar[]> {
+export function createKospiBars({ cache, clock, portal }: Runtime): LastGood<DailyBar[]> {
   return cache<DailyBar[]>({
     name: 'kospi-bars',
     max: 1,

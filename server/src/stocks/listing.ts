@@ -2,9 +2,9 @@ import type { Stock } from '@/domain/contract';
 import { DAY, kstDate, kstInstant } from '@/domain/time';
 
 import type { LastGood } from '../cache/lastGood';
-import type { Plumbing } from '../plumbing';
 import { SourceError } from '../errors';
 import { fetchListing } from '../providers/portal/listing';
+import type { Runtime } from '../runtime';
 
 /** Trading is over by then, so the order holds still while the pages are read. */
 const RENEWAL_TIME = '20:30';
@@ -23,7 +23,7 @@ function latestRenewal(now: number): number {
   return now >= tonight ? tonight : tonight - DAY;
 }
 
-export function createListing({ cache, clock, portal }: Plumbing): Listing {
+export function createListing({ cache, clock, portal }: Runtime): Listing {
   const table = cache<Stock[]>({
     name: 'listing',
     max: 1,

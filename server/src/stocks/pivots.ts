@@ -6,14 +6,14 @@ import type { LastGood } from '../cache/lastGood';
 import { ANSWER_WITHIN, within } from '../cache/within';
 import type { Clock } from '../clock';
 import { HttpError } from '../errors';
-import type { DailyBar } from '../providers/portal/dailyBars';
-import type { QuoteFeed } from '../quotes/feed';
-import type { Watch } from '../quotes/watches';
-import type { Held } from '../store/types';
 import type { CallBudget } from './callBudget';
 import { basisDateByBars } from './kospiBars';
 import type { Listing } from './listing';
 import { sessionKey, type RegularSessions } from './regularSessions';
+import type { DailyBar } from '../providers/portal/dailyBars';
+import type { QuoteFeed } from '../quotes/feed';
+import type { Watch } from '../quotes/watches';
+import type { Held } from '../store/types';
 
 const WAIT_FOR_KOSPI = 1.5 * SECOND;
 /** A call may be queued for this long, which fits a whole watchlist behind a full burst. */

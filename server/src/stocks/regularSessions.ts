@@ -3,9 +3,9 @@ import { MINUTE, SECOND, type IsoDate } from '@/domain/time';
 
 import type { LastGood } from '../cache/lastGood';
 import { SourceError } from '../errors';
-import type { Plumbing } from '../plumbing';
 import { fetchRegularSession, type RegularSession } from '../providers/portal/minuteBars';
 import { MOST_STOCKS } from '../quotes/source';
+import type { Runtime } from '../runtime';
 
 const AWAIT_AUCTION_EVERY = 20 * SECOND;
 /** No trades, no auction or a lost bar may be the portal's lag, so such an answer is never final. */
@@ -25,7 +25,7 @@ export function sessionKey(code: string, date: IsoDate): string {
   return `${code}:${date}`;
 }
 
-export function createRegularSessions({ cache, clock, portal }: Plumbing): RegularSessions {
+export function createRegularSessions({ cache, clock, portal }: Runtime): RegularSessions {
   return cache<StoredSession>({
     name: 'minute-bars',
     // Yesterday's for the pivots, and today's for the regular close.

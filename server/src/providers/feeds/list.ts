@@ -5,9 +5,9 @@ import * as z from 'zod/mini';
 
 import { tidyTitle } from '@/domain/news';
 
+import { BUILT_IN_FEEDS } from './builtIn';
 import { messageOf } from '../../errors';
 import { SettingsError } from '../../settings';
-import { BUILT_IN_FEEDS } from './builtIn';
 
 const NEEDS_OUTLET = 'needs an "outlet", the name that readers see';
 

@@ -2,11 +2,11 @@ import type { SeriesPoint } from '@/domain/contract';
 import type { Yield } from '@/domain/indicators';
 import { mergePoints } from '@/domain/series';
 
-import { SourceError } from '../../errors';
-import type { Warn } from '../../health';
 import type { Portal, PortalHost } from './client';
 import { FX_CODE } from './readings';
 import { fieldsOf, readRows, toDate, toPositive } from './values';
+import { SourceError } from '../../errors';
+import type { Warn } from '../../health';
 
 /** The portal refuses a larger page. */
 const PAGE_SIZE = 60;

@@ -1,9 +1,9 @@
 import type { IsoDate } from '@/domain/time';
 
-import { SourceError } from '../../errors';
-import type { Warn } from '../../health';
 import type { Portal } from './client';
 import { compactDate, readRows, toDate, toPositive } from './values';
+import { SourceError } from '../../errors';
+import type { Warn } from '../../health';
 
 export interface DailyBar {
   date: IsoDate;

@@ -2,10 +2,10 @@ import type { Flows } from '@/domain/contract';
 import { roundTo } from '@/domain/numbers';
 import type { IsoDate } from '@/domain/time';
 
-import { SourceError } from '../../errors';
-import type { Warn } from '../../health';
 import type { Portal } from './client';
 import { compactDate, fieldsOf, readRows, toDate, toNumber } from './values';
+import { SourceError } from '../../errors';
+import type { Warn } from '../../health';
 
 export const TREND_DAYS = 20;
 const HUNDRED_MILLION = 1e8;

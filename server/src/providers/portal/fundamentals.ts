@@ -1,9 +1,9 @@
 import type { Quote } from '@/domain/contract';
 
-import { SourceError } from '../../errors';
-import type { Warn } from '../../health';
 import type { Portal } from './client';
 import { fieldsOf, isBlank, readRows, toNumber, toText } from './values';
+import { SourceError } from '../../errors';
+import type { Warn } from '../../health';
 
 export type Fundamentals = Pick<Quote, 'high52' | 'low52' | 'per' | 'estPer' | 'pbr' | 'foreignExhaustPct'>;
 

@@ -1,9 +1,9 @@
 import { CODE_PATTERN, type Market, type Stock } from '@/domain/contract';
 
-import { SourceError } from '../../errors';
-import type { Warn } from '../../health';
 import type { Portal } from './client';
 import { fieldsOf, readRows, toNumber, toText } from './values';
+import { SourceError } from '../../errors';
+import type { Warn } from '../../health';
 
 const PAGE_SIZE = 100;
 const MOST_PAGES = 100;

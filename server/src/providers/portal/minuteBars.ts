@@ -2,10 +2,10 @@ import type { SessionRange } from '@/domain/pivots';
 import { regularHours, settledAt } from '@/domain/quotes';
 import { formatKst, kstDate, MINUTE, type IsoDate } from '@/domain/time';
 
-import { SourceError } from '../../errors';
-import type { Warn } from '../../health';
 import type { Portal } from './client';
 import { fieldsOf, readRows, toInstant, toPositive, type Fields } from './values';
+import { SourceError } from '../../errors';
+import type { Warn } from '../../health';
 
 export interface RegularSession extends SessionRange {
   /** Without it the close is only the last trade so far. */

@@ -2,10 +2,10 @@ import { CODE_PATTERN, type Market, type Quote } from '@/domain/contract';
 import type { TradingSession } from '@/domain/market';
 import type { KrxState, VenueFigures, Venues } from '@/domain/quotes';
 
-import { SourceError } from '../../errors';
-import type { Warn } from '../../health';
 import type { Portal } from './client';
 import { fieldsOf, isBlank, toInstant, toNumber, toText, type Fields } from './values';
+import { SourceError } from '../../errors';
+import type { Warn } from '../../health';
 
 /** The portal refuses more. */
 export const MOST_CODES_A_CALL = 1000;

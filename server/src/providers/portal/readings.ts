@@ -1,10 +1,10 @@
 import { percentChange, roundTo } from '@/domain/numbers';
 import { shiftDate, type IsoDate } from '@/domain/time';
 
-import { SourceError } from '../../errors';
-import type { Warn } from '../../health';
 import type { Portal } from './client';
 import { fieldsOf, readRows, toDate, toInstant, toNumber, toPositive, toText, type Fields } from './values';
+import { SourceError } from '../../errors';
+import type { Warn } from '../../health';
 
 export const US_INDICES = { SP500: '.INX', NASDAQ: '.IXIC', DOW: '.DJI', SOX: '.SOX' };
 export const US_STOCKS = { NVDA: 'NVDA.O', MU: 'MU.O' };

@@ -1,9 +1,9 @@
 import { CROWDING_STOCKS } from '@/domain/indicators';
 import type { IsoDate } from '@/domain/time';
 
-import { SourceError } from '../../errors';
 import type { Portal } from './client';
 import { fieldsOf, toDate, toNumber, toText, type Fields } from './values';
+import { SourceError } from '../../errors';
 
 const MILLION = 1e6;
 

@@ -1,0 +1,98 @@
+import { colors } from '@/constants/theme';
+import { APP_LINK } from '@/constants/widgets';
+import type { Language, Quote } from '@/domain/contract';
+import { isDelayed, readTime } from '@/domain/freshness';
+import { DAY, kstMidnight } from '@/domain/time';
+import {
+  cardDelayedFrom,
+  changesOf,
+  widgetDelayedFrom,
+  type Snapshot,
+  type SnapshotRow,
+  type Look,
+} from '@/domain/widgets';
+import { commonMessages } from '@/locales/common';
+import { quoteMessages } from '@/locales/quote';
+import { watchlistMessages } from '@/locales/watchlist';
+
+import { presentQuote, presentSession, quoteTime, type QuoteText } from './quote';
+
+/** A `picture` is a widget that cannot change by itself, as on Android. */
+export type Surface = 'widget' | 'picture' | 'card';
+
+type Named = Parameters<typeof presentQuote>[0];
+
+interface RowInput {
+  surface: Surface;
+  quotes: Record<string, Quote | undefined>;
+  sample: boolean;
+  now: number;
+  language: Language;
+}
+
+export interface SnapshotInput extends RowInput {
+  stocks: Named[];
+}
+
+const ANOTHER_DAY = 0;
+
+function delayedFrom(quote: Quote | undefined, { surface, now }: RowInput): number {
+  if (!quote) return Infinity;
+  const readAt = readTime(quote);
+  // A read with no time, or from the future, is delayed from the start.
+  if (readAt === null || isDelayed(quote, Math.min(readAt, now))) return now;
+  return surface === 'card' ? cardDelayedFrom(readAt, now) : widgetDelayedFrom(readAt);
+}
+
+function lookAt(at: number, text: QuoteText, delayed: boolean, input: RowInput): Look {
+  const { surface, quotes, now, language } = input;
+  const quote = quotes[text.code];
+  const t = quoteMessages[language];
+  const { name, price, changePct, direction, statusLabel } = text;
+  const { sessionLabel } = presentSession(quote, at, language);
+  // A picture, and a card that nobody redraws, may still be up tomorrow.
+  const dated = surface === 'picture' || (surface === 'card' && delayed);
+  const time = quote ? quoteTime(quote, dated ? ANOTHER_DAY : at, surface === 'card' ? 'HH:mm:ss' : 'HH:mm') : '';
+  const label = delayed ? t.delayed : [statusLabel, sessionLabel].filter(Boolean).join(' · ');
+  const spoken = [name, quote?.price != null && t.won(price), quote?.changePct != null && changePct, label, time];
+  return {
+    from: at === now ? 0 : at,
+    name,
+    price,
+    changePct,
+    color: colors[delayed ? 'flat' : direction],
+    delayed,
+    label,
+    time,
+    labelColor: delayed ? colors.caution : colors.secondary,
+    spoken: spoken.filter(Boolean).join(', '),
+  };
+}
+
+export function presentRow(stock: Named, input: RowInput): SnapshotRow {
+  const { quotes, sample, now, language } = input;
+  const quote = quotes[stock.code];
+  const limit = delayedFrom(quote, input);
+  const midnight = kstMidnight(now) + DAY;
+  const later = [...new Set([limit, midnight])].filter((at) => at > now && at < Infinity).sort((a, b) => a - b);
+  const text = presentQuote(stock, quote, now, language);
+  const looks = [now, ...later].map((at) => lookAt(at, text, at >= limit, input));
+  return {
+    code: stock.code,
+    url: `${APP_LINK}stand?code=${stock.code}`,
+    quotedAt: Date.parse(quote?.asOf ?? quote?.fetchedAt ?? '') || 0,
+    sample: quote && sample ? commonMessages[language].sampleData : '',
+    looks: looks.filter((look, index) => look.spoken !== looks[index - 1]?.spoken),
+  };
+}
+
+/** The finished text of every widget and card: one row for each of `stocks`, whatever `quotes` holds. */
+export function presentSnapshot(input: SnapshotInput): Snapshot {
+  const rows = input.stocks.map((stock) => presentRow(stock, input));
+  return {
+    rows,
+    changes: changesOf(rows),
+    empty: { text: watchlistMessages[input.language].emptyTitle, url: `${APP_LINK}search` },
+    colors: { background: colors.card, text: colors.text, caution: colors.caution },
+  };
+}

@@ -1,0 +1,10 @@
+import { startAlerts } from '@/services/alerts/checks';
+import { startListingUpdates } from '@/services/search/listing';
+import { startWidgetsAndCard } from '@/services/widgets/start';
+
+/** What runs whichever screen is open. It starts after the first price is up. */
+export function startAppWideWork(): void {
+  startWidgetsAndCard();
+  startAlerts();
+  startListingUpdates();
+}

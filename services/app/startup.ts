@@ -1,0 +1,21 @@
+import { adsRemoved } from '@/services/ads/adsRemoved';
+import { quotesResource } from '@/services/quotes/quotes';
+import { refresh } from '@/services/relay/resources';
+import { restoreReplies } from '@/services/relay/savedReplies';
+import { cyclePreference } from '@/services/stand/cyclePreference';
+import { createObservable } from '@/services/state/observable';
+import { watchlist } from '@/services/watchlist/watchlist';
+
+import { clockOffset } from './clock';
+import { languagePreference } from './languagePreference';
+
+/** True once the first screen can be drawn right: in its language, with its stocks and their saved quotes. */
+export const started = createObservable(false);
+
+/** Sends the first request while the rest of the app is still loading. */
+export async function startUp(): Promise<void> {
+  void refresh(quotesResource);
+  const stored = [watchlist, languagePreference, adsRemoved, cyclePreference, clockOffset];
+  await Promise.all([restoreReplies(quotesResource), ...stored.map((value) => value.load())]);
+  started.set(true);
+}

@@ -1,2 +1,0 @@
-/** A browser has no widgets, live card or background task. */
-export function startGlances(): void {}

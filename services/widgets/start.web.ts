@@ -1,0 +1,2 @@
+/** A browser has no widgets, live card or background task. */
+export function startWidgetsAndCard(): void {}
