@@ -16,7 +16,9 @@ const VECTOR_ICONS = 'node_modules/@expo/vector-icons/build/vendor/react-native-
 const ICON_NAMES =
   `angle-down angle-left angle-right angle-up arrow-left bars bell bolt chain-broken check chevron-right clock-o
   close cog desktop exchange exclamation-circle external-link hourglass-o info-circle line-chart minus
-  newspaper-o pause play plug plus search star star-o sun-o times-circle wifi`.split(/\s+/);
+  newspaper-o pause play plug plus search star star-o sun-o times-circle wifi
+  th-large square-o share share-square-o sort pencil minus-circle plus-circle check-circle caret-down caret-up
+  arrow-up trash-o clipboard undo lock`.split(/\s+/);
 
 /** A rising arrow on a pivot ladder. */
 function mark({

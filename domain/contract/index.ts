@@ -1,15 +1,9 @@
 export * from './fields';
+export * from './indices';
+export * from './intraday';
+export * from './news';
+export * from './overview';
+export * from './series';
+export * from './stockFlows';
 export * from './stocks';
 export * from './transport';
-// By name, so that the app builds these schemas when a screen first needs them.
-export { headlineSchema, type Headline } from './news';
-export { flowsSchema, todaySchema, type Flows, type TodayBrief } from './overview';
-export {
-  SERIES_PERIODS,
-  SERIES_SYMBOLS,
-  seriesSchema,
-  type IndexSeries,
-  type SeriesPeriod,
-  type SeriesPoint,
-  type SeriesSymbol,
-} from './series';

@@ -3,22 +3,20 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 
 import { SECOND } from '@/domain/time';
 
+import { market } from './areas/market';
+import { news } from './areas/news';
+import { stocks } from './areas/stocks';
 import { createContext } from './context';
 import { keepHeapSmall } from './heap';
 import { refuseOversized, sendError } from './http/errors';
 import { addCommonHeaders } from './http/headers';
 import { healthRoute } from './http/health';
-import { listingRoute } from './http/listing';
 import { addOpenApi } from './http/openapi';
-import { pivotRoute } from './http/pivot';
-import { quoteRoute } from './http/quote';
 import { addRateLimit } from './http/rateLimit';
 import { widgetRoute } from './http/widget';
-import { indices } from './indices';
-import { news } from './news';
 import { createRuntime, type RelayOptions } from './runtime';
 
-const FEATURES = [quoteRoute, pivotRoute, listingRoute, indices, news, widgetRoute, healthRoute];
+const FEATURES = [stocks, market, news, widgetRoute, healthRoute];
 
 /**
  * The relay, not yet listening: the caller can still add hooks, routes and a not-found handler.

@@ -1,8 +1,8 @@
 import { SECOND } from '@/domain/time';
 
 import type { RelayPlugin } from '../context';
-import { createNewsService } from './service';
 import { newsRoute } from '../http/news';
+import { createNewsService } from '../news/service';
 import { loadFeeds } from '../providers/feeds';
 
 export const news: RelayPlugin = async (app, { context }) => {
