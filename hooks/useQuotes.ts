@@ -1,4 +1,4 @@
-import { liveUntil, readTime } from '@/domain/freshness';
+import { liveUntil, readTime } from '@/domain/age';
 import { quotesResource, type QuoteBook } from '@/services/quotes/quotes';
 
 import { useNow } from './useNow';

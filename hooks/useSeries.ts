@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
+import { readTime } from '@/domain/age';
 import { seriesStatus, type SeriesStatus } from '@/domain/chart';
 import { SERIES_SYMBOLS, type IndexSeries, type SeriesSymbol } from '@/domain/contract';
-import { readTime } from '@/domain/freshness';
 import { now } from '@/services/app/clock';
 import { online } from '@/services/app/state';
 import { chartChoice } from '@/services/charts/choice';

@@ -1,5 +1,5 @@
+import { readTime } from '@/domain/age';
 import type { Language, Pivot, Quote } from '@/domain/contract';
-import { readTime } from '@/domain/freshness';
 import { percentChange } from '@/domain/numbers';
 import { isOutdated, ladderHeight, ladderStart, LEVELS, levelsOf, zoneOf } from '@/domain/pivots';
 import { standMessages } from '@/locales/stand';

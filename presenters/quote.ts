@@ -1,5 +1,5 @@
+import { isDelayed, readTime, shownSession } from '@/domain/age';
 import type { Language, Quote, Session } from '@/domain/contract';
-import { isDelayed, readTime, shownSession } from '@/domain/freshness';
 import { quoteMessages } from '@/locales/quote';
 
 import {

@@ -1,7 +1,7 @@
 import { colors } from '@/constants/theme';
 import { APP_LINK } from '@/constants/widgets';
+import { isDelayed, readTime } from '@/domain/age';
 import type { Language, Quote } from '@/domain/contract';
-import { isDelayed, readTime } from '@/domain/freshness';
 import { DAY, kstMidnight } from '@/domain/time';
 import {
   cardDelayedFrom,

@@ -1,5 +1,5 @@
+import { readTime } from '@/domain/age';
 import type { IndexSeries, SeriesSymbol } from '@/domain/contract';
-import { readTime } from '@/domain/freshness';
 import { MINUTE, SECOND } from '@/domain/time';
 
 import { hoursFrom } from './hours';

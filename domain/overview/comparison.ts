@@ -1,5 +1,5 @@
+import { isDelayed, readTime } from '@/domain/age';
 import type { Quote, TodayBrief } from '@/domain/contract';
-import { isDelayed, readTime } from '@/domain/freshness';
 import { phaseAt, regularWindow } from '@/domain/market';
 import { percentChange, roundTo } from '@/domain/numbers';
 import { kstDate, kstInstant, type IsoDate } from '@/domain/time';

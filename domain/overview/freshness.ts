@@ -1,5 +1,5 @@
-import { afterBoundary } from '@/domain/freshness';
 import { phaseAt, regularWindow } from '@/domain/market';
+import { afterBoundary } from '@/domain/refresh';
 import { MINUTE, SECOND } from '@/domain/time';
 
 const REGULAR_GRACE = 2 * MINUTE;

@@ -1,5 +1,6 @@
-import { afterBoundary, liveUntil, nextQuoteRefresh } from '@/domain/freshness';
+import { liveUntil } from '@/domain/age';
 import { phaseAt } from '@/domain/market';
+import { afterBoundary, nextQuoteRefresh } from '@/domain/refresh';
 import { MINUTE, SECOND } from '@/domain/time';
 
 /** Just over Android's refresh period, and two of the periods asked of iOS. */

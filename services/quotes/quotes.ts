@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { MAX_CODES, quoteSchema, type Quote } from '@/domain/contract';
-import { nextQuoteRefresh } from '@/domain/freshness';
+import { nextQuoteRefresh } from '@/domain/refresh';
 import { rowsOf } from '@/integrations/relay/client';
 import { now } from '@/services/app/clock';
 import { foreground } from '@/services/app/state';

@@ -1,6 +1,6 @@
 import { queryOptions, type Query, type QueryState, type UseQueryOptions } from '@tanstack/react-query';
 
-import { backoff } from '@/domain/freshness';
+import { backoff } from '@/domain/refresh';
 import { MINUTE } from '@/domain/time';
 import { now } from '@/services/app/clock';
 

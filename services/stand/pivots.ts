@@ -1,6 +1,6 @@
 import { pivotSchema, type Pivot } from '@/domain/contract';
-import { afterBoundary } from '@/domain/freshness';
 import { pivotBasisDate } from '@/domain/pivots';
+import { afterBoundary } from '@/domain/refresh';
 import { MINUTE } from '@/domain/time';
 import { askRelay } from '@/services/relay/ask';
 import type { Resource } from '@/services/relay/queryClient';

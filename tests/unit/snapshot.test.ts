@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { colors } from '@/constants/theme';
+import { isDelayed } from '@/domain/age';
 import { quoteSchema } from '@/domain/contract';
-import { isDelayed } from '@/domain/freshness';
 import { phaseAt } from '@/domain/market';
 import { DAY, HOUR, kstDate, kstInstant, kstIso, MINUTE, SECOND } from '@/domain/time';
 import { nextCardUpdate } from '@/domain/widgets';

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { isDelayed, shownSession } from '@/domain/age';
 import { quoteSchema } from '@/domain/contract';
-import { backoff, isDelayed, nextQuoteRefresh, shownSession } from '@/domain/freshness';
 import { phaseAt, sessionAt } from '@/domain/market';
 import { ladderHeight, pivotBasisDate, pivotLevels, zoneOf } from '@/domain/pivots';
+import { backoff, nextQuoteRefresh } from '@/domain/refresh';
 import { burnInShift, MAX_SHIFT, yearPosition } from '@/domain/stand';
 import { kstInstant, kstIso } from '@/domain/time';
 import { formatNumber, formatVolume } from '@/presenters/format';
