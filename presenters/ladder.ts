@@ -56,9 +56,9 @@ export function presentLadder(
   const [floor, ceiling] = [zone.floor?.toUpperCase(), zone.ceiling?.toUpperCase()];
 
   return {
-    title: floor && ceiling ? t.between(floor, ceiling) : floor ? t.above(floor) : t.below('S2'),
+    title: floor && ceiling ? t.between(floor, ceiling) : floor ? t.above(floor) : t.below(ceiling ?? ''),
     distances: [zone.ceiling, zone.floor].flatMap((level) =>
-      level ? t.distance(level.toUpperCase(), formatSignedPercent(percentChange(price, levels[level]))) : [],
+      level ? t.distance(level.toUpperCase(), formatSignedPercent(percentChange(price, levels[level]!))) : [],
     ),
     basis,
     rungs,
