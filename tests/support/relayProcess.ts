@@ -39,7 +39,7 @@ export async function startServerProcess(args: string[], env: Record<string, str
 export interface BuiltRelayOptions {
   market: Pick<SampleMarket, 'url' | 'feeds'>;
   /** One that runs at real speed. */
-  clock: Clock;
+  clock: Pick<Clock, 'now'>;
   dataDir: string;
   env?: Record<string, string>;
 }

@@ -10,7 +10,7 @@ import type { Health, Warn } from '../health';
 import { backOff, isWaiting, type Backoff } from './backoff';
 import { within } from './within';
 import { isAhead } from '../store/memory';
-import type { Held, Store } from '../store/types';
+import type { Held, Store, StoredSchema } from '../store/types';
 
 /** Leaves time to answer inside the app's 5 s. */
 export const WAIT_WITH_NOTHING = 3.5 * SECOND;
@@ -27,6 +27,7 @@ export interface CacheOptions<T> {
   name: string;
   /** Raise it when `T` changes shape. */
   version?: number;
+  schema?: StoredSchema<T>;
   /** The most keys kept; 16 unless set. */
   max?: number;
   /** Milliseconds, or a rule. */
@@ -65,7 +66,7 @@ export interface CacheDependencies {
 /** Merges loads of one key, also between relays, backs off after a failure, and keeps what it loaded in the store. */
 export function createLastGood<T>({ clock, store, health }: CacheDependencies, options: CacheOptions<T>): LastGood<T> {
   const { name, version = 1, max = 16, fresh } = options;
-  const table = store.table<T>(`${name}.v${version}`, max);
+  const table = store.table<T>(`${name}.v${version}`, max, options.schema);
   const source = health.source(name);
   const loads = new Map<string, Promise<void>>();
   const backoffs = new LRUCache<string, Backoff>({ max });
@@ -82,7 +83,8 @@ export function createLastGood<T>({ clock, store, health }: CacheDependencies, o
   }
 
   function isDue(key = ''): boolean {
-    return !isFresh(key) && !isWaiting(backoffs.get(key), clock.now()) && !isWaiting(outage, clock.now());
+    const monotonic = clock.monotonic();
+    return !isFresh(key) && !isWaiting(backoffs.get(key), monotonic) && !isWaiting(outage, monotonic);
   }
 
   async function load(key: string): Promise<void> {
@@ -96,9 +98,9 @@ export function createLastGood<T>({ clock, store, health }: CacheDependencies, o
       source.succeeded(warnings);
       await table.put([[key, { value, fetchedAt }]]);
     } catch (error) {
-      backoffs.set(key, backOff(backoffs.get(key), error, clock.now()));
+      backoffs.set(key, backOff(backoffs.get(key), error, clock.monotonic()));
       if (failing.size < OUTAGE_KEYS && !isRefusalOfKey(error)) failing.add(key);
-      if (failing.size === OUTAGE_KEYS) outage = backOff(outage, error, clock.now());
+      if (failing.size === OUTAGE_KEYS) outage = backOff(outage, error, clock.monotonic());
       source.failed(messageOf(error));
     }
   }

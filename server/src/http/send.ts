@@ -1,9 +1,7 @@
 import { createHash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
+import { gzip, gzipSync } from 'node:zlib';
 
 import type { FastifyReply, FastifyRequest } from 'fastify';
-
-import { gzip } from './gzip';
 
 export const JSON_TYPE = 'application/json; charset=utf-8';
 /** Below this, gzip saves less than a packet. */
@@ -45,6 +43,6 @@ export function sendCached(reply: FastifyReply, value: object): FastifyReply {
 export function sendOnce(reply: FastifyReply, json: Buffer): FastifyReply {
   reply.header('content-type', JSON_TYPE);
   if (json.length < GZIP_FROM_BYTES || !acceptsGzip(reply.request)) return reply.send(json);
-  gzip(json, (packed) => reply.header('content-encoding', 'gzip').send(packed));
+  gzip(json, (error, packed) => (error ? reply.send(error) : reply.header('content-encoding', 'gzip').send(packed)));
   return reply;
 }

@@ -11,13 +11,13 @@ import { messageOf } from '../errors';
 import type { SourceHealth } from '../health';
 import { SettingsError } from '../settings';
 import { alone, memoryTable, type MemoryTable } from './memory';
-import type { Entry, Store, Table } from './types';
+import type { Store, StoredSchema, Table } from './types';
 
 const WRITE_EVERY = 3 * SECOND;
 /** What a write leaves behind when the relay is killed during it. */
 const UNFINISHED_WRITE = /\.v\d+\.json\.tmp-\w+$/;
 
-const fileSchema = z.array(z.tuple([z.string(), z.object({ value: z.unknown(), fetchedAt: z.number() })]));
+const fileSchema = z.array(z.unknown());
 
 function prepare(dir: string): void {
   try {
@@ -35,11 +35,11 @@ export function fileStore(dir: string, clock: Clock, health: SourceHealth): Stor
   const unwritten = new Map<string, Pick<MemoryTable<unknown>, 'entries'>>();
   let writing: Promise<void> | undefined;
 
-  function read<T>(file: string): Entry<T>[] {
+  function read(file: string): unknown[] {
     const path = join(dir, file);
     if (!existsSync(path)) return [];
     try {
-      return fileSchema.parse(JSON.parse(readFileSync(path, 'utf8'))) as Entry<T>[];
+      return fileSchema.parse(JSON.parse(readFileSync(path, 'utf8')));
     } catch {
       renameSync(path, `${path}.unreadable`);
       health.failed(`${file} could not be read, and was kept as ${file}.unreadable`);
@@ -68,10 +68,11 @@ export function fileStore(dir: string, clock: Clock, health: SourceHealth): Stor
   }, WRITE_EVERY);
 
   return {
-    table<T>(name: string, max: number): Table<T> {
+    table<T>(name: string, max: number, schema?: StoredSchema<T>): Table<T> {
       const file = `${name}.json`;
       const memory = memoryTable<T>(clock, max);
-      memory.merge(read<T>(file));
+      const refused = memory.merge(read(file), schema);
+      if (refused > 0) health.succeeded([`${file}: ${refused} of the wrong shape left out`]);
       return {
         ...memory,
         put(entries) {

@@ -7,11 +7,19 @@ import type { Clock } from '../clock';
 import { messageOf } from '../errors';
 import type { SourceHealth } from '../health';
 import { memoryTable } from './memory';
-import type { Entry, Held, Store, Table } from './types';
+import type { Store, StoredSchema, Table } from './types';
 
 /** Longer than the longest market holiday. Expiry is what bounds the keys. */
 const KEEP_FOR = 14 * DAY;
 const QUEUE_LIFE = 10 * SECOND;
+
+function parseOrNull(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
 
 /** Memory in front of a Redis or Valkey. While that is away, each relay carries on by itself. */
 export async function redisStore(url: string, clock: Clock, health: SourceHealth): Promise<Store> {
@@ -52,7 +60,7 @@ export async function redisStore(url: string, clock: Clock, health: SourceHealth
 
   return {
     redis,
-    table<T>(name: string, max: number): Table<T> {
+    table<T>(name: string, max: number, schema?: StoredSchema<T>): Table<T> {
       const memory = memoryTable<T>(clock, max);
       return {
         get: memory.get,
@@ -62,11 +70,10 @@ export async function redisStore(url: string, clock: Clock, health: SourceHealth
         },
         async pull(keys) {
           if (keys.length === 0) return;
-          const found = await attempt(async () => {
-            const texts = await redis.mget(keys.map((key) => `${name}:${key}`));
-            return texts.flatMap((text, at): Entry<T>[] => (text ? [[keys[at]!, JSON.parse(text) as Held<T>]] : []));
-          }, []);
-          memory.merge(found);
+          const texts = await attempt(() => redis.mget(keys.map((key) => `${name}:${key}`)), []);
+          const found = texts.flatMap((text, at) => (text ? [[keys[at], parseOrNull(text)]] : []));
+          const refused = memory.merge(found, schema);
+          if (refused > 0) health.succeeded([`${name}: ${refused} of the wrong shape left out`]);
         },
       };
     },

@@ -1,4 +1,5 @@
 import type { Redis } from 'ioredis';
+import type * as z from 'zod/mini';
 
 export interface Held<T> {
   value: T;
@@ -7,6 +8,9 @@ export interface Held<T> {
 }
 
 export type Entry<T> = [key: string, held: Held<T>];
+
+/** What a value from a file or from another relay must pass. Its output is what is kept, so it can fill in a new field. */
+export type StoredSchema<T> = z.ZodMiniType<T>;
 
 /** A bounded set of last good values, read from memory. A store that is down never makes a method reject. */
 export interface Table<T> {
@@ -29,7 +33,7 @@ export interface Peers {
 }
 
 export interface Store {
-  table<T>(name: string, max: number): Table<T>;
+  table<T>(name: string, max: number, schema?: StoredSchema<T>): Table<T>;
   peers: Peers;
   /** Present when relays share the store. */
   redis?: Redis;

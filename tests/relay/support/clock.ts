@@ -6,13 +6,16 @@ export function kst(text: string) {
   return kstInstant(date!, time);
 }
 
-/** Stands still until it is moved. */
+/** Stands still until it is moved. Monotonic time follows each move forward, and no move back. */
 export function testClock(start: string) {
   let now = kst(start);
-  return {
-    now: () => now,
-    set: (text: string) => void (now = kst(text)),
-    advance: (ms: number) => void (now += ms),
-  };
+  let monotonic = 0;
+
+  function advance(ms: number) {
+    now += ms;
+    monotonic += Math.max(0, ms);
+  }
+
+  return { now: () => now, monotonic: () => monotonic, set: (text: string) => advance(kst(text) - now), advance };
 }
 export type TestClock = ReturnType<typeof testClock>;

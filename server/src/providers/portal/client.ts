@@ -36,14 +36,14 @@ export function createPortal(download: Download, clock: Clock, origin?: string):
 
   return {
     async get(host, path, limits) {
-      const retryAfterMs = (quietUntil[host] ?? 0) - clock.now();
+      const retryAfterMs = (quietUntil[host] ?? 0) - clock.monotonic();
       if (retryAfterMs > 0) throw new SourceError('the portal asked for a pause', { retryAfterMs });
       try {
         const url = (origin ?? ORIGINS[host]) + path;
         return parseJson((await download(url, { ...limits, headers: HEADERS, redirect: 'manual' })).body);
       } catch (error) {
         const asked = error instanceof SourceError && error.details.retryAfterMs;
-        if (asked) quietUntil[host] = clock.now() + asked;
+        if (asked) quietUntil[host] = clock.monotonic() + asked;
         throw error;
       }
     },
