@@ -1,15 +1,24 @@
 import * as z from 'zod/mini';
 
 import { codeSchema, dateSchema, instantSchema, orNull } from './fields';
+import { venueSchema } from './stocks';
 
 const pointSchema = z.object({ time: z.string().check(z.regex(/^\d\d:\d\d$/)), price: z.number().check(z.gt(0)) });
 export type IntradayPoint = z.infer<typeof pointSchema>;
 
+/** A stock's line for one trading day: NXT's pre-market until the open, then KRX's regular session and the evening. */
 export const intradaySchema = z.object({
   code: codeSchema,
   date: dateSchema,
-  /** In order: the last trade before each five-minute mark, in KST. */
+  /**
+   * In order: the last trade before each five-minute mark, in KST. The closing auction counts for the session's last
+   * mark, and the newest mark may be still to come. From a session's first trade on, a thin stock repeats its price at
+   * every mark, so a mark that is missing is not known.
+   */
   points: z.array(pointSchema),
+  /** Whose trades the points after the regular session are. Null while there are none. */
+  eveningVenue: orNull(venueSchema),
+  /** The read that the line is complete up to. */
   fetchedAt: orNull(instantSchema),
 });
 export type Intraday = z.infer<typeof intradaySchema>;

@@ -14,6 +14,9 @@ export type Stock = z.infer<typeof stockSchema>;
 const sessionSchema = z.enum(['REGULAR', 'PRE', 'AFTER', 'CLOSED']);
 export type Session = z.infer<typeof sessionSchema>;
 
+export const venueSchema = z.enum(['KRX', 'NXT']);
+export type Venue = z.infer<typeof venueSchema>;
+
 export const quoteSchema = z.object({
   code: codeSchema,
   name: orNull(z.string()),
@@ -35,7 +38,7 @@ export const quoteSchema = z.object({
   /** That day's official close, once the regular session has ended. */
   regularClose: figure,
   session: sessionSchema,
-  venue: orNull(z.enum(['KRX', 'NXT'])),
+  venue: orNull(venueSchema),
   status: orNull(z.enum(['NORMAL', 'HALTED', 'LIMIT_UP', 'LIMIT_DOWN'])),
   asOf: orNull(instantSchema),
   /** The relay's last good read of this quote. */
