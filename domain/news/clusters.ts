@@ -1,7 +1,4 @@
-import { DAY } from '@/domain/time';
-
-/** How long a headline is kept, and how far apart two can be and still tell one story. */
-export const NEWS_WINDOW = DAY;
+import { NEWS_WINDOW } from './timing';
 
 export type Worded = { tokens: readonly string[]; at: number };
 

@@ -1,5 +1,10 @@
+export * from './changes';
 export * from './clusters';
+export * from './groupBy';
+export * from './issues';
 export * from './links';
 export * from './mentions';
+export * from './stocks';
 export * from './stories';
+export * from './timing';
 export { tidyTitle, titleTokens } from './titles';

@@ -31,7 +31,17 @@ export async function compileEdition(articles: Credited[], names: NameIndex, now
     if (byLink.has(link)) continue;
     const id = shortHash(link, 16);
     const codes = mentionedCodes(names, title);
-    const headline = { id, outlet, title, link, publishedAt: kstIso(at), clusterId: id, codes };
+    const headline = {
+      id,
+      outlet,
+      title,
+      link,
+      publishedAt: kstIso(at),
+      clusterId: id,
+      codes,
+      storyId: null,
+      filler: false,
+    };
     byLink.set(link, { headline, tokens: titleTokens(title), at });
   }
 
