@@ -1,4 +1,4 @@
-import type { Flows, SeriesPoint } from '@/domain/contract';
+import { flowsSchema, type Flows, type SeriesPoint } from '@/domain/contract';
 import { spreadsOf, YIELDS, type Yield } from '@/domain/indicators';
 import { settledAt } from '@/domain/quotes';
 import { kstDate, kstIso, MINUTE, SECOND } from '@/domain/time';
@@ -53,7 +53,7 @@ function assemble(
   if (!read) throw new HttpError(503, 'The portal is unavailable, and no flows are held.');
 
   const foreign = foreignSeries(trend, day);
-  return {
+  return flowsSchema.parse({
     ...NO_DAY,
     ...NO_DETAILS,
     ...latest?.value,
@@ -61,7 +61,7 @@ function assemble(
     foreign20Dates: foreign.map(({ date }) => date),
     ...spreads,
     fetchedAt: kstIso(read.fetchedAt),
-  };
+  });
 }
 
 /** Throws a 503 when it has no figure at all. The same reply is the same object. */

@@ -1,4 +1,4 @@
-import type { Pivot, TodayBrief } from '@/domain/contract';
+import { todaySchema, type Pivot, type TodayBrief } from '@/domain/contract';
 import { directionOf, kospiScore, relativeStrength } from '@/domain/indicators';
 import { previousTradingDay } from '@/domain/market';
 import { pivotLevels } from '@/domain/pivots';
@@ -73,7 +73,7 @@ function assemble(now: number, ...[kospi, bars, turnover, usIndices, usStocks, h
   const reads = [...us, fx, oil, session, crowding?.value.isFinal ? undefined : crowding].filter((held) => !!held);
   if (reads.length === 0) throw new HttpError(503, 'The portal is unavailable, and no figure of the brief is held.');
 
-  return {
+  return todaySchema.parse({
     date: kstDate(now),
     kospiScore: score,
     direction: directionOf(score),
@@ -94,7 +94,7 @@ function assemble(now: number, ...[kospi, bars, turnover, usIndices, usStocks, h
     kospiDate: session?.value.date ?? null,
     kospiPivot: kospiPivot(bars, now),
     fetchedAt: kstIso(Math.min(...reads.map(({ fetchedAt }) => fetchedAt))),
-  };
+  });
 }
 
 /** Throws a 503 when it has no figure at all. The same reply is the same object. */
