@@ -1,13 +1,16 @@
-import { liveUntil, readTime } from '@/domain/age';
+import { quoteAge } from '@/domain/age';
+import { now as clockNow } from '@/services/app/clock';
 import { quotesResource, type QuoteBook } from '@/services/quotes/quotes';
+import { wantedCodes } from '@/services/quotes/wantedCodes';
 
 import { useNow } from './useNow';
 import { useResource, type ResourceState } from './useResource';
+import { useValue } from './useValue';
 
 export interface QuotesState extends ResourceState<QuoteBook> {
   quotes: QuoteBook;
   /** The newest read among them. */
-  updatedAt: number | undefined;
+  updatedAt: number | null;
   now: number;
 }
 
@@ -15,7 +18,8 @@ export interface QuotesState extends ResourceState<QuoteBook> {
 export function useQuotes(): QuotesState {
   const state = useResource(quotesResource);
   const quotes = state.reply?.data ?? {};
-  const reads = [...new Set(Object.values(quotes).flatMap((quote) => readTime(quote) ?? []))];
-  const now = useNow(reads.map((readAt) => liveUntil(readAt) + 1));
-  return { ...state, quotes, updatedAt: reads.length > 0 ? Math.max(...reads) : undefined, now };
+  // A list that was emptied keeps its last reply, whose stocks are no longer shown.
+  const ages = useValue(wantedCodes).flatMap((code) => (quotes[code] ? quoteAge(quotes[code], clockNow()) : []));
+  const now = useNow(ages.map(({ until }) => until));
+  return { ...state, quotes, updatedAt: Math.max(0, ...ages.map(({ readAt }) => readAt ?? 0)) || null, now };
 }

@@ -1,8 +1,9 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 
+import type { Failure } from '@/integrations/relay/client';
 import type { Reply } from '@/services/relay/ask';
 import type { Resource } from '@/services/relay/queryClient';
-import { refresh, resourceOptions } from '@/services/relay/resources';
+import { lastFailure, refresh, resourceOptions } from '@/services/relay/resources';
 
 import { useVisible } from './useVisible';
 
@@ -11,6 +12,8 @@ export interface ResourceState<Data> {
   reply: Reply<Data> | undefined;
   /** The latest request failed. It stays true while the next one is under way. */
   failing: boolean;
+  /** Why, while it is failing. */
+  failure: Failure | undefined;
   refresh: () => Promise<unknown>;
 }
 
@@ -23,6 +26,7 @@ export function useResources<Data>(resource: Resource<Data>, ids: readonly strin
   return results.map(({ data, errorUpdatedAt, dataUpdatedAt }, index) => ({
     reply: data,
     failing: errorUpdatedAt > dataUpdatedAt,
+    failure: errorUpdatedAt > dataUpdatedAt ? lastFailure(resource, ids[index]) : undefined,
     refresh: () => refresh(resource, ids[index]),
   }));
 }

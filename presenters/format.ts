@@ -48,11 +48,31 @@ export function formatChange(value: Figure, places = 0): string {
   return ARROWS[directionOf(roundTo(value, places))] + formatNumber(Math.abs(value), places);
 }
 
-/** `1,284만` or `12.84M`; small volumes in full. */
+/** `1,284만`, `1억` or `12.84M`; small volumes in full. */
 export function formatVolume(value: Figure, language: Language): string {
   if (value == null) return MISSING;
-  const step = commonMessages[language].volumeUnits.find(({ from }) => value >= from);
-  return step ? formatNumber(value / step.unit, step.places) + step.suffix : formatNumber(value);
+  const steps = [...commonMessages[language].volumeUnits, { from: 0, unit: 1, places: 0, suffix: '' }];
+  // A step applies once the step below would round up to it.
+  const { unit, places, suffix } = steps.find(({ from }, index) => {
+    const below = steps[index + 1];
+    return !below || roundTo(Math.abs(value) / below.unit, below.places) >= from / below.unit;
+  })!;
+  return formatNumber(value / unit, places).replace(/\.0+$/, '') + suffix;
+}
+
+/** `350만 주` or `3.50M shares`; with `signed`, `+38만 주`. */
+export function formatShares(value: Figure, language: Language, signed = false): string {
+  if (value == null) return MISSING;
+  return (signed && value > 0 ? '+' : '') + commonMessages[language].shares(formatVolume(value, language));
+}
+
+/** A signed amount in KRW 100 million: `−1조 4,598억`. English has no word for the unit, so there it is `−14,598`. */
+export function formatAmount(value: Figure, language: Language): string {
+  if (value == null || language === 'en') return formatSigned(value);
+  const amount = roundTo(value);
+  const [jo, eok] = [Math.trunc(amount / 1e4), Math.abs(amount % 1e4)];
+  if (jo === 0) return `${formatSigned(amount)}억`;
+  return `${formatSigned(jo)}조${eok === 0 ? '' : ` ${formatNumber(eok)}억`}`;
 }
 
 /** `9/29`, in both languages. */

@@ -4,6 +4,7 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { colors, space } from '@/constants/theme';
 import { useMessages } from '@/contexts/language';
 import { useValue } from '@/hooks/useValue';
+import type { Failure } from '@/integrations/relay/client';
 import { commonMessages } from '@/locales/common';
 import { online } from '@/services/app/state';
 
@@ -23,7 +24,7 @@ const cardsSkeleton = [0, 1, 2].map((index) => (
 ));
 
 interface PlaceholderProps {
-  state: { failing: boolean; refresh: () => unknown };
+  state: { failure?: Failure; refresh: () => unknown };
   /** Shaped like the content to come. */
   skeleton?: ReactNode;
 }
@@ -32,12 +33,12 @@ interface PlaceholderProps {
 export function Placeholder({ state, skeleton = cardsSkeleton }: PlaceholderProps): ReactNode {
   const t = useMessages(commonMessages);
   const connected = useValue(online);
-  if (state.failing) {
+  if (state.failure) {
     return (
       <EmptyState
         icon={connected ? 'exclamation-circle' : 'wifi'}
         title={t.loadFailed}
-        hint={connected ? t.loadFailedRelay : t.loadFailedOffline}
+        hint={t.loadFailedHint[connected ? state.failure : 'OFFLINE']}
         action={{ label: t.retry, onPress: state.refresh }}
       />
     );

@@ -46,7 +46,8 @@ export function WatchlistScreen(): ReactNode {
   const language = useLanguage();
   const items = useRowsToDraw(useValue(watchlist));
   const state = useQuotes();
-  const Rows = useLaterParts(state.reply !== undefined || state.failing)?.EditableRows ?? PlainRows;
+  const Rows =
+    useLaterParts(items.length === 0 || state.reply !== undefined || state.failing)?.EditableRows ?? PlainRows;
   const [message, setMessage] = useState<Message | null>(null);
 
   useEffect(() => {

@@ -11,6 +11,14 @@ export function orNull<Schema extends z.ZodMiniType>(schema: Schema): z.ZodMiniC
   return z.catch(z.nullable(schema), null);
 }
 
+/** A list in which a malformed row costs only that row. */
+export function rowsOf<Row>(row: z.ZodMiniType<Row>): z.ZodMiniType<Row[]> {
+  return z.pipe(
+    z.array(orNull(row)),
+    z.transform((rows) => rows.filter((entry): entry is Row => entry !== null)),
+  );
+}
+
 /** A figure that the source lacks is null, never 0. */
 export const figure = orNull(z.number());
 

@@ -1,25 +1,47 @@
 import { phaseAt } from '@/domain/market';
-import { SECOND } from '@/domain/time';
+import { MINUTE, SECOND } from '@/domain/time';
 
-const TRADING_REFRESH = 7 * SECOND;
-const CLOSED_REFRESH = 60 * SECOND;
-const LONGEST_BACKOFF = 30 * SECOND;
-/** The app knows the relay's time to about a second, so it asks this long after a boundary. */
-const CLOCK_MARGIN = SECOND;
+// `turn` is a phone's place in the crowd, from 0 to 1. It is drawn once, and keeps phones from falling into step.
 
-/** Just after the first session boundary that follows `at`. */
-export function afterBoundary(at: number): number {
-  return phaseAt(at).end + CLOCK_MARGIN;
+export interface Pace {
+  trading: number;
+  closed: number;
+  /** The time after a session boundary over which phones take their turns; `trading` unless set. */
+  spread?: number;
 }
 
-/** When to ask for quotes again: after 7 s, after 60 s while Closed, or at the next boundary. */
-export function nextQuoteRefresh(askedAt: number): number {
-  const wait = phaseAt(askedAt).session === 'CLOSED' ? CLOSED_REFRESH : TRADING_REFRESH;
-  return Math.min(askedAt + wait, afterBoundary(askedAt));
+const QUOTE_PACE: Pace = { trading: 7 * SECOND, closed: MINUTE };
+const LONGEST_BACKOFF = 30 * SECOND;
+/** The app knows the relay's time to about a second, so no turn comes sooner than this. */
+const CLOCK_MARGIN = SECOND;
+
+/** This phone's turn after an instant that every phone waits for. */
+export function turnAfter(instant: number, turn: number, spread = QUOTE_PACE.trading): number {
+  return instant + CLOCK_MARGIN + Math.floor(turn * spread);
+}
+
+/** This phone's turn after the first session boundary that follows `at`. */
+export function afterBoundary(at: number, turn = 0, spread?: number): number {
+  return turnAfter(phaseAt(at).end, turn, spread);
+}
+
+/** When to ask again: at the session's pace, and once after each boundary. */
+export function nextRefresh({ trading, closed, spread = trading }: Pace, askedAt: number, turn: number): number {
+  // By the relay's clock, a request this close to a boundary may have come before it.
+  const { session, start, end } = phaseAt(askedAt - CLOCK_MARGIN / 2);
+  const pace = session === 'CLOSED' ? closed : trading;
+  // All phones ask within `spread` of a boundary. Their next waits differ, so that they fill a longer pace evenly.
+  const followsBoundary = askedAt < turnAfter(start, 1, spread) + CLOCK_MARGIN && spread < pace;
+  const wait = followsBoundary ? spread + Math.floor(turn * (pace - spread)) : pace;
+  return askedAt + wait < end ? askedAt + wait : turnAfter(end, turn, spread);
+}
+
+/** After 7 s, or 60 s while Closed. */
+export function nextQuoteRefresh(askedAt: number, turn = 0): number {
+  return nextRefresh(QUOTE_PACE, askedAt, turn);
 }
 
 /** 7, 14, 28, then 30 s. */
 export function backoff(failuresInARow: number): number {
-  return Math.min(TRADING_REFRESH * 2 ** (failuresInARow - 1), LONGEST_BACKOFF);
+  return Math.min(QUOTE_PACE.trading * 2 ** (failuresInARow - 1), LONGEST_BACKOFF);
 }
-

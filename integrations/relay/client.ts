@@ -1,9 +1,11 @@
 import * as z from 'zod/mini';
 
-import { orNull, SAMPLE_HEADER } from '@/domain/contract';
+import { SAMPLE_HEADER } from '@/domain/contract';
 import { SECOND } from '@/domain/time';
 
 import { RELAY_URL } from './address';
+
+export { rowsOf } from '@/domain/contract';
 
 const TIME_LIMIT = 5 * SECOND;
 
@@ -14,12 +16,22 @@ export interface RelayAnswer<Data> {
   relayTime: number;
 }
 
-/** A list in which a malformed row costs only that row. */
-export function rowsOf<Row>(row: z.ZodMiniType<Row>): z.ZodMiniType<Row[]> {
-  return z.pipe(
-    z.array(orNull(row)),
-    z.transform((rows) => rows.filter((entry): entry is Row => entry !== null)),
-  );
+/**
+ * UNREACHABLE: no whole reply from the relay in time. SOURCE_DOWN: it answers, but its source does not.
+ * NOT_OFFERED: it has no such route or thing, as with an older relay. REFUSED: any other refusal or bad reply.
+ */
+export type Failure = 'UNREACHABLE' | 'SOURCE_DOWN' | 'NOT_OFFERED' | 'REFUSED';
+
+const FAILURES: Record<number, Failure> = { 400: 'NOT_OFFERED', 404: 'NOT_OFFERED', 503: 'SOURCE_DOWN' };
+
+class RelayError extends Error {
+  constructor(readonly failure: Failure) {
+    super(`The relay's reply is no use: ${failure}`);
+  }
+}
+
+export function failureOf(error: unknown): Failure {
+  return error instanceof RelayError ? error.failure : 'UNREACHABLE';
 }
 
 /** Rejects on a refusal, a reply of the wrong shape, or no whole reply within 5 s. */
@@ -31,10 +43,13 @@ export async function getFromRelay<Data>(path: string, schema: z.ZodMiniType<Dat
       headers: { Accept: 'application/json' },
       signal: controller.signal,
     });
-    if (!response.ok) throw new Error(`The relay answered ${response.status}`);
+    // The relay's errors are JSON too. Anything else is a proxy or a captive portal in its place.
+    const body: unknown = await response.json();
+    const parsed = response.ok ? schema.safeParse(body) : undefined;
+    if (!parsed?.success) throw new RelayError(FAILURES[response.status] ?? 'REFUSED');
     const { headers } = response;
     return {
-      data: schema.parse(await response.json()),
+      data: parsed.data,
       sample: headers.get(SAMPLE_HEADER) === '1',
       relayTime: Date.parse(headers.get('Date') ?? '') + Number(headers.get('Age')) * SECOND,
     };

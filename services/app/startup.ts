@@ -14,7 +14,7 @@ export const started = createObservable(false);
 
 /** Sends the first request while the rest of the app is still loading. */
 export async function startUp(): Promise<void> {
-  void refresh(quotesResource);
+  void watchlist.load().then(() => refresh(quotesResource));
   const stored = [watchlist, languagePreference, adsRemoved, cyclePreference, clockOffset];
   await Promise.all([restoreReplies(quotesResource), ...stored.map((value) => value.load())]);
   started.set(true);

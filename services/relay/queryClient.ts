@@ -11,6 +11,10 @@ export interface Resource<Data> {
   load(id: string, held: Reply<Data> | undefined): Promise<Reply<Data>>;
   /** When a reply is due to be replaced, by the relay's clock. */
   refreshAt(reply: Reply<Data>): number;
+  /** There is nothing to ask for, so no request is made. */
+  isIdle?(): boolean;
+  /** Whether a reply has something that the held one has no copy of, and so is saved without delay. */
+  addsTo?(held: Data, reply: Data): boolean;
   /** Bounds a resource whose ids are open-ended. */
   worthKeeping?(id: string): boolean;
 }

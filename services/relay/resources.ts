@@ -2,16 +2,22 @@ import { queryOptions, type Query, type QueryState, type UseQueryOptions } from 
 
 import { backoff } from '@/domain/refresh';
 import { MINUTE } from '@/domain/time';
+import { failureOf, type Failure } from '@/integrations/relay/client';
 import { now } from '@/services/app/clock';
 
 import type { Reply } from './ask';
 import { keyOf, queryClient, type Resource } from './queryClient';
 import { restoreReplies, saveRepliesSoon } from './savedReplies';
 
-const failuresInARow = new Map<string, number>();
+/** By query. `at` is monotonic time, so a change of the clock does not move a retry. */
+const failures = new Map<string, { inARow: number; at: number; failure: Failure }>();
 
 export function heldReply<Data>(resource: Resource<Data>, id?: string): Reply<Data> | undefined {
   return queryClient.getQueryData(keyOf(resource, id));
+}
+
+export function lastFailure<Data>(resource: Resource<Data>, id?: string): Failure | undefined {
+  return failures.get(keyOf(resource, id).join())?.failure;
 }
 
 /** Sample and real data are never held side by side. */
@@ -26,21 +32,26 @@ async function load<Data>(resource: Resource<Data>, id: string): Promise<Reply<D
   const hash = keyOf(resource, id).join();
   await restoreReplies(resource);
   try {
-    const reply = await resource.load(id, heldReply(resource, id));
-    failuresInARow.delete(hash);
+    const held = heldReply(resource, id);
+    const reply = await resource.load(id, held);
+    failures.delete(hash);
     dropOtherMarket(reply.sample);
-    saveRepliesSoon(resource);
+    saveRepliesSoon(resource, !held || (resource.addsTo?.(held.data, reply.data) ?? false));
     return reply;
   } catch (error) {
-    failuresInARow.set(hash, (failuresInARow.get(hash) ?? 0) + 1);
+    failures.set(hash, {
+      inARow: (failures.get(hash)?.inARow ?? 0) + 1,
+      at: performance.now(),
+      failure: failureOf(error),
+    });
     throw error;
   }
 }
 
 /** Milliseconds until the next request is due; zero or less when it is due now. */
 function dueIn<Data>(resource: Resource<Data>, id: string, state: QueryState<Reply<Data>>): number {
-  const failures = failuresInARow.get(keyOf(resource, id).join());
-  if (failures) return Math.min(backoff(failures), state.errorUpdatedAt + backoff(failures) - Date.now());
+  const failed = failures.get(keyOf(resource, id).join());
+  if (failed) return failed.at + backoff(failed.inARow) - performance.now();
   // A reply from the future means that the clock was set back since.
   if (!state.data || state.dataUpdatedAt === 0 || state.data.askedAt > now() + MINUTE) return 0;
   return resource.refreshAt(state.data) - now();
@@ -60,6 +71,7 @@ export function resourceOptions<Data>(resource: Resource<Data>, id = ''): Resour
   return queryOptions({
     queryKey: keyOf(resource, id),
     queryFn: () => load(resource, id),
+    enabled: () => !resource.isIdle?.(),
     staleTime: Infinity,
     refetchOnMount: ({ state }: ResourceQuery) => (dueIn(resource, id, state) <= 0 ? 'always' : true),
     refetchInterval: ({ state }: ResourceQuery) =>
@@ -71,6 +83,7 @@ export function resourceOptions<Data>(resource: Resource<Data>, id = ''): Resour
 
 /** Asks now, joining a request already under way. Gives the last good reply when that fails. Never rejects. */
 export async function refresh<Data>(resource: Resource<Data>, id = ''): Promise<Reply<Data> | undefined> {
-  await queryClient.prefetchQuery({ queryKey: keyOf(resource, id), queryFn: () => load(resource, id), staleTime: 0 });
+  const query = { queryKey: keyOf(resource, id), queryFn: () => load(resource, id), staleTime: 0 };
+  if (!resource.isIdle?.()) await queryClient.prefetchQuery(query);
   return heldReply(resource, id);
 }

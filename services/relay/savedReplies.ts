@@ -1,10 +1,9 @@
 import * as z from 'zod/mini';
 
+import { rowsOf } from '@/domain/contract';
 import { MINUTE } from '@/domain/time';
-import { rowsOf } from '@/integrations/relay/client';
 import { deviceStorage } from '@/integrations/storage';
 import { foreground } from '@/services/app/state';
-import { parseJson } from '@/services/storage/stored';
 
 import type { Reply } from './ask';
 import { keyOf, queryClient, type Resource } from './queryClient';
@@ -21,7 +20,7 @@ let saveTimer: ReturnType<typeof setTimeout> | undefined;
 async function readSaved<Data>(resource: Resource<Data>): Promise<void> {
   const text = await deviceStorage.read(storageKey(resource.name));
   const entry = z.object({ id: z.string(), data: resource.schema, sample: z.boolean(), askedAt: z.number() });
-  for (const { id, ...reply } of rowsOf(entry).parse(parseJson(text ?? '[]'))) {
+  for (const { id, ...reply } of rowsOf(entry).parse(JSON.parse(text ?? '[]'))) {
     // Dated at the epoch, so that it is shown at once and still fetched on first use.
     queryClient.setQueryData(keyOf(resource, id), (held) => held ?? reply, { updatedAt: 0 });
   }
@@ -53,10 +52,12 @@ export async function saveReplies(): Promise<void> {
   await Promise.all(resources.map(save));
 }
 
-/** Saves within a minute, or on leaving the app. */
-export function saveRepliesSoon(resource: Resource<unknown>): void {
+/** Saves what is new at once, and a newer copy within a minute or on leaving the app. */
+export function saveRepliesSoon(resource: Resource<unknown>, isNew: boolean): void {
   changed.add(resource);
-  saveTimer ??= setTimeout(saveReplies, MINUTE);
+  if (saveTimer !== undefined && !isNew) return;
+  clearTimeout(saveTimer);
+  saveTimer = setTimeout(saveReplies, isNew ? 0 : MINUTE);
 }
 
 foreground.subscribe(() => {

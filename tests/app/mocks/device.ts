@@ -39,6 +39,8 @@ jest.mock('react-native/Libraries/AppState/AppState', () => ({
   },
 }));
 
+jest.mock('@/services/relay/turn', () => ({ TURN: mockDevice.turn }));
+
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: mockDevice.language }] }));
 
 jest.mock('expo-haptics', () => {

@@ -17,6 +17,8 @@ function newDevice() {
     haptics: 0,
     /** How far the device's clock is ahead of the relay's. */
     clockError: 0,
+    /** Its place in the crowd, from 0 to 1. */
+    turn: 0,
     relay: createStandIn(() => Date.now() - device.clockError),
   };
   return state;

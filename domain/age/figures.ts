@@ -1,0 +1,41 @@
+import type { IndexSymbol, Quote, Session } from '@/domain/contract';
+import { phaseAt } from '@/domain/market';
+import { kstDate } from '@/domain/time';
+
+import { ageOf, lateFrom, type Age, type FigureKind } from './policy';
+
+type Stamped = Pick<Quote, 'fetchedAt' | 'asOf'>;
+
+export const INDEX_KINDS: Record<IndexSymbol, FigureKind> = {
+  KOSPI: 'koreanIndex',
+  KOSDAQ: 'koreanIndex',
+  SP500: 'us',
+  NASDAQ: 'us',
+  DOW: 'us',
+  USDKRW: 'fx',
+};
+
+/** When the relay last read this quote. */
+export function readTime({ fetchedAt, asOf }: Stamped): number | null {
+  const stamp = fetchedAt ?? asOf;
+  return stamp ? Date.parse(stamp) : null;
+}
+
+export function quoteAge(quote: Stamped, now: number): Age {
+  return ageOf('quote', readTime(quote), now);
+}
+
+export function liveUntil(readAt: number): number {
+  return lateFrom('quote', readAt) - 1;
+}
+
+export function isDelayed(quote: Stamped, now: number): boolean {
+  return quoteAge(quote, now).state !== 'CURRENT';
+}
+
+/** A quote keeps its live badge only while that very session runs. */
+export function shownSession(quote: Quote, now: number): Session {
+  const { session, latest } = phaseAt(now);
+  const readAt = readTime(quote);
+  return quote.session === session && readAt !== null && kstDate(readAt) === latest.date ? session : 'CLOSED';
+}

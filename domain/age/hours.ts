@@ -1,0 +1,62 @@
+import { regularWindow, tradingWindows } from '@/domain/market';
+import { calendarDay, DAY, HOUR, kstDate, kstInstant, MINUTE, shiftDate, type IsoDate } from '@/domain/time';
+
+/** Includes its start and not its end. */
+export interface Hours {
+  start: number;
+  end: number;
+}
+
+/** Daylight time runs from the second Sunday of March to the first Sunday of November. */
+export function newYorkBehindSeoul(date: IsoDate): number {
+  const sunday = shiftDate(date, -calendarDay(date).day()).slice(5);
+  return (sunday >= '03-08' && sunday < '11-01' ? 13 : 14) * HOUR;
+}
+
+const inNewYork = (date: IsoDate, time: string): number => kstInstant(date, time) + newYorkBehindSeoul(date);
+
+/** Holidays abroad count as trading days, which errs towards "Delayed". */
+function onWeekday(date: IsoDate, start: number, length: number): Hours[] {
+  return calendarDay(date).day() % 6 === 0 ? [] : [{ start, end: start + length }];
+}
+
+function fromTheBell(date: IsoDate, until?: string): Hours[] {
+  const regular = regularWindow(date);
+  return regular ? [{ start: regular.start, end: until ? kstInstant(date, until) : regular.end }] : [];
+}
+
+/** When each market's figures can change, on one of its own dates. */
+const HOURS = {
+  stocks: tradingWindows,
+  korea: (date) => fromTheBell(date),
+  netBuying: (date) => fromTheBell(date, '20:00'),
+  // The corporate yield is fixed in the evening.
+  bonds: (date) => fromTheBell(date, '18:00'),
+  us: (date) => onWeekday(date, inNewYork(date, '09:30'), 6 * HOUR + 30 * MINUTE),
+  oil: (date) => onWeekday(date, inNewYork(date, '18:00') - DAY, 23 * HOUR),
+  // The bank posts its rate through the night.
+  fx: (date) => onWeekday(date, kstInstant(date, '08:00'), DAY),
+  news: (date) => [{ start: kstInstant(date), end: kstInstant(date) + DAY }],
+} satisfies Record<string, (date: IsoDate) => Hours[]>;
+
+export type MarketName = keyof typeof HOURS;
+
+export type DatedHours = Hours & { date: IsoDate };
+
+function findHours(market: MarketName, at: number): DatedHours {
+  for (let date = kstDate(at - DAY); ; date = shiftDate(date, 1)) {
+    const hours = HOURS[market](date).find(({ end }) => end > at);
+    if (hours) return { date, start: hours.start, end: hours.end };
+  }
+}
+
+const lastFound: Partial<Record<MarketName, { from: number; hours: DatedHours }>> = {};
+
+/** The market's session that is running at `at`, or else its next one. Each row asks, so the answer is reused. */
+export function hoursFrom(market: MarketName, at: number): DatedHours {
+  const last = lastFound[market];
+  if (last && last.from <= at && at < last.hours.end) return last.hours;
+  const hours = findHours(market, at);
+  lastFound[market] = { from: Math.min(at, hours.start), hours };
+  return hours;
+}
