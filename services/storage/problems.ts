@@ -3,7 +3,7 @@ import { createObservable } from '@/services/state/observable';
 export interface StorageProblem {
   key: string;
   subject: 'watchlist' | 'settings' | 'alerts';
-  kind: 'UNREADABLE' | 'NEWER' | 'READ_FAILED' | 'WRITE_FAILED';
+  kind: 'UNREADABLE' | 'PARTLY_READ' | 'RESTORED' | 'NEWER' | 'READ_FAILED' | 'WRITE_FAILED';
   /** Present when trying again can help. */
   retry?: () => void;
 }

@@ -1,18 +1,19 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import * as z from 'zod/mini';
 
 import { deviceStorage } from '@/integrations/storage';
 import { createObservable, type Observable } from '@/services/state/observable';
 
+import { decode, encode, type Format } from './format';
+import { keepAside, restoreKept } from './kept';
 import { clearStorageProblems, reportStorageProblem, type StorageProblem } from './problems';
 
-interface StoredOptions<Value> {
+interface StoredOptions<Value> extends Format<Value> {
   key: string;
-  version: number;
-  schema: z.ZodMiniType<Value>;
   fallback: Value;
   /** What to call it when something goes wrong. Leave it out for what the app can work out or fetch again. */
   subject?: StorageProblem['subject'];
+  /** Takes in a copy that was kept aside and can now be read. Unless set, it counts only if nothing else is saved. */
+  merge?: (value: Value, kept: Value) => Value;
 }
 
 export interface Stored<Value> extends Observable<Value> {
@@ -23,29 +24,12 @@ export interface Stored<Value> extends Observable<Value> {
   set: (value: Value) => Promise<boolean>;
 }
 
-const envelopeSchema = z.object({ version: z.int(), value: z.unknown() });
-
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
-/** Copies text to `<key>.kept.1`, `.2` and so on, once for each distinct text. */
-async function keepAside(key: string, text: string, slot = 1): Promise<void> {
-  const keptKey = `${key}.kept.${slot}`;
-  const kept = await deviceStorage.read(keptKey);
-  if (kept === null) await deviceStorage.write(keptKey, text);
-  else if (kept !== text) await keepAside(key, text, slot + 1);
-}
-
 /**
  * One stored thing, saved as `{version, value}`. Each save reads first and replays the unsaved edits on what it
  * finds, so it never overwrites what it could not read, nor what another browser tab wrote.
  */
-export function createStored<Value>({ key, version, schema, fallback, subject }: StoredOptions<Value>): Stored<Value> {
+export function createStored<Value>(options: StoredOptions<Value>): Stored<Value> {
+  const { key, fallback, subject, merge } = options;
   const shown = createObservable(fallback);
   const unsaved: ((value: Value) => Value)[] = [];
   let queue: Promise<boolean> | undefined;
@@ -61,12 +45,10 @@ export function createStored<Value>({ key, version, schema, fallback, subject }:
   async function read(): Promise<Value> {
     const text = await deviceStorage.read(key);
     if (text === null) return fallback;
-    const envelope = envelopeSchema.safeParse(parseJson(text)).data;
-    const parsed = envelope?.version === version ? schema.safeParse(envelope.value) : undefined;
-    if (parsed?.success) return parsed.data;
-    if (subject) await keepAside(key, text);
-    report(envelope && envelope.version > version ? 'NEWER' : 'UNREADABLE');
-    return fallback;
+    const { value = fallback, problem } = decode(text, options);
+    if (problem && subject) await keepAside(key, text);
+    if (problem) report(problem);
+    return value;
   }
 
   async function synchronise(): Promise<boolean> {
@@ -76,7 +58,7 @@ export function createStored<Value>({ key, version, schema, fallback, subject }:
       const included = unsaved.length;
       show(value);
       failure = 'WRITE_FAILED';
-      if (included > 0) await deviceStorage.write(key, JSON.stringify({ version, value }));
+      if (included > 0) await deviceStorage.write(key, encode(value, options));
       unsaved.splice(0, included);
       clearStorageProblems((problem) => problem.key === key && problem.retry !== undefined);
       return true;
@@ -88,8 +70,23 @@ export function createStored<Value>({ key, version, schema, fallback, subject }:
 
   function enqueue(): Promise<boolean> {
     queue = queue ? queue.then(synchronise) : synchronise();
-    firstRead ??= queue;
+    if (!firstRead) {
+      firstRead = queue;
+      deviceStorage.watch(key, enqueue);
+      if (subject) void queue.then((opened) => (opened ? restoreKept(key, restore) : undefined));
+    }
     return queue;
+  }
+
+  async function restore(text: string): Promise<boolean> {
+    const { value: kept } = decode(text, options);
+    if (kept === undefined) return false;
+    const before = shown.get();
+    const isSaved = decode((await deviceStorage.read(key)) ?? '', options).value !== undefined;
+    // What has been saved since is the user's later choice.
+    const saved = await update((value) => merge?.(value, kept) ?? (isSaved ? value : kept));
+    if (shown.get() !== before) report('RESTORED');
+    return saved;
   }
 
   async function load(): Promise<Value> {
