@@ -1,5 +1,6 @@
+import { startAppWideWork } from '@/components/shell/parts';
 import { startUp } from '@/services/app/startup';
 
 export { CrashScreen as ErrorBoundary, RootLayout as default } from '@/components/shell/RootLayout';
 
-void startUp();
+void startUp().then(startAppWideWork);

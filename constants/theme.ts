@@ -18,6 +18,7 @@ export const colors = {
   caution: '#FFB547',
   cautionWash: '#FFB5471F',
   cautionOutline: '#FFB54755',
+  cautionSurface: '#2A2116',
   danger: '#7A2E2E',
   glass: '#16161CD9',
   glassEdge: '#FFFFFF1A',
@@ -30,7 +31,7 @@ export const radius = { badge: 6, input: 8, control: 10, card: 12, tabBar: 22 } 
 
 export const space = { tight: 4, small: 8, gap: 10, card: 14, gutter: 16 } as const;
 
-export const size = { target: 44, column: 720, header: 58, tabBar: 64, banner: 50 } as const;
+export const size = { target: 44, column: 720, wideColumn: 1200, header: 58, tabBar: 64, banner: 50 } as const;
 
 export const typeScale = {
   hero: { fontSize: 34, lineHeight: 41, fontWeight: '800' },

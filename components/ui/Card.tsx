@@ -9,8 +9,8 @@ import { AppText } from './AppText';
 
 interface CardProps extends ViewProps {
   title?: string;
-  /** Beside the title: a date or a unit. */
-  note?: string;
+  /** Beside the title: a date, a unit, a badge or a link. */
+  note?: ReactNode;
   /** Ends the card with "For reference only". */
   referenceOnly?: boolean;
 }
@@ -27,7 +27,9 @@ export function Card({ title, note, referenceOnly, style, children, ...props }: 
               {title}
             </AppText>
           </View>
-          {note !== undefined && (
+          {typeof note !== 'string' ? (
+            note
+          ) : (
             <AppText variant="caption" tone="secondary" style={styles.title}>
               {note}
             </AppText>

@@ -17,7 +17,7 @@ interface NoticeProps {
   onDismiss?: () => void;
 }
 
-/** A line of news about the app itself. It takes its own room, and a screen reader announces it. */
+/** A line about the app itself, which a screen reader announces. */
 export function Notice({ text, icon, tone = 'caution', action, onDismiss }: NoticeProps): ReactNode {
   const t = useMessages(commonMessages);
   return (
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  caution: { backgroundColor: colors.cautionWash, borderColor: colors.cautionOutline },
+  caution: { backgroundColor: colors.cautionSurface, borderColor: colors.cautionOutline },
   secondary: { backgroundColor: colors.pressed, borderColor: colors.rule },
   text: { flex: 1, paddingVertical: space.small },
   control: { paddingHorizontal: space.small, marginRight: -space.small },

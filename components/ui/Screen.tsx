@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,7 +12,8 @@ import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { IconButton } from './Button';
 import { Notice } from './Notice';
-import { StorageNotices } from './StorageNotices';
+import { Notices } from './Notices';
+import { ColumnWidth, FloatingHeight } from './ScreenScroll';
 
 interface ScreenProps {
   title: string;
@@ -21,22 +22,28 @@ interface ScreenProps {
   actions?: ReactNode;
   /** Brings the offline bar and "Sample data". */
   source?: DataSource;
-  /** Pinned under the header. */
+  /** Notices that last as long as their cause. For passing ones, call `showNotice`. */
   notices?: ReactNode;
+  /** Its content has columns of its own, so it takes more of a large window. */
+  wide?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every screen but Stand mode. Its child scrolls: `ScreenScroll`, or a list with `useScrollProps`. */
-export function Screen({ title, parent, actions, source, notices, children }: ScreenProps): ReactNode {
+export function Screen({ title, parent, actions, source, notices, wide, children }: ScreenProps): ReactNode {
   const t = useMessages(commonMessages);
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const floating = useContext(FloatingHeight);
+  // It never shrinks: a list that is scrolled to its end would move.
+  const [noticeRoom, setNoticeRoom] = useState(0);
+  const maxWidth = wide ? size.wideColumn : size.column;
   const connection = useConnectionNotice(source);
   const goBack = (): void => (router.canGoBack() ? router.back() : router.replace(parent ?? '/'));
 
   return (
     <View role="main" style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={styles.rule}>
-        <View style={[styles.column, styles.header]}>
+        <View style={[styles.column, styles.header, { maxWidth }]}>
           {parent && <IconButton icon="arrow-left" tone="accent" label={t.back} onPress={goBack} style={styles.back} />}
           <View style={styles.titles}>
             <AppText variant="title" role="heading" aria-level={1} maxFontSizeMultiplier={1.2}>
@@ -47,13 +54,13 @@ export function Screen({ title, parent, actions, source, notices, children }: Sc
           {actions}
         </View>
       </View>
-      <View style={[styles.column, styles.notices]}>
-        <View />
-        {connection !== null && <Notice icon="plug" text={connection} />}
-        <StorageNotices />
+      <FloatingHeight value={floating + noticeRoom}>
+        <ColumnWidth value={maxWidth}>{children}</ColumnWidth>
+      </FloatingHeight>
+      <Notices bottom={bottom + floating} onHeight={(height) => setNoticeRoom((room) => Math.max(room, height))}>
         {notices}
-      </View>
-      {children}
+        {connection !== null && <Notice icon="plug" text={connection} />}
+      </Notices>
     </View>
   );
 }
@@ -61,10 +68,8 @@ export function Screen({ title, parent, actions, source, notices, children }: Sc
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   rule: { borderBottomWidth: 1, borderBottomColor: colors.border },
-  column: { width: '100%', maxWidth: size.column, alignSelf: 'center', paddingHorizontal: space.gutter },
+  column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.gutter },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: size.header, paddingRight: space.tight },
   back: { marginLeft: -12 },
   titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.small },
-  // With the empty first child, the gap opens only above a notice that is there.
-  notices: { gap: space.small },
 });

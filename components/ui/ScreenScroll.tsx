@@ -4,15 +4,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, size, space } from '@/constants/theme';
 
-/** The height of whatever floats over the foot of the screen: the banner and the tab bar. */
+/** The height of whatever floats over the foot of the screen: notices, the banner and the tab bar. */
 export const FloatingHeight = createContext(0);
+
+/** The widest that the screen's content gets. */
+export const ColumnWidth = createContext<number>(size.column);
 
 /** For a screen's ScrollView or FlatList: the column, room under the last card, and pull to refresh. */
 export function useScrollProps(onRefresh?: () => Promise<unknown>): ScrollViewProps {
   const paddingBottom = useSafeAreaInsets().bottom + useContext(FloatingHeight) + space.gutter;
+  const maxWidth = useContext(ColumnWidth);
   const [refreshing, setRefreshing] = useState(false);
   return {
-    contentContainerStyle: [styles.content, { paddingBottom }],
+    contentContainerStyle: [styles.content, { paddingBottom, maxWidth }],
     keyboardShouldPersistTaps: 'handled',
     automaticallyAdjustKeyboardInsets: true,
     // Lets a keyboard scroll a page that has no control in it.
@@ -44,7 +48,6 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: size.column,
     alignSelf: 'center',
     paddingHorizontal: space.gutter,
     paddingTop: 12,
