@@ -33,7 +33,7 @@ const noReactNative = {
 const sources = (folders) => folders.map((folder) => `${folder}/**/*.{ts,tsx}`);
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'ios', 'android', '.expo', 'test-results'] },
+  { ignores: ['**/dist', 'ios', 'android', '.expo', 'test-results'] },
   expo,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },

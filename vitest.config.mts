@@ -11,6 +11,15 @@ export default defineConfig({
       {
         extends: true,
         test: {
+          name: 'native',
+          include: ['tests/native/**/*.test.ts'],
+          globalSetup: 'tests/native/support/export.ts',
+          testTimeout: 120_000,
+        },
+      },
+      {
+        extends: true,
+        test: {
           name: 'system',
           include: ['tests/system/**/*.test.ts'],
           testTimeout: 900_000,

@@ -5,8 +5,6 @@ import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 import { buildSync } from 'esbuild';
 
-import { dependencies } from '@/package.json';
-
 import { EXPO_CLI, QUIET_EXPO } from './expo';
 
 const WEB_DIR = 'dist/web';
@@ -39,6 +37,7 @@ function precompress(file: string): void {
   writeFileSync(`${file}.br`, brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
 }
 
+/** The root package's command. It holds the relay's libraries, which only the package in server/ installs. */
 const server: Target = {
   output: 'dist/server/cli.mjs',
   unrelated: ['app', 'components'],
@@ -50,9 +49,8 @@ const server: Target = {
       platform: 'node',
       target: 'node20',
       format: 'esm',
-      charset: 'utf8',
-      // These are installed with the package. Whatever else the relay shares with the app is bundled.
-      external: Object.keys(dependencies),
+      // Its CommonJS libraries ask for Node's own modules with `require`.
+      banner: { js: "const require = (await import('node:module')).createRequire(import.meta.url);" },
       logLevel: 'warning',
     });
   },

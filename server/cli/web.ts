@@ -36,7 +36,9 @@ function notFound(request: FastifyRequest, reply: FastifyReply): FastifyReply {
 /** Serves the single-page export beside the relay's routes, so that each of the app's paths survives a reload. */
 export async function serveWebApp(app: FastifyInstance, webDir: string): Promise<void> {
   if (!existsSync(join(webDir, PAGE))) {
-    throw new SettingsError(`The web app is not in ${webDir}. Build it with "npm run build".`);
+    throw new SettingsError(
+      `The web app is not in ${webDir}. Build it with "npm run build", or run the relay alone with "stock-quote-widget relay".`,
+    );
   }
   await app.register(staticFiles, { root: resolve(webDir), preCompressed: true, cacheControl: false });
 

@@ -13,7 +13,7 @@ export interface Started {
 }
 
 export function buildServer(): void {
-  execFileSync(process.execPath, ['--import', 'tsx', 'scripts/build.ts', 'server'], { stdio: 'inherit' });
+  execFileSync('npm', ['run', '--silent', '--workspace', 'server', 'build'], { stdio: 'inherit' });
 }
 
 export async function stopProcess(child: ChildProcess, signal: NodeJS.Signals = 'SIGKILL'): Promise<void> {
@@ -44,12 +44,12 @@ export interface BuiltRelayOptions {
   env?: Record<string, string>;
 }
 
-/** The operator's relay from dist/server. It has no setting for the time, so its process is started with `Date.now` shifted. */
+/** The operator's relay from server/dist. It has no setting for the time, so its process is started with `Date.now` shifted. */
 export function startBuiltRelay({ market, clock, dataDir, env }: BuiltRelayOptions): Promise<Started> {
   const feedsFile = join(dataDir, 'feeds.json');
   writeFileSync(feedsFile, JSON.stringify(market.feeds));
   const shift = `const real = Date.now; Date.now = () => real() + ${clock.now() - Date.now()};`;
-  return startServerProcess(['--import', `data:text/javascript,${shift}`, 'dist/server/cli.mjs', 'relay'], {
+  return startServerProcess(['--import', `data:text/javascript,${shift}`, 'server/dist/cli.mjs', 'relay'], {
     PORT: '0',
     RELAY_PORTAL_URL: market.url,
     RELAY_FEEDS_FILE: feedsFile,
