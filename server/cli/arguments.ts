@@ -26,14 +26,15 @@ Options
   -v, --version  Show the version
 
 Settings (environment variables)
-  HOST, PORT         Where to listen: 127.0.0.1 and 8787 unless set
-  RELAY_PORTAL_URL   One origin in place of the portal's hosts
-  RELAY_FEEDS_FILE   A JSON array of {"outlet", "url"} in place of the built-in feeds
-  RELAY_DATA_DIR     The folder for last good data: .data unless set
-  RELAY_REDIS_URL    A Redis or Valkey that several relays share
-  RELAY_RATE_LIMIT   Requests a minute from one address
-  RELAY_TRUST_PROXY  Addresses or ranges of the proxies in front of the relay
-  RELAY_LOG_LEVEL    debug, info, warn, error or silent`;
+  HOST, PORT             Where to listen: 127.0.0.1 and 8787 unless set
+  RELAY_PORTAL_URL       One origin in place of the portal's hosts
+  RELAY_FEEDS_FILE       A JSON array of {"outlet", "url"} in place of the built-in feeds
+  RELAY_DATA_DIR         The folder for last good data: .data unless set
+  RELAY_REDIS_URL        A Redis or Valkey that several relays share
+  RELAY_RATE_LIMIT       Requests a minute from one address
+  RELAY_STOCK_CALL_RATE  Calls a second to the portal for single stocks: 10 unless set
+  RELAY_TRUST_PROXY      Addresses or ranges of the proxies in front of the relay
+  RELAY_LOG_LEVEL        debug, info, warn, error or silent`;
 
 /** A mistake on the command line. Its message is written for the user. */
 export class UsageError extends Error {}

@@ -10,6 +10,8 @@ export interface Settings {
   redisUrl?: string;
   /** Requests a minute from one address. */
   rateLimit: number;
+  /** Calls a second to the portal for single stocks, from all relays together. */
+  stockCallRate: number;
   /** Addresses and ranges whose `X-Forwarded-For` is believed. */
   trustedProxies: string[];
   logLevel: string;
@@ -63,6 +65,7 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     dataDir: read('RELAY_DATA_DIR', z.string(), 'a path') ?? '.data',
     redisUrl: read('RELAY_REDIS_URL', z.url({ protocol: /^rediss?$/ }), 'an address like redis://127.0.0.1:6379'),
     rateLimit: read('RELAY_RATE_LIMIT', wholeNumber(1, Number.MAX_SAFE_INTEGER), 'a whole number above 0') ?? 12_000,
+    stockCallRate: read('RELAY_STOCK_CALL_RATE', wholeNumber(1, 1000), 'a whole number from 1 to 1000') ?? 10,
     trustedProxies: read('RELAY_TRUST_PROXY', addressList, 'IP addresses or CIDR ranges, split by commas') ?? [],
     logLevel: read('RELAY_LOG_LEVEL', z.enum(LOG_LEVELS), `one of ${LOG_LEVELS.join(', ')}`) ?? 'info',
     sample: false,

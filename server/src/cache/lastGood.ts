@@ -42,6 +42,9 @@ export type Admit = () => Promise<void>;
 
 /** A cache of one thing leaves the key out. */
 export interface LastGood<T> {
+  name: string;
+  /** Takes in what other relays hold for these keys. */
+  pull(keys: string[]): Promise<void>;
   /** What is in memory, however old. */
   peek(key?: string): Held<T> | undefined;
   /** Whether `get` would start or join a load. */
@@ -145,6 +148,8 @@ export function createLastGood<T>({ clock, store, health }: CacheDependencies, o
   }
 
   return {
+    name,
+    pull: table.pull,
     peek: (key = '') => table.get(key),
     isDue,
     get,

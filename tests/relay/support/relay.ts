@@ -35,6 +35,8 @@ export async function startRelay({ clock, portalUrl, feeds = [], dataDir = tempD
     RELAY_PORTAL_URL: portalUrl,
     RELAY_FEEDS_FILE: feedsFile,
     RELAY_DATA_DIR: dataDir,
+    // The rate runs on real time, which a test's clock outruns.
+    RELAY_STOCK_CALL_RATE: '1000',
     ...env,
   });
   const logs: string[] = [];
