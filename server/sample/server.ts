@@ -3,7 +3,7 @@ import Fastify from 'fastify';
 import type { Stock } from '@/domain/contract';
 import type { IsoDate } from '@/domain/time';
 
-import { HTML_PAGE, spoil, type Fault } from './faults';
+import { freeze, HTML_PAGE, spoil, type Fault } from './faults';
 import { sampleFeeds, serveSampleFeeds } from './feeds';
 import { koreanCalendar } from './model/days';
 import { createInstruments } from './model/instruments';
@@ -42,6 +42,8 @@ export interface SampleMarket {
   url: string;
   /** The made-up outlets, as the relay's feeds file lists them. */
   feeds: { outlet: string; url: string }[];
+  /** What really happens in it, whatever its faults make it say. */
+  world: World;
   calls: SampleCall[];
   callsTo(path: PathMatch): SampleCall[];
   /** The newest matching fault applies. Returns a function that lifts it. */
@@ -65,19 +67,20 @@ export async function startSampleMarket(options: SampleOptions): Promise<SampleM
   };
   const calls: SampleCall[] = [];
   let faults: { path: PathMatch; fault: Fault }[] = [];
+  const faultOn = (path: string): Fault | undefined => faults.find((entry) => matches(path, entry.path))?.fault;
 
   const app = Fastify({ forceCloseConnections: true });
   app.addHook('onRequest', async ({ url: path }) => {
     if (logCalls) calls.push({ at: now(), path });
   });
   app.addHook('onSend', async ({ url: path }, reply, payload: string) => {
-    const fault = faults.find((entry) => matches(path, entry.path))?.fault;
+    const fault = faultOn(path);
     return fault ? spoil(reply, payload, new URL(origin + path), fault) : payload;
   });
   serveSampleFeeds(app, { now, headlines: options.headlines });
   app.get('/*', async (request, reply) => {
     try {
-      return portalReply(world, now(), new URL(origin + request.url));
+      return freeze((at) => portalReply(world, at, new URL(origin + request.url)), now(), faultOn(request.url));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       return reply.code(error.status).type('text/html').send(HTML_PAGE);
@@ -88,6 +91,7 @@ export async function startSampleMarket(options: SampleOptions): Promise<SampleM
   return {
     url: origin,
     feeds: sampleFeeds(origin),
+    world,
     calls,
     callsTo: (match) => calls.filter(({ path }) => matches(path, match)),
     fail(path, fault) {

@@ -1,5 +1,5 @@
 import { roundTo } from '@/domain/numbers';
-import { calendarDay, HOUR, kstInstant, type IsoDate } from '@/domain/time';
+import { calendarDay, HOUR, kstInstant, MINUTE, type IsoDate } from '@/domain/time';
 
 import { createCalendar, koreanCalendar, koreanHours, newYorkInstant, type Calendar } from './days';
 import { seedOf } from './noise';
@@ -9,6 +9,8 @@ import { createTape, dayNumber, drift, type Bar, type Span } from './tape';
 /** An index, a US stock, a rate or a commodity. */
 export interface Instrument {
   name: string;
+  /** Set by a bank, and not traded. */
+  isPosted?: boolean;
   calendar: Calendar;
   hours(date: IsoDate): Span;
   closeOn(date: IsoDate): number;
@@ -16,7 +18,10 @@ export interface Instrument {
   barOn(date: IsoDate, at: number): Bar | null;
 }
 
-type Venue = Pick<Instrument, 'calendar' | 'hours'>;
+interface Venue extends Pick<Instrument, 'calendar' | 'hours' | 'isPosted'> {
+  /** How long nothing trades before the close. */
+  auction?: number;
+}
 
 interface Course {
   anchor: number;
@@ -42,7 +47,7 @@ function instrument(name: string, venue: Venue, { anchor, swing, follows = [0, 0
       if (at < span[0]) return null;
       const [base, close] = [closeOn(venue.calendar.before(date)), closeOn(date)];
       const plan = { seed, span, base, close, swing: swing + follows[1], jitter: base * 0.0002, onGrid };
-      return createTape(plan)([span[0], Math.min(at, span[1])]);
+      return createTape(plan)([span[0], at >= span[1] ? span[1] : Math.min(at, span[1] - (venue.auction ?? 0))]);
     },
   };
 }
@@ -56,14 +61,17 @@ const newYork: Venue = {
   hours: (date) => [newYorkInstant(date, '09:30'), newYorkInstant(date, '16:00')],
 };
 const oilHours = (date: IsoDate): Span => [newYorkInstant(date, '17:00') - 23 * HOUR, newYorkInstant(date, '17:00')];
-const nymex: Venue = { calendar: createCalendar(isUsTradingDay, (date) => oilHours(date)[0]), hours: oilHours };
+/** The portal resets oil's row in the hour's break between two sessions. */
+const nymex: Venue = { calendar: createCalendar(isUsTradingDay, (date) => oilHours(date)[0] - HOUR), hours: oilHours };
 const US = seedOf('New York');
 
 /** By the portal's own codes. */
 export function createInstruments(extraHolidays: IsoDate[]): Record<string, Instrument> {
   const seoul: Venue = { calendar: koreanCalendar(extraHolidays), hours: (date) => koreanHours(date).regular };
+  const exchange: Venue = { ...seoul, auction: 10 * MINUTE };
   /** The bank's rate runs through the night, still measured from the same close. */
   const bank: Venue = {
+    isPosted: true,
     calendar: koreanCalendar(extraHolidays, '08:30'),
     hours: (date) => [kstInstant(date, '08:30'), kstInstant(date, '08:30') + 22.5 * HOUR],
   };
@@ -73,7 +81,8 @@ export function createInstruments(extraHolidays: IsoDate[]): Record<string, Inst
   const rate = (anchor: number): Course => ({ anchor, swing: 0.002, follows: [seedOf('rates'), 0.006], places: 3 });
 
   return {
-    KOSPI: instrument('코스피', seoul, { anchor: 5_400, swing: 0, follows: [MARKET_SEED, MARKET_SWING] }),
+    KOSPI: instrument('코스피', exchange, { anchor: 5_400, swing: 0, follows: [MARKET_SEED, MARKET_SWING] }),
+    KOSDAQ: instrument('코스닥', exchange, { anchor: 940, swing: 0.006, follows: [MARKET_SEED, MARKET_SWING] }),
     '.INX': instrument('S&P 500', newYork, { anchor: 7_300, swing: 0.001, follows: [US, 0.007] }),
     '.IXIC': instrument('나스닥 종합', newYork, { anchor: 24_100, swing: 0.004, follows: [US, 0.009] }),
     '.DJI': instrument('다우존스', newYork, { anchor: 49_800, swing: 0.003, follows: [US, 0.005] }),

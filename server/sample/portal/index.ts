@@ -1,8 +1,9 @@
-import { investorTrend, kospiOverview } from './flows';
+import { investorTrend, marketOverview } from './flows';
 import { dailyBars, domesticIndices, energyQuotes, exchangeRate, ratePrices, usIndexPrices, usQuotes } from './indices';
 import { stockQuotes } from './quotes';
 import { byMarketValue, byTurnover } from './rankings';
 import { fundamentals, minuteBars } from './stock-details';
+import { stockDailyBars } from './stock-history';
 import { found, type Call, type World } from './wire';
 
 export { Refusal, type World } from './wire';
@@ -14,7 +15,7 @@ const ENDPOINTS: [path: RegExp, reply: (call: Call) => unknown][] = [
   [/^\/api\/realtime\/worldstock\/(?:index|stock)\/([^/]+)$/, usQuotes],
   [/^\/api\/realtime\/marketindex\/energy\/(CLcv1)$/, energyQuotes],
   [/^\/api\/stock\/([^/]+)\/integration$/, fundamentals],
-  [/^\/api\/index\/(KOSPI)\/integration$/, kospiOverview],
+  [/^\/api\/index\/(KOSPI|KOSDAQ)\/integration$/, marketOverview],
   [/^\/api\/stocks\/marketValue\/(KOSPI|KOSDAQ)$/, byMarketValue],
   [/^\/api\/stocks\/priceTop\/(KOSPI|KOSDAQ)$/, byTurnover],
   [/^\/api\/domestic\/market\/trend\/daily$/, investorTrend],
@@ -22,7 +23,8 @@ const ENDPOINTS: [path: RegExp, reply: (call: Call) => unknown][] = [
   [/^\/marketindex\/exchange\/(FX_USDKRW)$/, exchangeRate],
   [/^\/index\/(\.[A-Z]+)\/price$/, usIndexPrices],
   [/^\/chart\/domestic\/item\/([^/]+)\/minute$/, minuteBars],
-  [/^\/chart\/domestic\/index\/(KOSPI)\/day$/, dailyBars],
+  [/^\/chart\/domestic\/index\/(KOSPI|KOSDAQ)\/day$/, dailyBars],
+  [/^\/chart\/domestic\/item\/([^/]+)\/day$/, stockDailyBars],
   [/^\/chart\/foreign\/(?:index|item)\/([A-Z.]+)\/day$/, dailyBars],
 ];
 

@@ -1,7 +1,7 @@
-import { percentChange } from '@/domain/numbers';
-import { HOUR, kstIso, type IsoDate } from '@/domain/time';
+import { clamp, percentChange } from '@/domain/numbers';
+import { HOUR, kstIso, SECOND, type IsoDate } from '@/domain/time';
 
-import { kospiTurnover } from './rankings';
+import { marketTurnover } from './rankings';
 import {
   chartBounds,
   compactDate,
@@ -11,6 +11,7 @@ import {
   pageBounds,
   pollReply,
   priceFields,
+  withRaw,
   type Call,
   type Json,
 } from './wire';
@@ -33,7 +34,12 @@ const seoulIso = (_date: IsoDate, at: number): string => kstIso(at);
 function status(instrument: Instrument, date: IsoDate, at: number, stamp: typeof seoulIso): Json {
   const [opens, closes] = instrument.hours(date);
   const marketStatus = at < opens ? 'PREOPEN' : at < closes ? 'OPEN' : 'CLOSE';
-  return { marketStatus, localTradedAt: stamp(date, Math.min(at, closes)) };
+  const seconds = Math.floor((clamp(at, opens, closes) - opens) / SECOND);
+  // The bank counts its postings where an exchange counts its trades.
+  const count = instrument.isPosted
+    ? { degreeCount: Math.ceil(seconds / 60) }
+    : withRaw({ accumulatedTradingVolume: seconds * 17 });
+  return { marketStatus, localTradedAt: stamp(date, Math.min(at, closes)), ...count };
 }
 
 function indexRow(instrument: Instrument, at: number, stamp: typeof seoulIso): Json {
@@ -43,14 +49,13 @@ function indexRow(instrument: Instrument, at: number, stamp: typeof seoulIso): J
 }
 
 export function domesticIndices(call: Call): Json {
-  const kospi = call.world.instruments.KOSPI!;
-  const row = (): Json => ({
-    itemCode: 'KOSPI',
-    stockName: kospi.name,
-    ...indexRow(kospi, call.at, seoulIso),
-    accumulatedTradingValueRaw: String(kospiTurnover(call) || ''),
+  const rows = call.name.split(',').flatMap((itemCode) => {
+    const index = call.world.instruments[itemCode];
+    if (!index) return [];
+    const accumulatedTradingValueRaw = String(marketTurnover(call, itemCode) || '');
+    return [{ itemCode, stockName: index.name, ...indexRow(index, call.at, seoulIso), accumulatedTradingValueRaw }];
   });
-  return pollReply(call.at, call.name.split(',').includes('KOSPI') ? [row()] : []);
+  return pollReply(call.at, rows);
 }
 
 export function usQuotes({ world, at, name }: Call): Json {
@@ -86,13 +91,22 @@ function liveRate({ world, at, name }: Call, stamp: typeof seoulIso): Json {
 }
 
 export const exchangeRate = (call: Call): Json => ({ exchangeInfo: liveRate(call, seoulIso) });
-export const energyQuotes = (call: Call): Json => pollReply(call.at, [liveRate(call, chicagoIso)]);
+
+/** Over a weekend oil has no status. */
+export function energyQuotes(call: Call): Json {
+  const row = liveRate(call, chicagoIso);
+  return pollReply(call.at, [row.marketStatus === 'CLOSE' ? { ...row, marketStatus: null } : row]);
+}
 
 export function ratePrices({ world, at, query }: Call): Json {
   const instrument = found(world.instruments[query.get('reutersCode') ?? '']);
   const category = query.get('category');
   const [from, to] = pageBounds(query, 60);
-  const dates = instrument.calendar.back(instrument.calendar.current(at), to).slice(from);
+  const current = instrument.calendar.current(at);
+  // Oil's table has settled sessions alone.
+  const newest =
+    category === 'energy' && at < instrument.hours(current)[1] ? instrument.calendar.before(current) : current;
+  const dates = instrument.calendar.back(newest, to).slice(from);
   const result = dates.map((date) => {
     const struck = Math.min(at, instrument.hours(date)[1]);
     const stamps: Record<string, string> = {
@@ -124,7 +138,7 @@ export function usIndexPrices({ world, at, name, query }: Call): Json[] {
     });
 }
 
-/** Oldest first. KOSPI's has today's unfinished bar; a US one lags like its price table. */
+/** Oldest first. A Korean index has today's unfinished bar; a US one lags like its price table. */
 export function dailyBars({ world, at, name, query }: Call): Json[] {
   const instrument = found(world.instruments[name]);
   const [from, to] = chartBounds(query).map((bound) => bound.slice(0, 8)) as [string, string];
@@ -133,7 +147,7 @@ export function dailyBars({ world, at, name, query }: Call): Json[] {
     .reverse()
     .flatMap((date) => {
       const localDate = compactDate(date);
-      const isPublished = name === 'KOSPI' || at >= instrument.hours(date)[1] + US_HISTORY_LAG;
+      const isPublished = name.startsWith('KOS') || at >= instrument.hours(date)[1] + US_HISTORY_LAG;
       const bar = isPublished && localDate >= from && localDate <= to && instrument.barOn(date, at);
       if (!bar) return [];
       const { close: closePrice, open: openPrice, high: highPrice, low: lowPrice } = bar;

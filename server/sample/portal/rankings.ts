@@ -26,8 +26,8 @@ function marketRows({ world, at }: Call, market: string): Ranked[] {
 }
 
 /** In won, without ETFs. */
-export function kospiTurnover(call: Call): number {
-  const shares = marketRows(call, 'KOSPI').filter(({ stock }) => !stock.isEtf);
+export function marketTurnover(call: Call, market: string): number {
+  const shares = marketRows(call, market).filter(({ stock }) => !stock.isEtf);
   return shares.reduce((sum, { turnover }) => sum + turnover, 0) * (1 + UNLISTED_TURNOVER);
 }
 
