@@ -32,7 +32,8 @@ export function AdsCard(): ReactNode {
   return (
     <Card title={t.title}>
       <AppText tone={removed ? 'text' : 'secondary'}>{removed ? t.removed : t.offer}</AppText>
-      {!removed && <Button label={t.buy} disabled={busy} onPress={() => send('bought')} />}
+      {/* It stays once bought, so that Restore does not slide under the finger. */}
+      <Button label={t.buy} disabled={busy || removed} onPress={() => send('bought')} />
       <Button kind="outline" label={t.restore} disabled={busy} onPress={() => send('restored')} />
       {attempt?.outcome && (
         <AppText role="alert" variant="label" tone={attempt.outcome === 'OWNED' ? 'accent' : 'caution'}>

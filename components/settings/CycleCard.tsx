@@ -29,6 +29,7 @@ export function CycleCard(): ReactNode {
         <AppText style={controlStyles.name}>{t.label}</AppText>
         <View style={controlStyles.box}>
           <IconButton
+            repeats
             icon="minus"
             tone="accent"
             label={t.shorter}
@@ -39,6 +40,7 @@ export function CycleCard(): ReactNode {
             {t.seconds(seconds)}
           </AppText>
           <IconButton
+            repeats
             icon="plus"
             tone="accent"
             label={t.longer}

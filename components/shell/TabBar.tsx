@@ -8,9 +8,11 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useMessages } from '@/contexts/language';
+import { useValue } from '@/hooks/useValue';
 import { LocalAdSlot } from '@/integrations/ads/AdSlot';
 import { haptics } from '@/integrations/device/haptics';
 import { commonMessages } from '@/locales/common';
+import { waitingAlerts } from '@/services/alerts/waiting';
 
 export const TABS = ['index', 'today', 'quotes', 'flows', 'news'] as const;
 
@@ -29,6 +31,7 @@ export function tabBarHeight(banner: boolean): number {
 /** The floating glass bar and, above it, the app's only banner. */
 export function TabBar({ state, navigation, insets, banner }: BottomTabBarProps & { banner: boolean }): ReactNode {
   const t = useMessages(commonMessages);
+  const alertWaits = useValue(waitingAlerts).length > 0;
   return (
     <View role="navigation" style={[styles.dock, { bottom: insets.bottom + space.gap }]}>
       {banner && <View style={[styles.backing, { bottom: -insets.bottom - space.gap }]} />}
@@ -42,11 +45,13 @@ export function TabBar({ state, navigation, insets, banner }: BottomTabBarProps 
         {TABS.map((name) => {
           const selected = state.routes[state.index]?.name === name;
           const tone = selected ? 'accent' : 'secondary';
+          const marked = name === 'today' && alertWaits;
           return (
             <Touchable
               key={name}
               role="tab"
               aria-selected={selected}
+              aria-label={marked ? `${t.tabs[name]}, ${t.newAlert}` : undefined}
               style={styles.tab}
               onPress={() => {
                 haptics.tick();
@@ -54,6 +59,7 @@ export function TabBar({ state, navigation, insets, banner }: BottomTabBarProps 
               }}
             >
               <Icon name={ICONS[name]} size={21} tone={tone} />
+              {marked && <View style={styles.mark} />}
               <AppText variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.label}>
                 {t.tabs[name]}
               </AppText>
@@ -95,5 +101,15 @@ const styles = StyleSheet.create({
     borderRadius: radius.tabBar,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  mark: {
+    position: 'absolute',
+    top: 8,
+    left: '50%',
+    marginLeft: 9,
+    width: 8,
+    height: 8,
+    borderRadius: 4,
+    backgroundColor: colors.caution,
+  },
   label: { fontSize: 11, lineHeight: 15 },
 });
