@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 
 import { readTime } from '@/domain/age';
 import { seriesStatus, type SeriesStatus } from '@/domain/chart';
-import { SERIES_SYMBOLS, type IndexSeries, type SeriesSymbol } from '@/domain/contract';
+import type { IndexSeries } from '@/domain/contract';
 import { now } from '@/services/app/clock';
 import { online } from '@/services/app/state';
-import { chartChoice } from '@/services/charts/choice';
+import { chartChoice, MAIN_INSTRUMENTS } from '@/services/charts/choice';
 import { seriesResource } from '@/services/charts/series';
 import { restoreReplies } from '@/services/relay/savedReplies';
 
@@ -29,10 +29,11 @@ export function useChartsRestored(): boolean {
   return restored;
 }
 
-/** A year of one instrument. The other four are held too, for instant switches and for offline use. */
-export function useSeries(symbol: SeriesSymbol): SeriesState {
-  const states = useResources(seriesResource, SERIES_SYMBOLS);
-  const state = states[SERIES_SYMBOLS.indexOf(symbol)]!;
+/** A year of one instrument. The main five are held too, for instant switches and for offline use. */
+export function useSeries(symbol: string): SeriesState {
+  const held = [...new Set([...MAIN_INSTRUMENTS, symbol])];
+  const states = useResources(seriesResource, held);
+  const state = states[held.indexOf(symbol)]!;
   const series = state.reply?.data;
   const { status, until } = series ? seriesStatus(series, now()) : { status: 'DELAYED' as const, until: Infinity };
   const following = useValue(online) && !state.failing;

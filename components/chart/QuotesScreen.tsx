@@ -1,17 +1,21 @@
-import type { ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Chips } from '@/components/ui/Chips';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
 import { Segmented } from '@/components/ui/Segmented';
 import { space } from '@/constants/theme';
 import { useMessages } from '@/contexts/language';
-import { SERIES_PERIODS, SERIES_SYMBOLS } from '@/domain/contract';
+import { SERIES_PERIODS } from '@/domain/contract';
 import { useChartsRestored, useSeries } from '@/hooks/useSeries';
 import { useValue } from '@/hooks/useValue';
 import { chartMessages } from '@/locales/chart';
 import { commonMessages } from '@/locales/common';
-import { chartChoice, type ChartChoice } from '@/services/charts/choice';
+import { chartChoice, MAIN_INSTRUMENTS, type ChartChoice } from '@/services/charts/choice';
+import { isChartable } from '@/services/charts/series';
+import { watchlist } from '@/services/watchlist/watchlist';
 
 import { SeriesCard } from './SeriesCard';
 
@@ -22,13 +26,33 @@ function choose(part: Partial<ChartChoice>): void {
   void chartChoice.update((choice) => ({ ...choice, ...part }));
 }
 
+/** The remembered chart, unless a link names another. KOSPI takes the place of a stock that has been deleted. */
+function useChoice(): ChartChoice {
+  const { symbol: remembered, period } = useValue(chartChoice);
+  const linked = useLocalSearchParams().symbol?.toString().toUpperCase();
+
+  useEffect(() => {
+    if (!linked) return;
+    if (isChartable(linked)) choose({ symbol: linked });
+    router.setParams({ symbol: undefined });
+  }, [linked]);
+
+  return { symbol: [linked ?? '', remembered].find(isChartable) ?? 'KOSPI', period };
+}
+
 export function QuotesScreen(): ReactNode {
   const t = useMessages(chartMessages);
   const { tabs } = useMessages(commonMessages);
   const restored = useChartsRestored();
-  const choice = useValue(chartChoice);
+  const stocks = useValue(watchlist);
+  const choice = useChoice();
   const state = useSeries(choice.symbol);
   const short = useWindowDimensions().height < SHORT_SCREEN;
+  const labels: Record<string, string> = {
+    ...t.symbols,
+    ...Object.fromEntries(stocks.map(({ code, name }) => [code, name])),
+  };
+  const instrument = { labels, value: choice.symbol, onChange: (symbol: string) => choose({ symbol }) };
   const periods = (
     <Segmented
       label={t.period}
@@ -41,21 +65,17 @@ export function QuotesScreen(): ReactNode {
 
   return (
     <Screen
+      wide
       actions={restored && short && <View style={styles.inHeader}>{periods}</View>}
       title={tabs.quotes}
       source={restored ? state : undefined}
     >
       {restored && (
         <ScreenScroll onRefresh={state.refresh}>
-          <Segmented
-            label={t.instrument}
-            options={SERIES_SYMBOLS}
-            labels={t.symbols}
-            value={choice.symbol}
-            onChange={(symbol) => choose({ symbol })}
-          />
+          <Segmented label={t.instrument} options={MAIN_INSTRUMENTS} {...instrument} />
+          <Chips label={t.more} options={['KOSDAQ', ...stocks.map(({ code }) => code)]} {...instrument} />
           {!short && periods}
-          <SeriesCard state={state} choice={choice} />
+          <SeriesCard state={state} choice={choice} name={labels[choice.symbol]} />
         </ScreenScroll>
       )}
     </Screen>

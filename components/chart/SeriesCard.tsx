@@ -19,19 +19,30 @@ import { SeriesHeadline } from './SeriesHeadline';
 import { SeriesSkeleton } from './SeriesSkeleton';
 
 /** A cursor that starts at rest on each chart, and keeps its place through a refresh. */
-function useCursorFor(choice: ChartChoice): Cursor {
+function useCursorFor(choice: string): Cursor {
   const [held, setHeld] = useState(() => ({ choice, cursor: createCursor() }));
   if (held.choice !== choice) setHeld({ choice, cursor: createCursor() });
   return held.cursor;
 }
 
 /** The hero card. It stays mounted from chart to chart, so a switch is drawn in one frame, with no new layout. */
-export function SeriesCard({ state, choice }: { state: SeriesState; choice: ChartChoice }): ReactNode {
+export function SeriesCard({
+  state,
+  choice,
+  name,
+}: {
+  state: SeriesState;
+  choice: ChartChoice;
+  name?: string;
+}): ReactNode {
   const t = useMessages(chartMessages);
   const language = useLanguage();
-  const cursor = useCursorFor(choice);
+  const cursor = useCursorFor(`${choice.symbol} ${choice.period}`);
   const series = state.reply?.data;
-  const line = useMemo(() => series && presentLine(series, choice.period, language), [series, choice.period, language]);
+  const line = useMemo(
+    () => series && presentLine(series, choice.period, language, name),
+    [series, choice.period, language, name],
+  );
 
   if (!series || !line) {
     return (
@@ -63,7 +74,7 @@ export function SeriesCard({ state, choice }: { state: SeriesState; choice: Char
           </Figure>
         </View>
         <AppText variant="caption" tone="secondary">
-          {t.closesOnly}
+          {line.basis}
         </AppText>
       </View>
     </Card>

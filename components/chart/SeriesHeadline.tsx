@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Figure } from '@/components/ui/AppText';
 import { Badge, type BadgeTone } from '@/components/ui/Badge';
-import { space } from '@/constants/theme';
+import { space, type TextVariant } from '@/constants/theme';
 import type { SeriesStatus } from '@/domain/chart';
-import type { LineText, StampText } from '@/presenters/series';
+import type { LineText, MoveText, StampText } from '@/presenters/series';
 
 import type { Cursor } from './cursor';
 import { useCursorIndex } from './useCursorIndex';
@@ -53,14 +53,37 @@ export function SeriesHeadline({ line, stamp, cursor }: SeriesProps): ReactNode 
         </Figure>
         {line.unit !== null && <Aside text={line.unit} />}
       </View>
-      <View style={styles.figures}>
-        {(last > 0 ? [day.change, day.changePct] : [day.change]).map((figure, place) => (
-          <Figure key={place} tone={delayed ? 'flat' : day.direction} {...oneLine} maxFontSizeMultiplier={1.15}>
-            {figure}
-          </Figure>
-        ))}
-        <Aside text={line.since} />
+      {/* It keeps its room while an earlier day is read, so that the chart stays under the finger. */}
+      <View style={!latest && styles.unseen} aria-hidden={!latest}>
+        <Move move={line.dayMove} variant="large" label={stamp.day} delayed={delayed} />
       </View>
+      <Move move={day} variant="body" label={day.since} delayed={delayed} />
+    </View>
+  );
+}
+
+interface MoveProps {
+  move: MoveText;
+  variant: TextVariant;
+  label: string;
+  delayed: boolean;
+}
+
+function Move({ move: { change, changePct, direction }, variant, label, delayed }: MoveProps): ReactNode {
+  return (
+    <View style={styles.figures}>
+      {[...new Set([change, changePct])].map((figure, place) => (
+        <Figure
+          key={place}
+          variant={variant}
+          tone={delayed ? 'flat' : direction}
+          {...oneLine}
+          maxFontSizeMultiplier={1.15}
+        >
+          {figure}
+        </Figure>
+      ))}
+      <Aside text={label} />
     </View>
   );
 }
@@ -78,5 +101,6 @@ const styles = StyleSheet.create({
   titles: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 20, marginBottom: space.tight },
   time: { flex: 1, fontVariant: ['tabular-nums'] },
   figures: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  unseen: { opacity: 0 },
   aside: { flexShrink: 1 },
 });

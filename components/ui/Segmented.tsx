@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
 import { haptics } from '@/integrations/device/haptics';
@@ -7,7 +7,7 @@ import { haptics } from '@/integrations/device/haptics';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-interface SegmentedProps<Value extends string> {
+export interface ChoiceProps<Value extends string> {
   /** Names the group for a screen reader. */
   label: string;
   options: readonly Value[];
@@ -16,27 +16,39 @@ interface SegmentedProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-export function Segmented<Value extends string>(props: SegmentedProps<Value>): ReactNode {
-  const { label, options, labels, value, onChange } = props;
+interface OptionProps<Value extends string> extends Omit<ChoiceProps<Value>, 'label' | 'options'> {
+  option: Value;
+  face: ViewStyle;
+  onLayout?: ViewProps['onLayout'];
+}
+
+export function Option<Value extends string>(props: OptionProps<Value>): ReactNode {
+  const { option, labels, value, onChange, face, onLayout } = props;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={option === value}
+      style={styles.option}
+      onLayout={onLayout}
+      onPress={() => {
+        haptics.tick();
+        onChange(option);
+      }}
+    >
+      <View style={[styles.centred, face, option === value && styles.selected]}>
+        <AppText variant="label" tone={option === value ? 'onAccent' : 'secondary'} maxFontSizeMultiplier={1.5}>
+          {labels[option]}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+export function Segmented<Value extends string>({ label, options, ...choice }: ChoiceProps<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => (
-        <Touchable
-          key={option}
-          role="radio"
-          aria-checked={option === value}
-          style={styles.segment}
-          onPress={() => {
-            haptics.tick();
-            onChange(option);
-          }}
-        >
-          <View style={[styles.face, option === value && styles.selected]}>
-            <AppText variant="label" tone={option === value ? 'onAccent' : 'secondary'} maxFontSizeMultiplier={1.5}>
-              {labels[option]}
-            </AppText>
-          </View>
-        </Touchable>
+        <Option key={option} {...choice} option={option} face={styles.face} />
       ))}
     </View>
   );
@@ -53,7 +65,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   // The target takes in the track's padding, so the control stays slim.
-  segment: { flexGrow: 1, paddingVertical: space.tight },
-  face: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 3, borderRadius: radius.input },
+  option: { flexGrow: 1, paddingVertical: space.tight },
+  centred: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  face: { paddingHorizontal: 3, borderRadius: radius.input },
   selected: { backgroundColor: colors.accent },
 });

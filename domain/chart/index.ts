@@ -2,6 +2,5 @@ export * from './axis';
 export * from './bars';
 export * from './extremes';
 export * from './frame';
-export * from './hours';
 export * from './line';
 export * from './status';

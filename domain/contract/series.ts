@@ -1,6 +1,11 @@
 import * as z from 'zod/mini';
 
-import { dateSchema, instantSchema, orNull } from './fields';
+import { dateSchema, figure, instantSchema, orNull } from './fields';
+import { INDEX_SYMBOLS, type IndexSymbol } from './indices';
+
+export function isIndexSymbol(symbol: string): symbol is IndexSymbol {
+  return (INDEX_SYMBOLS as readonly string[]).includes(symbol);
+}
 
 export const SERIES_SYMBOLS = ['KOSPI', 'SP500', 'NASDAQ', 'DOW', 'USDKRW'] as const;
 export type SeriesSymbol = (typeof SERIES_SYMBOLS)[number];
@@ -12,10 +17,14 @@ const pointSchema = z.object({ date: dateSchema, value: z.number() });
 export type SeriesPoint = z.infer<typeof pointSchema>;
 
 export const seriesSchema = z.object({
-  symbol: z.enum(SERIES_SYMBOLS),
+  /** An index's symbol, or a stock's code. */
+  symbol: z.string(),
   period: z.enum(SERIES_PERIODS),
   /** Ascending, one point a date, in the instrument's own dates. */
   points: z.array(pointSchema),
+  /** The last value's move on its own day. A stock's is from its base price, as in its quote. */
+  change: figure,
+  changePct: figure,
   /** When the last value was struck; null when the source gives only its date. */
   asOf: orNull(instantSchema),
   /** The relay's last good read of the last value. */

@@ -24,7 +24,7 @@ export type Failure = 'UNREACHABLE' | 'SOURCE_DOWN' | 'NOT_OFFERED' | 'REFUSED';
 
 const FAILURES: Record<number, Failure> = { 400: 'NOT_OFFERED', 404: 'NOT_OFFERED', 503: 'SOURCE_DOWN' };
 
-class RelayError extends Error {
+export class RelayError extends Error {
   constructor(readonly failure: Failure) {
     super(`The relay's reply is no use: ${failure}`);
   }

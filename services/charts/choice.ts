@@ -1,9 +1,12 @@
 import * as z from 'zod/mini';
 
-import { SERIES_PERIODS, SERIES_SYMBOLS } from '@/domain/contract';
+import { codeSchema, INDEX_SYMBOLS, SERIES_PERIODS } from '@/domain/contract';
 import { createStored } from '@/services/storage/stored';
 
-const schema = z.object({ symbol: z.enum(SERIES_SYMBOLS), period: z.enum(SERIES_PERIODS) });
+/** Always held, and one tap away. KOSDAQ and the saved stocks are fetched when chosen. */
+export const MAIN_INSTRUMENTS: string[] = ['KOSPI', 'SP500', 'NASDAQ', 'DOW', 'USDKRW'];
+
+const schema = z.object({ symbol: z.union([z.enum(INDEX_SYMBOLS), codeSchema]), period: z.enum(SERIES_PERIODS) });
 export type ChartChoice = z.infer<typeof schema>;
 
 /** The chart that Quotes shows. */
