@@ -61,6 +61,8 @@ function assemble(symbol: SeriesSymbol, history: History, latest: Live): Record<
     symbol,
     period,
     points: cutPeriod(points, period),
+    change: null,
+    changePct: endsLive ? live!.value.pct : null,
     asOf: asOf === null ? null : kstIso(asOf),
     fetchedAt: kstIso((endsLive ? live! : history).fetchedAt),
   });
