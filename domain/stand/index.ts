@@ -1,3 +1,4 @@
 export * from './burnIn';
 export * from './nextOpening';
+export * from './schedule';
 export * from './yearRange';
