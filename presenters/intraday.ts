@@ -1,6 +1,6 @@
 import { readTime } from '@/domain/age';
 import type { Intraday, Quote } from '@/domain/contract';
-import { lastMinute, lineWindows, MARK_STEP } from '@/domain/intraday';
+import { endLineAt, lastMinute, lineWindows, MARK_STEP } from '@/domain/intraday';
 import { phaseAt, type TradingWindow } from '@/domain/market';
 import { HOUR, kstMidnight, MINUTE } from '@/domain/time';
 
@@ -10,11 +10,12 @@ export interface ShownLine extends Pick<Intraday, 'date' | 'points'> {
   base: number | null;
 }
 
-/** Null for a stock with no trades to draw. */
+/** It ends at the price beside it, even if it was read after that. Null for a stock with no trades to draw. */
 export function presentLine(line: Intraday | undefined, quote: Quote | undefined): ShownLine | null {
-  if (!line?.points.length || !quote?.price) return null;
-  const sameDay = phaseAt(readTime(quote) ?? lastMinute(line)).latest.date === line.date;
-  return { date: line.date, points: line.points, base: sameDay ? quote.prevClose : null };
+  const readAt = quote && readTime(quote);
+  if (!line || !readAt) return null;
+  const { date, points } = endLineAt(line, quote);
+  return points.length > 0 ? { date, points, base: phaseAt(readAt).latest.date === date ? quote.prevClose : null } : null;
 }
 
 /** A session's part of the time axis, from 0 to 1. */

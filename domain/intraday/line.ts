@@ -1,5 +1,5 @@
 import { readTime } from '@/domain/age';
-import type { Intraday, IntradayPoint, Quote } from '@/domain/contract';
+import type { Intraday, IntradayPoint, Quote, Venue } from '@/domain/contract';
 import { phaseAt, type TradingSession } from '@/domain/market';
 import { kstInstant, kstIso } from '@/domain/time';
 
@@ -7,8 +7,6 @@ import { lineWindows, MARK_STEP, markAfter, tradingMinute } from './marks';
 
 // A point is the last trade up to the end of its minute, as a minute bar's close is. From a session's first trade
 // there is one at every mark and one for the latest minute, so a mark that is missing is an outage.
-
-type Venue = NonNullable<Quote['venue']>;
 
 export interface MinuteClose {
   /** The start of the minute. */
@@ -48,7 +46,9 @@ export function lineFromBars(
       return trade ? [{ time: timeOf(minute), price: trade.close }] : [];
     }).flat();
   });
-  return { code, date: windows[0].date, points, fetchedAt: kstIso(readAt) };
+  const [{ date, end }] = windows;
+  const eveningVenue = lastMinute({ date, points }) > end ? venueOf('AFTER', venue) : null;
+  return { code, date, points, eveningVenue, fetchedAt: kstIso(readAt) };
 }
 
 /** No mark up to `at` has gone by unseen. A line that is not whole needs filling from minute bars. */
@@ -73,21 +73,31 @@ function tradedPrice(quote: Quote, readAt: number, lineEnd: number): number | nu
 }
 
 /**
- * The line, ending at this quote. An earlier line stays until the stock trades on a new one. `fetchedAt` stops at a
- * gap, and `points` stays the same array unless it would be drawn differently.
+ * The line, ending at this quote: the same object if it already does. An earlier line stays until the stock trades on
+ * a new one. An evening on another venue is dropped, which leaves the line to be filled.
  */
+export function endLineAt(line: Intraday, quote: Quote): Intraday {
+  const readAt = readTime(quote);
+  if (readAt === null) return line;
+  const [minute, lineEnd] = [tradingMinute(readAt), lastMinute(line)];
+  const price = tradedPrice(quote, readAt, lineEnd);
+  if (!price || (minute === lineEnd && price === line.points.at(-1)?.price)) return line;
+
+  const [{ date, start, end }, evening] = lineWindows(readAt);
+  const eveningVenue = evening ? venueOf('AFTER', quote.venue) : null;
+  const point = { time: timeOf(minute), price };
+  if (line.date !== date || lineEnd < start) return { ...line, date, points: [point], eveningVenue };
+
+  const moved = evening && (line.eveningVenue ?? eveningVenue) !== eveningVenue;
+  const cut = moved ? timeOf(evening.start) : point.time;
+  const points = [...line.points.filter((held) => isOnMark(held) && held.time < cut), point];
+  return { ...line, points, eveningVenue, fetchedAt: moved ? kstIso(end) : line.fetchedAt };
+}
+
+/** Takes in a quote that is newer than the line. `fetchedAt` moves on with it, but stops at a gap. */
 export function extendLine(line: Intraday, quote: Quote): Intraday {
   const readAt = readTime(quote);
-  if (readAt === null || readAt < Date.parse(line.fetchedAt ?? '')) return line;
-  const [minute, lineEnd] = [tradingMinute(readAt), lastMinute(line)];
-  if (minute < lineEnd) return line;
-
-  const fetchedAt = isWhole(line, readAt) ? kstIso(readAt) : line.fetchedAt;
-  const price = tradedPrice(quote, readAt, lineEnd);
-  if (!price || (minute === lineEnd && price === line.points.at(-1)?.price)) return { ...line, fetchedAt };
-
-  const [{ date, start }] = lineWindows(readAt);
-  const time = timeOf(minute);
-  const kept = lineEnd < start ? [] : line.points.filter((point) => isOnMark(point) && point.time < time);
-  return { ...line, date, points: [...kept, { time, price }], fetchedAt };
+  if (readAt === null || readAt < lastMinute(line) || readAt < Date.parse(line.fetchedAt ?? '')) return line;
+  const ended = endLineAt(line, quote);
+  return isWhole(ended, readAt) ? { ...ended, fetchedAt: kstIso(readAt) } : ended;
 }
