@@ -20,3 +20,7 @@ function widthInEms(text: string): number {
 export function fitSize(texts: string | string[], width: number, largest: number): number {
   return Math.floor(Math.min(largest, ...[texts].flat().map((text) => width / widthInEms(text))));
 }
+
+export function lineHeight(fontSize: number): number {
+  return Math.round(fontSize * 1.3);
+}
