@@ -15,7 +15,9 @@ export function presentLine(line: Intraday | undefined, quote: Quote | undefined
   const readAt = quote && readTime(quote);
   if (!line || !readAt) return null;
   const { date, points } = endLineAt(line, quote);
-  return points.length > 0 ? { date, points, base: phaseAt(readAt).latest.date === date ? quote.prevClose : null } : null;
+  return points.length > 0
+    ? { date, points, base: phaseAt(readAt).latest.date === date ? quote.prevClose : null }
+    : null;
 }
 
 /** A session's part of the time axis, from 0 to 1. */

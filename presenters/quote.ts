@@ -1,5 +1,8 @@
 import { isDelayed, readTime, shownSession } from '@/domain/age';
 import type { Language, Quote, Session } from '@/domain/contract';
+import { phaseAt } from '@/domain/market';
+import { kstDate } from '@/domain/time';
+import { commonMessages } from '@/locales/common';
 import { quoteMessages } from '@/locales/quote';
 
 import {
@@ -25,12 +28,17 @@ export interface QuoteText {
   /** Null with no quote. */
   session: Session | null;
   sessionLabel: string;
-  /** Halted, limit up or limit down. */
+  /** Paused, halted, limit up or limit down. */
   statusLabel: string | null;
   delayed: boolean;
   /** The quote's own time, with its date when that is not today. */
   time: string;
   spoken: string;
+}
+
+/** A price of 0 is no price. */
+export function priceOf(quote: Quote | undefined): number | null {
+  return quote?.price && quote.price > 0 ? quote.price : null;
 }
 
 export function quoteTime(quote: Quote | undefined, now: number, pattern?: string): string {
@@ -45,7 +53,10 @@ export function presentSession(
 ): Pick<QuoteText, 'session' | 'sessionLabel'> {
   const t = quoteMessages[language];
   const session = quote ? shownSession(quote, now) : null;
-  return { session, sessionLabel: session ? t.session[session] : t.noQuote };
+  if (!session) return { session, sessionLabel: t.noQuote };
+  const { next } = phaseAt(now);
+  const beforeOpen = session === 'CLOSED' && next.session !== 'AFTER' && next.date === kstDate(now);
+  return { session, sessionLabel: beforeOpen ? t.beforeOpen : t.session[session] };
 }
 
 export function presentQuote(
@@ -57,28 +68,32 @@ export function presentQuote(
   const t = quoteMessages[language];
   const { session, sessionLabel } = presentSession(quote, now, language);
   const delayed = quote !== undefined && isDelayed(quote, now);
-  const direction = directionOf(quote?.change ?? quote?.changePct);
+  // A change means nothing without its price.
+  const priced = priceOf(quote) === null ? undefined : quote;
+  const direction = directionOf(priced?.change ?? priced?.changePct);
+  // A pause lasts minutes, so it never outlives its session.
+  const status = quote?.status === 'PAUSED' && session === 'CLOSED' ? null : quote?.status;
   const text = {
     code: stock.code,
     name: quote?.name ?? stock.name,
-    price: formatNumber(quote?.price),
-    change: formatChange(quote?.change),
-    changePct: formatSignedPercent(quote?.changePct),
+    price: formatNumber(priced?.price),
+    change: formatChange(priced?.change),
+    changePct: formatSignedPercent(priced?.changePct),
     tone: delayed ? 'flat' : direction,
     direction,
     session,
     sessionLabel,
-    statusLabel: quote?.status && quote.status !== 'NORMAL' ? t.status[quote.status] : null,
+    statusLabel: status && status !== 'NORMAL' ? t.status[status] : null,
     delayed,
     time: quoteTime(quote, now),
   };
   const spoken = [
     text.name,
-    quote?.price != null && t.won(text.price),
-    quote?.changePct != null && `${t.moved[direction]} ${text.changePct}`,
+    priced && t.won(text.price),
+    priced?.changePct != null && `${t.moved[direction]} ${text.changePct}`,
     text.sessionLabel,
     text.statusLabel,
-    delayed && `${t.delayed} ${text.time}`,
+    delayed && `${commonMessages[language].delayed} ${text.time}`,
   ];
   return Object.assign(text, { spoken: spoken.filter(Boolean).join(', ') });
 }

@@ -12,7 +12,7 @@ import { useWakeLock } from '@/hooks/useWakeLock';
 import { watchKeys } from '@/integrations/device/keyboard';
 import { commonMessages } from '@/locales/common';
 import { standMessages } from '@/locales/stand';
-import { presentLadder, type HeldPivot } from '@/presenters/ladder';
+import { presentLadder, type LadderState } from '@/presenters/ladder';
 import { presentStand } from '@/presenters/stand';
 import type { StandLayout } from '@/presenters/standLayout';
 import { cyclePreference } from '@/services/stand/cyclePreference';
@@ -27,7 +27,7 @@ const SWIPE_DISTANCE = 40;
 export interface StandStock {
   code: string;
   name: string;
-  pivot: HeldPivot;
+  pivot: LadderState;
   /** Opened by a link, though not in the watchlist. */
   guest: boolean;
 }

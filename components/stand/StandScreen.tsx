@@ -9,15 +9,14 @@ import { colors, space } from '@/constants/theme';
 import { useMessages } from '@/contexts/language';
 import { parseCode } from '@/domain/contract';
 import { burnInShift, MAX_SHIFT } from '@/domain/stand';
+import { useLadders } from '@/hooks/useLadders';
 import { useQuotes } from '@/hooks/useQuotes';
-import { useResources } from '@/hooks/useResource';
 import { useValue } from '@/hooks/useValue';
 import { watchKeys } from '@/integrations/device/keyboard';
 import { textScale } from '@/integrations/device/textScale';
 import { standMessages } from '@/locales/stand';
 import { standLayout } from '@/presenters/standLayout';
-import { guestCode } from '@/services/quotes/quotes';
-import { pivotResource } from '@/services/stand/pivots';
+import { guestCode } from '@/services/quotes/wantedCodes';
 import { watchlist } from '@/services/watchlist/watchlist';
 
 import { CloseButton } from './Bars';
@@ -51,14 +50,12 @@ export function StandScreen(): ReactNode {
   useEffect(() => watchKeys({ Escape: close }), []);
 
   const quotes = useQuotes();
-  // Asked for in the order in which they will be shown.
-  const codes = listed.map((_, step) => listed[(start + step) % listed.length]!.code);
-  const pivots = useResources(pivotResource, codes);
+  const ladderOf = useLadders();
   const stocks = listed.map(({ code, name }) => ({
     code,
     name,
     guest: code === guest,
-    pivot: pivots[codes.indexOf(code)]!,
+    pivot: ladderOf(code),
   }));
 
   const window = useWindowDimensions();

@@ -37,7 +37,7 @@ test('every instant lies in one phase, and the next refresh never skips its end'
       const { start, end, session } = phaseAt(time);
       expect(start <= time && time < end).toBe(true);
       expect(sessionAt(end)).not.toBe(session);
-      expect(nextQuoteRefresh(time)).toBeLessThanOrEqual(Math.min(end + 1000, time + 60_000));
+      expect(nextQuoteRefresh(time, 0)).toBeLessThanOrEqual(Math.min(end + 1000, time + 60_000));
     }),
   );
 });
@@ -68,8 +68,8 @@ test('the basis rolls at 20:00 and holds over a holiday', () => {
 test('old levels place no price: after the roll, or after an overnight split', () => {
   const data = { code: '005930', ...pivotLevels({ high: 110, low: 90, close: 106 }, 0), reason: null };
   const title = (askedAt: number, now: number, prevClose: number) => {
-    const reply = { data: { ...data, basisDate: '2026-09-29' }, askedAt };
-    return presentLadder({ reply, failing: true }, quote(now, { price: 130, prevClose }), now, 'en').title;
+    const ladder = { ...data, basisDate: '2026-09-29', askedAt };
+    return presentLadder({ ladder, failing: true }, quote(now, { price: 130, prevClose }), now, 'en').title;
   };
   expect(title(at('07:00'), at('09:10'), 106)).toBe('Above R2');
   expect(title(at('07:00'), at('09:10'), 21)).toBe('Old levels');
