@@ -71,8 +71,7 @@ export function presentQuote(
   // A change means nothing without its price.
   const priced = priceOf(quote) === null ? undefined : quote;
   const direction = directionOf(priced?.change ?? priced?.changePct);
-  // A pause lasts minutes, so it never outlives its session.
-  const status = quote?.status === 'PAUSED' && session === 'CLOSED' ? null : quote?.status;
+  const status = quote?.status && quote.status !== 'NORMAL' ? t.status[quote.status] : null;
   const text = {
     code: stock.code,
     name: quote?.name ?? stock.name,
@@ -83,7 +82,8 @@ export function presentQuote(
     direction,
     session,
     sessionLabel,
-    statusLabel: status && status !== 'NORMAL' ? t.status[status] : null,
+    // A pause lasts minutes, so it never outlives its session.
+    statusLabel: status === t.status.PAUSED && session === 'CLOSED' ? null : status,
     delayed,
     time: quoteTime(quote, now),
   };

@@ -4,6 +4,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { colors, radius, space } from '@/constants/theme';
 import { clamp } from '@/domain/numbers';
+import { ladderHeight } from '@/domain/pivots';
 import type { LadderText } from '@/presenters/ladder';
 import type { StandText } from '@/presenters/stand';
 import { LINE_HEIGHT, type StandLayout } from '@/presenters/standLayout';
@@ -43,7 +44,7 @@ function Rungs({ ladder: { rungs, place }, text, layout: { font } }: LadderProps
           style={[
             styles.band,
             track,
-            { top: `${depthOf(place.zone)}%`, bottom: `${100 - depthOf(place.zone - 1)}%` },
+            { top: `${depthOf(place.zone.index)}%`, bottom: `${100 - depthOf(place.zone.index - 1)}%` },
             { backgroundColor: text.delayed ? colors.pressed : colors.accentWash },
           ]}
         />
@@ -74,7 +75,9 @@ function Rungs({ ladder: { rungs, place }, text, layout: { font } }: LadderProps
             styles.marker,
             track,
             // Beyond the ends it keeps to the inner half of the band, where it still fits.
-            { top: `${depthOf((place.height + clamp(place.height, 0, 4)) / 2)}%` },
+            {
+              top: `${depthOf((ladderHeight(place.price, place.levels) + clamp(ladderHeight(place.price, place.levels), 0, 4)) / 2)}%`,
+            },
             { marginTop: -Math.round(font.label * LINE_HEIGHT) / 2 - 1 },
             glide('top', reducedMotion),
           ]}
