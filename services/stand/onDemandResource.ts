@@ -3,13 +3,12 @@ import type * as z from 'zod/mini';
 import { nextTry } from '@/domain/stand';
 import { MINUTE } from '@/domain/time';
 import { now } from '@/services/app/clock';
+import { createStockResource, type ByCode } from '@/services/quotes/stockResource';
+import { wantedCodes } from '@/services/quotes/wantedCodes';
 import type { Reply } from '@/services/relay/ask';
 import type { Resource } from '@/services/relay/queryClient';
 import { heldReply } from '@/services/relay/resources';
 import { TURN } from '@/services/relay/turn';
-
-import { createStockResource, type ByCode } from './stockResource';
-import { wantedCodes } from './wantedCodes';
 
 interface OnDemandOptions<Row> {
   name: string;
