@@ -4,11 +4,11 @@ import { join, resolve } from 'node:path';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
+import { SHARED_WITH_APP } from '../src/http/headers';
+import { addPageHeaders } from '../src/http/pageHeaders';
 import { SettingsError } from '../src/settings';
 
 const PAGE = 'index.html';
-/** The relay has routes of the same names. */
-const SHARED_PATH = /^\/(today|flows|news)(\?|$)/;
 const APP_PATH = /^\/(|quotes|search|settings|stand|compare)\/?(\?|$)/;
 /** The export puts a hash of the content in the name of each script, font and image. */
 const HASHED_FILE = /^\/(_expo|assets)\/.*[0-9a-f]{32}/;
@@ -42,8 +42,9 @@ export async function serveWebApp(app: FastifyInstance, webDir: string): Promise
   }
   await app.register(staticFiles, { root: resolve(webDir), preCompressed: true, cacheControl: false });
 
+  addPageHeaders(app);
   app.addHook('onRequest', (request, reply, done) => {
-    if (SHARED_PATH.test(request.url) && prefersPage(request)) reply.sendFile(PAGE);
+    if (SHARED_WITH_APP.test(request.url) && prefersPage(request)) reply.sendFile(PAGE);
     else done();
   });
   app.addHook('onSend', (request, reply, _payload, done) => {

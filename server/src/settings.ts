@@ -22,6 +22,8 @@ export interface Settings {
 /** Its message is written for the operator. */
 export class SettingsError extends Error {}
 
+/** A carrier can put 2,000 phones behind one address, and a phone's busiest minute has under 40 requests. */
+const RATE_LIMIT = 2000 * 40;
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 
 function wholeNumber(min: number, max: number): z.ZodMiniType<number> {
@@ -64,7 +66,8 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     feedsFile: read('RELAY_FEEDS_FILE', z.string(), 'a path'),
     dataDir: read('RELAY_DATA_DIR', z.string(), 'a path') ?? '.data',
     redisUrl: read('RELAY_REDIS_URL', z.url({ protocol: /^rediss?$/ }), 'an address like redis://127.0.0.1:6379'),
-    rateLimit: read('RELAY_RATE_LIMIT', wholeNumber(1, Number.MAX_SAFE_INTEGER), 'a whole number above 0') ?? 12_000,
+    rateLimit:
+      read('RELAY_RATE_LIMIT', wholeNumber(1, Number.MAX_SAFE_INTEGER), 'a whole number above 0') ?? RATE_LIMIT,
     stockCallRate: read('RELAY_STOCK_CALL_RATE', wholeNumber(1, 1000), 'a whole number from 1 to 1000') ?? 10,
     trustedProxies: read('RELAY_TRUST_PROXY', addressList, 'IP addresses or CIDR ranges, split by commas') ?? [],
     logLevel: read('RELAY_LOG_LEVEL', z.enum(LOG_LEVELS), `one of ${LOG_LEVELS.join(', ')}`) ?? 'info',

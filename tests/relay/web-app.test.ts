@@ -71,6 +71,19 @@ it('answers an unknown path with a 404: JSON for a client, the app for a browser
   expect([page.status, await page.text()]).toEqual([404, PAGE]);
 });
 
+it('sends every page with a content policy and a frame rule, and lets no type be guessed', async () => {
+  const { get } = await start();
+  for (const path of ['/', '/index.html', '/today', '/stand?code=005930', '/nowhere', '/privacy']) {
+    expect(Object.fromEntries((await get(path, BROWSER)).headers), path).toMatchObject({
+      'content-security-policy': expect.stringMatching(/^default-src 'self';.*frame-ancestors 'none'/),
+      'x-frame-options': 'DENY',
+      'x-content-type-options': 'nosniff',
+    });
+  }
+  for (const path of [SCRIPT, '/listing'])
+    expect((await get(path)).headers.get('x-content-type-options')).toBe('nosniff');
+});
+
 it('names a taken port, a bad setting and a missing build', async () => {
   const { port } = new URL((await start()).url);
   await expect(start({ PORT: port })).rejects.toThrow(`Port ${port} is already in use`);

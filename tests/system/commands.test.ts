@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, statSync, utimesSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 
 import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -75,6 +77,20 @@ describe('stock-quote-widget', () => {
     expect((await (await underWay).json()).foreign20).toHaveLength(20);
     expect(await status).toBe(0);
     expect(readdirSync(env.RELAY_DATA_DIR)).toContainEqual(expect.stringMatching(/^flows-trend/));
+  });
+
+  it.each([
+    ['has sent nothing', ''],
+    ['stopped halfway through its request', 'GET /health HT'],
+  ])('on SIGTERM, saves and exits 0 though a connection %s', async (_name, sent) => {
+    const { env } = await standInSources();
+    const { url, stop } = await startCommand(cli('relay'), { env });
+    const silent = connect(Number(new URL(url).port), '127.0.0.1');
+    await once(silent, 'connect');
+    silent.resume().write(sent);
+    expect((await fetch(`${url}/quote?codes=005930`)).status).toBe(200);
+    expect(await stop('SIGTERM')).toBe(0);
+    expect(readdirSync(env.RELAY_DATA_DIR)).toContain('quotes.v1.json');
   });
 
   it('says in a line or two what is wrong with a port, a setting or an option', async () => {

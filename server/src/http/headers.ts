@@ -1,12 +1,11 @@
-import type { FastifyInstance } from 'fastify';
-
 import { SAMPLE_HEADER } from '@/domain/contract';
 import { DAY, SECOND } from '@/domain/time';
+import type { FastifyInstance } from 'fastify';
 
 import type { Runtime } from '../runtime';
 
 /** The web app has pages at these paths too, chosen by the request's `Accept`. */
-const SHARED_WITH_APP = /^\/(today|flows|news)(\?|$)/;
+export const SHARED_WITH_APP = /^\/(today|flows|news)(\?|$)/;
 
 /** Headers of every reply, errors included. */
 export async function addCommonHeaders(app: FastifyInstance, { clock, settings }: Runtime): Promise<void> {
@@ -20,6 +19,7 @@ export async function addCommonHeaders(app: FastifyInstance, { clock, settings }
     // The app sets its clock from `Date`, so no cache may answer without asking.
     reply.header('cache-control', 'no-cache');
     reply.header('vary', SHARED_WITH_APP.test(request.url) ? 'Accept, Accept-Encoding' : 'Accept-Encoding');
+    reply.header('x-content-type-options', 'nosniff');
     if (settings.sample) reply.header(SAMPLE_HEADER, '1');
     done();
   });
