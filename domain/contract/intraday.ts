@@ -11,9 +11,8 @@ export const intradaySchema = z.object({
   code: codeSchema,
   date: dateSchema,
   /**
-   * In order: the last trade before each five-minute mark, in KST. The closing auction counts for the session's last
-   * mark, and the newest mark may be still to come. From a session's first trade on, a thin stock repeats its price at
-   * every mark, so a mark that is missing is not known.
+   * In order: the last trade up to the end of that KST minute. From a session's first trade on there is a point at
+   * every five-minute mark, and one for the latest minute, so a mark that is missing is not known.
    */
   points: z.array(pointSchema),
   /** Whose trades the points after the regular session are. Null while there are none. */

@@ -21,6 +21,10 @@ export const quoteSchema = z.object({
   code: codeSchema,
   name: orNull(z.string()),
   market: orNull(marketSchema),
+  /** An ETN counts as an ETF: neither has ratios. */
+  kind: orNull(z.enum(['SHARE', 'ETF'])),
+  /** Whether NXT trades it, whichever venue the figures are from. */
+  onNxt: orNull(z.boolean()),
   price: figure,
   change: figure,
   changePct: figure,
@@ -39,7 +43,8 @@ export const quoteSchema = z.object({
   regularClose: figure,
   session: sessionSchema,
   venue: orNull(venueSchema),
-  status: orNull(z.enum(['NORMAL', 'HALTED', 'LIMIT_UP', 'LIMIT_DOWN'])),
+  /** PAUSED is a short stop within a session, such as a circuit breaker. A CLOSED quote never has it. */
+  status: orNull(z.enum(['NORMAL', 'PAUSED', 'HALTED', 'LIMIT_UP', 'LIMIT_DOWN'])),
   asOf: orNull(instantSchema),
   /** The relay's last good read of this quote. */
   fetchedAt: orNull(instantSchema),
@@ -52,6 +57,7 @@ export const pivotSchema = z.object({
   p: figure,
   r1: figure,
   r2: figure,
+  /** A support at or below zero is no price, and is null by itself. */
   s1: figure,
   s2: figure,
   basisDate: dateSchema,

@@ -18,6 +18,7 @@ const LATE_OPENS: Record<IsoDate, DayKind> = {
   '2027-01-04': 'YEAR_OPENING',
   '2027-11-18': 'ENTRANCE_EXAM',
   '2028-01-03': 'YEAR_OPENING',
+  '2028-11-16': 'ENTRANCE_EXAM',
 };
 
 export function isTradingDay(date: IsoDate): boolean {

@@ -33,7 +33,7 @@ export function isOutdated(
   if (pivotBasisDate(quote.readAt) > pivotBasisDate(ladder.askedAt)) return true;
   const start = ladderStart(ladder.basisDate);
   if (ladder.askedAt >= start || quote.readAt < start || quote.prevClose === null) return false;
-  const { p, r1, s1 } = ladder.levels;
-  // R1 + S1 − P is the close, give or take the rounding of the three.
-  return Math.abs(r1 + s1 - p - quote.prevClose) > 1.5;
+  const { r1, r2 } = ladder.levels;
+  // 2·R1 − R2 is the close, give or take their rounding.
+  return Math.abs(2 * r1 - r2 - quote.prevClose) > 1.5;
 }

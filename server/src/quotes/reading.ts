@@ -99,6 +99,8 @@ export function toQuote(reading: Reading, { fundamentals, regularClose }: Detail
     foreignExhaustPct: fundamentals?.foreignExhaustPct ?? null,
     regularClose,
     market: reading.market,
+    kind: null,
+    onNxt: null,
     session: now < reading.liveUntil ? reading.session : 'CLOSED',
     venue: reading.venue,
     status: reading.status,
