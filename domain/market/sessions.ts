@@ -44,6 +44,12 @@ export function regularWindow(date: IsoDate): TradingWindow | undefined {
   return tradingWindows(date).find((window) => window.session === 'REGULAR');
 }
 
+/** The regular session of a date, were it that kind of day. */
+export function regularHoursOf(kind: DayKind, date: IsoDate): { start: number; end: number } {
+  const [, from, to] = HOURS[kind].find(([session]) => session === 'REGULAR')!;
+  return { start: kstInstant(date, from), end: kstInstant(date, to) };
+}
+
 /** A stretch of time between two boundaries, during which the session stays the same. */
 export interface MarketPhase {
   session: Session;

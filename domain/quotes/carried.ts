@@ -1,13 +1,14 @@
-import type { Session } from '@/domain/contract';
-import type { MarketPhase } from '@/domain/market';
-import { kstDate, type IsoDate } from '@/domain/time';
+import type { Session, Venue } from '@/domain/contract';
+import { regularHoursOf, type MarketPhase } from '@/domain/market';
+import { kstDate, MINUTE, type IsoDate } from '@/domain/time';
 
-import type { VenueFigures, Venues } from './venues';
+import { regularHours } from './settling';
+import { hasTraded, type VenueFigures, type Venues } from './venues';
 
 export interface CarriedPrice {
-  venue: 'KRX' | 'NXT';
+  venue: Venue;
   figures: VenueFigures;
-  /** A live session only where the calendar and the venue agree on it. */
+  /** A live session only where the calendar and the venue agree on it, or KRX's regular session runs late. */
   session: Session;
   /** The trading day that the figures, and their base price, belong to. */
   day: IsoDate;
@@ -17,10 +18,6 @@ function dayOf({ tradedAt }: VenueFigures): IsoDate | null {
   return tradedAt === null ? null : kstDate(tradedAt);
 }
 
-function hasTraded({ volume, open, change }: VenueFigures): boolean {
-  return Boolean(volume || open || change);
-}
-
 function krxDay(krx: Venues['krx'], { session, latest, next }: MarketPhase): IsoDate {
   if (krx.state === 'PREOPEN') return session === 'CLOSED' ? next.date : latest.date;
   const running = krx.state === 'REGULAR' || krx.state === 'AFTER';
@@ -28,8 +25,17 @@ function krxDay(krx: Venues['krx'], { session, latest, next }: MarketPhase): Iso
   return (running && !hasTraded(krx) ? null : dayOf(krx)) ?? latest.date;
 }
 
+/** Still in its regular session well past the bell: a delayed auction, or a late open that the calendar lacks. */
+function runsLate({ state, status, tradedAt }: Venues['krx'], { session, latest }: MarketPhase): boolean {
+  const isPastBell = session === 'AFTER' || (session === 'CLOSED' && latest.session === 'REGULAR');
+  if (!isPastBell || state !== 'REGULAR' || status === 'HALTED') return false;
+  const stamp = tradedAt ?? 0;
+  return stamp >= regularHours(latest.date).end + MINUTE && stamp < regularHoursOf('ENTRANCE_EXAM', latest.date).end;
+}
+
 function fromKrx({ krx }: Venues, phase: MarketPhase): CarriedPrice {
   const day = krxDay(krx, phase);
+  if (runsLate(krx, phase)) return { venue: 'KRX', figures: krx, session: 'REGULAR', day };
   const { session } = phase;
   const isLive =
     session === 'REGULAR'

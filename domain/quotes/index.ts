@@ -1,3 +1,5 @@
+export * from './bars';
 export * from './carried';
+export * from './guards';
 export * from './settling';
 export * from './venues';

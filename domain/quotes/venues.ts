@@ -9,18 +9,25 @@ export interface VenueFigures extends Pick<Quote, 'change' | 'changePct' | 'open
 }
 
 /** What KRX says it is doing for a stock. */
-export type KrxState =
-  /** Reset for the coming day: the price is the base price. */
-  | 'PREOPEN'
-  | 'REGULAR'
-  /** Standing at the regular close: in the break before the after-market, or for good (an ETF). */
-  | 'REGULAR_ENDED'
-  | 'AFTER'
-  | 'AFTER_ENDED';
+export const KRX_STATES = [
+  // Reset for the coming day: the price is the base price.
+  'PREOPEN',
+  'REGULAR',
+  // Standing at the regular close: in the break before the after-market, or for good (an ETF).
+  'REGULAR_ENDED',
+  'AFTER',
+  'AFTER_ENDED',
+] as const;
+export type KrxState = (typeof KRX_STATES)[number];
 
 /** A stock as both venues report it. A state that the source did not give is null. */
 export interface Venues {
   krx: VenueFigures & { state: KrxState | null };
   /** Null for what NXT does not trade. */
   nxt: (VenueFigures & { session: TradingSession | null; isOpen: boolean | null }) | null;
+}
+
+/** With no trades, NXT still fills its price, open, high and low with the base price. */
+export function hasTraded({ volume }: VenueFigures): boolean {
+  return Boolean(volume);
 }

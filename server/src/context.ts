@@ -2,36 +2,38 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import type { LastGood } from './cache/lastGood';
 import type { DailyBar } from './providers/portal/dailyBars';
-import { createQuoteFeed } from './quotes/feed';
+import type { StockSources } from './quotes/perStock';
 import { createQuoteService, type QuoteService } from './quotes/service';
+import { createQuoteSource, type QuoteSource } from './quotes/source';
+import { quotedDay } from './quotes/storedQuote';
+import { createWatches } from './quotes/watches';
 import type { Runtime } from './runtime';
 import { createCallBudget } from './stocks/callBudget';
+import { createFundamentals } from './stocks/fundamentals';
 import { createKospiBars } from './stocks/kospiBars';
 import { createListing, type Listing } from './stocks/listing';
-import { createStockPivots, type StockPivots } from './stocks/pivots';
 import { createRegularSessions } from './stocks/regularSessions';
 
 /** What every feature of the relay is given. */
-export interface RelayContext extends Runtime {
+export interface RelayContext extends Runtime, StockSources {
   listing: Listing;
   /** Thirteen months, oldest first, with today's unfinished bar. */
   kospiBars: LastGood<DailyBar[]>;
   quotes: QuoteService;
-  stockPivots: StockPivots;
+  quoteSource: QuoteSource;
 }
 
 export type RelayPlugin = FastifyPluginAsyncZod<{ context: RelayContext }>;
 
 export function createContext(runtime: Runtime): RelayContext {
   const listing = createListing(runtime);
-  const kospiBars = createKospiBars(runtime);
-  const feed = createQuoteFeed(runtime, listing);
-  const perStock = { budget: createCallBudget(runtime), sessions: createRegularSessions(runtime) };
-  return {
+  const quoteSource = createQuoteSource(runtime, listing);
+  const sources = {
     ...runtime,
-    listing,
-    kospiBars,
-    quotes: createQuoteService(runtime, feed, perStock),
-    stockPivots: createStockPivots({ clock: runtime.clock, feed, listing, kospiBars, ...perStock }),
+    watches: createWatches(runtime, quoteSource),
+    budget: createCallBudget(runtime),
+    fundamentals: createFundamentals(runtime),
+    sessions: createRegularSessions(runtime, (code, date) => quotedDay(quoteSource.table.get(code)?.value, date)),
   };
+  return { ...sources, listing, quoteSource, kospiBars: createKospiBars(runtime), quotes: createQuoteService(sources) };
 }

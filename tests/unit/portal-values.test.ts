@@ -6,7 +6,7 @@ import { formatKst, kstInstant, kstIso } from '@/domain/time';
 import { SourceError } from '@/server/src/errors';
 import { fetchQuoteRows } from '@/server/src/providers/portal/quotes';
 import { toDate, toInstant, toNumber } from '@/server/src/providers/portal/values';
-import { toQuote, toReading } from '@/server/src/quotes/reading';
+import { toQuote, toStoredQuote } from '@/server/src/quotes/storedQuote';
 
 test.each([
   ['248,500', 248500],
@@ -60,7 +60,7 @@ test('whatever a row holds, it is refused or becomes a quote of the contract', a
       const reply = await fetchQuoteRows(portal, ['005930'], () => {});
       expect(reply.rows.length + reply.unreadable.length).toBe(1);
       for (const read of reply.rows) {
-        const quote = toQuote(toReading(read, now), { fundamentals: undefined, regularClose: null }, now);
+        const quote = toQuote(toStoredQuote(read, now));
         expect(quoteSchema.parse(quote)).toEqual(quote);
         expect(Math.min(quote.price!, quote.prevClose ?? 1)).toBeGreaterThan(0);
       }

@@ -1,14 +1,14 @@
 import type { Stock } from '@/domain/contract';
 import { clamp } from '@/domain/numbers';
-import { MINUTE, type IsoDate } from '@/domain/time';
+import { MINUTE, SECOND, type IsoDate } from '@/domain/time';
 
 import { koreanHours, type Calendar } from './days';
 import { seedOf, trait } from './noise';
 import { createTape, dayNumber, drift, elapsed, joinBars, type Bar, type Span, type TapePlan } from './tape';
 
-/** Something unusual that happens to a stock on a trading day. A halt lasts from that day on. */
+/** Something unusual that happens to a stock on a trading day. A halt and thin trading last from that day on. */
 export interface Scenario {
-  kind: 'halted' | 'limit-up' | 'limit-down' | 'split' | 'first-day';
+  kind: 'halted' | 'paused' | 'thin' | 'limit-up' | 'limit-down' | 'split' | 'first-day';
   on: IsoDate;
 }
 
@@ -31,6 +31,7 @@ export interface StockDay {
   base: number;
   limits: [down: number, up: number];
   halted: boolean;
+  pause: Span | null;
   /** When KRX and NXT trade it. */
   krx: Span[];
   nxt: Span[];
@@ -41,6 +42,9 @@ export interface StockDay {
 export const MARKET_SEED = seedOf('KOSPI');
 export const MARKET_SWING = 0.008;
 const SPLIT_RATIO = 5;
+/** From the open: 11:00 to 11:20 on a usual day. */
+const PAUSE = [120 * MINUTE, 140 * MINUTE] as const;
+const THIN_TRADE_EVERY = 37 * MINUTE;
 const TICKS = [
   [2_000, 1],
   [5_000, 5],
@@ -77,7 +81,7 @@ function limitsOf(stock: SampleStock, base: number): StockDay['limits'] {
 function regularClose(exchange: Exchange, stock: SampleStock, date: IsoDate): number {
   const level = usualLevel(stock, dayNumber(date));
   const scenario = exchange.scenarios[stock.code];
-  if (!scenario || scenario.kind === 'first-day') return onTick(stock, level);
+  if (!scenario || ['first-day', 'paused', 'thin'].includes(scenario.kind)) return onTick(stock, level);
   if (date < scenario.on) return onTick(stock, level * (scenario.kind === 'split' ? SPLIT_RATIO : 1));
   if (scenario.kind === 'split') return onTick(stock, level);
 
@@ -85,6 +89,13 @@ function regularClose(exchange: Exchange, stock: SampleStock, date: IsoDate): nu
   if (scenario.kind === 'halted') return before;
   const limit = limitsOf(stock, before)[scenario.kind === 'limit-up' ? 1 : 0];
   return onTick(stock, (limit * level) / usualLevel(stock, dayNumber(scenario.on)));
+}
+
+function thinned([from, to]: Span): Span[] {
+  return Array.from({ length: Math.floor((to - from) / THIN_TRADE_EVERY) }, (_, index) => {
+    const at = from + (index + 1) * THIN_TRADE_EVERY;
+    return [at, at + SECOND];
+  });
 }
 
 /** Null before the stock's first listing day. */
@@ -102,6 +113,17 @@ export function stockDay(exchange: Exchange, stock: SampleStock, date: IsoDate):
   const [opens, closes] = regular;
   const continuous: Span = [opens, closes - 10 * MINUTE];
   const locked = event === 'limit-up' || event === 'limit-down';
+  const isThin = scenario?.kind === 'thin' && date >= scenario.on;
+  const pause: Span | null = event === 'paused' ? [opens + PAUSE[0], opens + PAUSE[1]] : null;
+
+  function tradedParts([from, to]: Span): Span[] {
+    if (isThin && from < to) return thinned([from, to]);
+    if (!pause || from > pause[0] || to < pause[1]) return [[from, to]];
+    return [
+      [from, pause[0] - 1],
+      [pause[1], to],
+    ];
+  }
 
   const plan: TapePlan = {
     seed: seedOf(stock.code),
@@ -122,9 +144,17 @@ export function stockDay(exchange: Exchange, stock: SampleStock, date: IsoDate):
     base,
     limits,
     halted,
-    krx: [continuous, [closes, closes], ...(stock.isEtf ? [] : [[closes + 30 * MINUTE, after[1]] as Span])],
+    pause,
+    krx: [
+      continuous,
+      [closes, closes] as Span,
+      ...(stock.isEtf ? [] : [[closes + 30 * MINUTE, after[1]] as Span]),
+    ].flatMap(tradedParts),
     // NXT's main session starts half a minute late, so the two venues open at different prices.
-    nxt: stock.onNxt ? [...(pre ? [pre] : []), [opens + MINUTE / 2, continuous[1]], after] : [],
+    nxt:
+      stock.onNxt && !isThin
+        ? [...(pre ? [pre] : []), [opens + MINUTE / 2, continuous[1]] as Span, after].flatMap(tradedParts)
+        : [],
     trades(spans, at, venue) {
       const past = halted ? [] : elapsed(spans, at);
       const bar = joinBars(past.map(createTape({ ...plan, venue: venue ? 1 : 0 })));

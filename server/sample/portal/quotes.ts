@@ -19,9 +19,9 @@ import { joinBars, type Span } from '../model/tape';
 const MAX_CODES = 1000;
 const NXT_SHARE = 0.45;
 
-function tradability({ halted }: StockDay): Json {
-  return halted
-    ? { tradeStopType: { code: '2', text: '정지.Halted', name: 'HALTED' }, tradableStatus: 'halt' }
+function tradability({ halted, pause }: StockDay, at: number): Json {
+  return halted || (pause && at >= pause[0] && at < pause[1])
+    ? { tradeStopType: { code: '2', text: '정지.Halted', name: 'HALTED' }, tradableStatus: halted ? 'halt' : 'stop' }
     : { tradeStopType: { code: '1', text: '운영.Trading', name: 'TRADING' }, tradableStatus: 'tradable' };
 }
 
@@ -42,6 +42,8 @@ function krxStatus(stock: SampleStock, day: StockDay, at: number): Json {
 
 function nxtStatus(day: StockDay, at: number): Json {
   const { pre, regular, after } = koreanHours(day.date);
+  if (!pre && at < regular[0])
+    return { tradingSessionType: '', overMarketStatus: 'PREOPEN', localTradedAt: kstIso(at) };
   const [tradingSessionType, [, end]]: [string, Span] =
     pre && at < regular[0]
       ? ['PRE_MARKET', pre]
@@ -59,6 +61,8 @@ function quoteRow(stock: SampleStock, day: StockDay, at: number): Json {
   const krx = day.trades(day.krx, at);
   const nxt = day.trades(day.nxt, at, 'NXT');
   const nxtVolume = Math.ceil((nxt?.volume ?? 0) * NXT_SHARE);
+  // Until its first trade, NXT shows the base price.
+  const { open, high, low, close } = nxt ?? { open: day.base, high: day.base, low: day.base, close: day.base };
   const both = joinBars([nxt, krx].filter((trades) => trades !== null));
 
   return {
@@ -69,20 +73,23 @@ function quoteRow(stock: SampleStock, day: StockDay, at: number): Json {
     ...priceFields(day.base, krx, 0),
     compareToPreviousPrice: direction(day.base, krx?.close ?? day.base, day.limits),
     ...withRaw({ accumulatedTradingVolume: krx?.volume }),
-    ...tradability(day),
+    ...tradability(day, at),
     ...krxStatus(stock, day, at),
-    overMarketPriceInfo: nxt && {
-      ...nxtStatus(day, at),
-      overPrice: grouped(nxt.close),
-      openPrice: grouped(nxt.open),
-      highPrice: grouped(nxt.high),
-      lowPrice: grouped(nxt.low),
-      compareToPreviousPrice: direction(day.base, nxt.close, day.limits),
-      compareToPreviousClosePrice: grouped(nxt.close - day.base),
-      fluctuationsRatio: grouped(percentChange(day.base, nxt.close), 2),
-      ...withRaw({ accumulatedTradingVolume: nxtVolume }),
-      ...tradability(day),
-    },
+    overMarketPriceInfo:
+      day.nxt.length === 0
+        ? null
+        : {
+            ...nxtStatus(day, at),
+            overPrice: grouped(close),
+            openPrice: grouped(open),
+            highPrice: grouped(high),
+            lowPrice: grouped(low),
+            compareToPreviousPrice: direction(day.base, close, day.limits),
+            compareToPreviousClosePrice: grouped(close - day.base),
+            fluctuationsRatio: grouped(percentChange(day.base, close), 2),
+            ...withRaw({ accumulatedTradingVolume: nxtVolume || undefined }),
+            ...tradability(day, at),
+          },
     integratedPriceInfo: nxt &&
       both && {
         openPrice: grouped(both.open),

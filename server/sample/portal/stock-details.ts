@@ -1,6 +1,6 @@
-import { MINUTE } from '@/domain/time';
+import { kstInstant, MINUTE } from '@/domain/time';
 
-import { chartBounds, compactDate, compactTime, found, grouped, type Call, type Json } from './wire';
+import { chartBounds, compactDate, compactTime, found, grouped, signed, type Call, type Json } from './wire';
 import { SAMPLE_STOCKS } from '../model/listing';
 import { trait } from '../model/noise';
 import { stockDay, usualLevel, type SampleStock } from '../model/stocks';
@@ -23,7 +23,28 @@ function ratios({ code, anchor }: SampleStock, price: number): Json[] {
   ];
 }
 
-export function fundamentals({ world, at, name }: Call): Json {
+/** Newest first. A day's row appears once its evening is over. */
+function netBuying({ world, at }: Call, stock: SampleStock): Json[] {
+  const dates = world.calendar.back(world.calendar.current(at), 6).filter((date) => at >= kstInstant(date, '20:00'));
+  return dates.slice(0, 5).flatMap((date) => {
+    const day = stockDay(world, stock, date);
+    if (!day) return [];
+    const shares = day.halted ? 0 : stock.turnover / day.base;
+    const net = (investor: string, most: number): number =>
+      Math.round(shares * trait(`${stock.code} ${investor} ${date}`, -most, most));
+    const [foreign, institutions] = [net('foreign', 0.18), net('institutions', 0.1)];
+    return {
+      itemCode: stock.code,
+      bizdate: compactDate(date),
+      foreignerPureBuyQuant: signed(foreign),
+      organPureBuyQuant: signed(institutions),
+      individualPureBuyQuant: signed(net('others', 0.01) - foreign - institutions),
+    };
+  });
+}
+
+export function fundamentals(call: Call): Json {
+  const { world, at, name } = call;
   const stock = found(world.stocks.get(name));
   const day = found(stockDay(world, stock, world.calendar.current(at)));
   const today = day.trades(day.krx, at);
@@ -41,31 +62,39 @@ export function fundamentals({ world, at, name }: Call): Json {
       entry('lowPriceOf52Weeks', '52주 최저', grouped(low)),
       ...(stock.isEtf ? [] : ratios(stock, today?.close ?? day.base)),
     ],
+    dealTrendInfos: netBuying(call, stock),
   };
 }
 
+/** A span's part in each minute. Its very last instant counts for the minute before, as the last trade before a bell. */
 function minutesOf([from, to]: Span): Span[] {
-  if (from === to) return [[from, to]];
-  return Array.from({ length: (to - from) / MINUTE }, (_, index) => [
-    from + index * MINUTE,
-    from + (index + 1) * MINUTE,
-  ]);
+  const first = from - (from % MINUTE);
+  return Array.from({ length: Math.max(1, Math.ceil((to - first) / MINUTE)) }, (_, index) => {
+    const next = first + (index + 1) * MINUTE;
+    return [Math.max(from, next - MINUTE), next < to ? next - 1 : to];
+  });
 }
 
-export function minuteBars({ world, at, name, query }: Call): Json[] {
+/** With no bounds, the latest day's. */
+function barsOf({ world, at, name, query }: Call, venue?: 'NXT'): Json[] {
   const stock = world.stocks.get(name);
-  const [from, to] = chartBounds(query);
-  const dates = world.calendar.back(world.calendar.current(at), MINUTE_HISTORY).reverse();
+  const today = world.calendar.current(at);
+  const [from, to] = query.size > 0 ? chartBounds(query) : [`${compactDate(today)}000000`, compactTime(at)];
+  const dates = world.calendar.back(today, MINUTE_HISTORY).reverse();
   return dates
     .filter((date) => compactDate(date) >= from.slice(0, 8) && compactDate(date) <= to.slice(0, 8))
     .flatMap((date) => {
       const day = stock && stockDay(world, stock, date);
-      return (day?.krx ?? []).flatMap(minutesOf).flatMap((minute) => {
-        const localDateTime = compactTime(minute[0]);
-        const bar = localDateTime >= from && localDateTime <= to && day?.trades([minute], at);
+      return (day?.[venue ? 'nxt' : 'krx'] ?? []).flatMap(minutesOf).flatMap((minute) => {
+        const bar = day?.trades([minute], at, venue);
         if (!bar) return [];
+        const localDateTime = compactTime(minute[0] - (minute[0] % MINUTE));
+        if (localDateTime < from || localDateTime > to) return [];
         const { close: currentPrice, open: openPrice, high: highPrice, low: lowPrice } = bar;
         return [{ localDateTime, currentPrice, openPrice, highPrice, lowPrice, accumulatedTradingVolume: bar.volume }];
       });
     });
 }
+
+export const minuteBars = (call: Call): Json[] => barsOf(call);
+export const nxtMinuteBars = (call: Call): Json[] => barsOf(call, 'NXT');

@@ -1,19 +1,16 @@
-import * as z from 'zod/mini';
-
 import { stockSchema } from '@/domain/contract';
-import { SECOND } from '@/domain/time';
+import * as z from 'zod/mini';
 
 import type { RelayPlugin } from '../context';
 import { errorResponses } from './errors';
 import { sendCached } from './send';
 
-export const listingRoute: RelayPlugin = async (app, { context: { every, listing } }) => {
+export const listingRoute: RelayPlugin = async (app, { context: { listing } }) => {
   const schema = {
     summary: 'Every KOSPI and KOSDAQ share and ETF',
     response: { 200: z.array(stockSchema), ...errorResponses },
   };
 
-  every('listing', SECOND, () => listing.refresh());
   app.get('/listing', { schema }, async (_request, reply) =>
     sendCached(reply, (listing.peek() ?? (await listing.require())).value),
   );

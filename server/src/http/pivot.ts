@@ -1,13 +1,13 @@
+import { errorSchema, pivotSchema } from '@/domain/contract';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
 
-import { errorSchema, pivotSchema } from '@/domain/contract';
-
-import type { RelayPlugin } from '../context';
 import { codesParameter } from './codes';
 import { errorResponses } from './errors';
 import { sendOnce } from './send';
+import type { Pivots } from '../quotes/pivots';
 
-export const pivotRoute: RelayPlugin = async (app, { context: { stockPivots } }) => {
+export const pivotRoute: FastifyPluginAsyncZod<{ pivots: Pivots }> = async (app, { pivots }) => {
   const schema = {
     summary: "A stock's support and resistance, from its last regular session",
     querystring: z.object({ code: codesParameter(1) }),
@@ -15,6 +15,6 @@ export const pivotRoute: RelayPlugin = async (app, { context: { stockPivots } })
   };
 
   app.get('/pivot', { schema }, async (request, reply) =>
-    sendOnce(reply, Buffer.from(JSON.stringify(await stockPivots(request.query.code[0]!)))),
+    sendOnce(reply, Buffer.from(JSON.stringify(await pivots.require(request.query.code[0]!, request.ip)))),
   );
 };

@@ -1,9 +1,20 @@
-import { backOff } from '../cache/backoff';
-import { MOST_CODES_A_CALL } from '../providers/portal/quotes';
-import type { QuoteSource } from '../quotes/source';
-import { cutoff, isReadSince, olderThan, pullNewest, takeNewest, type Watch } from '../quotes/watches';
+import { SECOND } from '@/domain/time';
+
+import { backOff, isWaiting } from '../cache/backoff';
+import { MOST_WATCHED_A_CALL, type QuoteSource } from '../quotes/source';
+import {
+  cutoff,
+  isReadSince,
+  pullNewest,
+  takeNewest,
+  type AgeLimit,
+  type Watch,
+  type Watches,
+} from '../quotes/watches';
 import type { Runtime } from '../runtime';
 
+/** A stock is refreshed for this long after it was last asked for. */
+const WATCH_FOR = 10 * SECOND;
 /** Between the starts of two quote calls, of all relays together: under two a second. */
 const CALL_GAP_MS = 510;
 const TICK_MS = 10;
@@ -11,29 +22,32 @@ const TICK_MS = 10;
 const PEER_WAIT_MS = 100;
 const TURN = 'quote-call';
 
-export interface PollerTools {
-  source: QuoteSource;
-  watches(): Iterable<Watch>;
-  /** Called when watches have changed, or a call has failed. */
-  changed(): void;
-}
-
-/** Keeps the watched stocks fresh. Returns a function that makes it look at once. */
-export function startQuotePoller(
-  { clock, every, store }: Runtime,
-  { source, watches, changed }: PollerTools,
-): () => void {
+/** Keeps the watched stocks' quotes fresh. */
+export function startQuotePoller({ clock, every, store }: Runtime, source: QuoteSource, watches: Watches): void {
   const { table } = source;
   let planning = false;
   let rest = { ms: 0, since: 0, sinceReal: 0 };
 
   function restFor(ms: number): void {
-    rest = { ms, since: clock.now(), sinceReal: performance.now() };
+    rest = { ms, since: clock.monotonic(), sinceReal: performance.now() };
   }
 
-  /** Real time counts too, so a clock that is set back stops nothing. */
+  /** Real time counts too, so an injected clock that stands still stops nothing. */
   function isResting(): boolean {
-    return clock.now() - rest.since < rest.ms && performance.now() - rest.sinceReal < rest.ms;
+    return clock.monotonic() - rest.since < rest.ms && performance.now() - rest.sinceReal < rest.ms;
+  }
+
+  /** The watches that a call could usefully ask for. */
+  function olderThan(limit: AgeLimit, candidates: Watch[]): Watch[] {
+    const [now, monotonic] = [clock.now(), clock.monotonic()];
+    const since = cutoff(limit, now);
+    return candidates.filter(
+      ({ inFlight, askedAt, missed, held }) =>
+        !inFlight &&
+        monotonic - askedAt <= WATCH_FOR &&
+        !isWaiting(missed, monotonic) &&
+        !isReadSince(held, since, now),
+    );
   }
 
   async function call(codes: string[], own: Watch[]): Promise<void> {
@@ -43,27 +57,29 @@ export function startQuotePoller(
     for (const watch of own) {
       const miss = misses.get(watch.code);
       watch.inFlight = false;
-      if (miss) Object.assign(watch, { missed: backOff(watch.missed, miss.error, clock.now()), unknown: miss.unknown });
+      if (!miss) continue;
+      watch.missed = backOff(watch.missed, miss.error, clock.monotonic());
+      watch.unknown = miss.unknown;
     }
-    changed();
+    watches.notify();
   }
 
   /** What other relays are waiting for, less what has been read since they asked. */
   async function takeOffers(): Promise<string[]> {
-    const offered = await store.peers.take(TURN, MOST_CODES_A_CALL);
+    const offered = await store.peers.take(TURN, MOST_WATCHED_A_CALL);
     await table.pull(offered);
     const now = clock.now();
-    const since = cutoff('due', now);
+    const since = cutoff('causesCall', now);
     return offered.filter((code) => !isReadSince(table.get(code), since, now));
   }
 
   async function plan(): Promise<void> {
-    const candidates = olderThan('due', watches(), clock.now());
+    const candidates = olderThan('causesCall', watches.all());
     if (candidates.length === 0) return restFor(PEER_WAIT_MS);
     await pullNewest(candidates, table);
-    const due = olderThan('due', candidates, clock.now()).map(({ code }) => code);
-    if (due.length < candidates.length) changed();
-    if (due.length === 0 || source.isPaused()) return restFor(PEER_WAIT_MS);
+    const due = olderThan('causesCall', candidates).map(({ code }) => code);
+    if (due.length < candidates.length) watches.notify();
+    if (due.length === 0 || source.isBackingOff()) return restFor(PEER_WAIT_MS);
 
     const known = due.filter(source.isKnown);
     const readAt = (code: string): number => table.get(code)?.fetchedAt ?? 0;
@@ -82,28 +98,28 @@ export function startQuotePoller(
         .sort((a, b) => a.at - b.at)
         .map(({ code }) => code);
     const offered = await takeOffers();
-    const riders = olderThan('ridesAlong', watches(), clock.now());
-    const riding = oldestFirst(riders.map(({ code }) => code));
+    const joining = olderThan('joinsCall', watches.all());
+    const others = oldestFirst(joining.map(({ code }) => code));
     // A set keeps each code's first place: stocks that are due, then unknown codes (never read, so oldest), then the rest.
-    const codes = [...new Set([...oldestFirst([...known, ...offered]), ...riding])].slice(0, MOST_CODES_A_CALL);
+    const codes = [...new Set([...oldestFirst([...known, ...offered]), ...others])].slice(0, MOST_WATCHED_A_CALL);
     const asked = new Set(codes);
     restFor(CALL_GAP_MS);
     if (codes.length > 0)
       void call(
         codes,
-        riders.filter(({ code }) => asked.has(code)),
+        joining.filter(({ code }) => asked.has(code)),
       );
   }
 
-  async function look(): Promise<void> {
+  async function poll(): Promise<void> {
     if (planning || isResting()) return;
     planning = true;
     await plan().finally(() => (planning = false));
   }
 
-  every('quotes', TICK_MS, look);
-  return () => {
+  every('quotes', TICK_MS, poll);
+  watches.onWait(() => {
     if (rest.ms < CALL_GAP_MS) restFor(0);
-    void look();
-  };
+    void poll();
+  });
 }

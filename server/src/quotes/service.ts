@@ -1,12 +1,12 @@
 import { phaseAt } from '@/domain/market';
-import { SECOND } from '@/domain/time';
+import { kstInstant, SECOND } from '@/domain/time';
 
-import { ANSWER_WITHIN, within } from '../cache/within';
-import type { Runtime } from '../runtime';
-import { createQuoteDetails, type DetailSources } from './details';
-import type { QuoteFeed } from './feed';
-import { toQuote } from './reading';
+import { fundamentalsCall, sessionCall, type StockSources } from './perStock';
+import { closedDay, toQuote, type Details, type StoredQuote } from './storedQuote';
 import { ageLimit, cutoff, type Watch } from './watches';
+import { ANSWER_WITHIN, within } from '../cache/within';
+import { BEFORE_TRADING, RENEW_WHILE_CLOSED } from '../stocks/fundamentals';
+import { hasClosed, sessionKey } from '../stocks/regularSessions';
 
 const WAIT_FOR_DETAILS = SECOND;
 /** How long finished bytes are sent again before their details are looked at anew. */
@@ -24,58 +24,69 @@ export interface QuoteService {
 }
 
 function reuseUntil(fetchedAt: number, now: number): number {
-  const isFresh = fetchedAt >= cutoff('tooOld', now);
-  const until = isFresh ? Math.min(now + REUSE_FOR, fetchedAt + ageLimit('tooOld', now)) : now + REUSE_OLD_FOR;
+  const isFresh = fetchedAt >= cutoff('delaysReply', now);
+  const until = isFresh ? Math.min(now + REUSE_FOR, fetchedAt + ageLimit('delaysReply', now)) : now + REUSE_OLD_FOR;
   return Math.min(until, phaseAt(now).end);
 }
 
-export function createQuoteService(
-  runtime: Runtime,
-  feed: QuoteFeed,
-  sources: Omit<DetailSources, 'changed'>,
-): QuoteService {
-  const { clock } = runtime;
-  const details = createQuoteDetails(runtime, { ...sources, changed: (watch) => (watch.jsonUntil = 0) });
+export function createQuoteService(sources: StockSources): QuoteService {
+  const { clock, watches, budget, fundamentals, sessions } = sources;
 
-  function requestDetails(watches: Watch[], now: number): Promise<void>[] {
-    const awaited: Promise<void>[] = [];
-    for (const watch of watches) {
-      if (watch.held && now >= watch.jsonUntil) awaited.push(...details.request(watch, watch.held.value, now));
-    }
-    return awaited;
+  function detailsOf(quote: StoredQuote, now: number): Details {
+    const [ratios, day] = [fundamentals.peek(quote.code), closedDay(quote, now)];
+    const isOnScale =
+      ratios &&
+      (ratios.fetchedAt > quote.readAt - RENEW_WHILE_CLOSED ||
+        ratios.fetchedAt >= kstInstant(quote.day, BEFORE_TRADING));
+    const session = day ? sessions.peek(sessionKey(quote.code, day))?.value : undefined;
+    return {
+      fundamentals: isOnScale ? ratios.value : undefined,
+      kind: ratios?.value.kind,
+      regularClose: session && hasClosed(session) ? session.range?.close : undefined,
+    };
   }
 
-  function finish(watches: Watch[], now: number): Buffer[] {
+  /** A price never waits in the budget's queue: what cannot start at once is left to be fetched ahead. */
+  function startMissingDetails(watch: Watch, now: number): Promise<void>[] {
+    if (!watch.held || watch.unknown || clock.monotonic() < watch.jsonUntil) return [];
+    const [held, day] = [detailsOf(watch.held.value, now), closedDay(watch.held.value, now)];
+    return [
+      !held.fundamentals && fundamentalsCall(sources, watch),
+      day && !held.regularClose && sessionCall(sources, watch, day),
+    ].flatMap((call) => (call && budget.loadIfIdle(call)) || []);
+  }
+
+  function finish(asked: Watch[]): Buffer[] {
+    const [now, monotonic] = [clock.now(), clock.monotonic()];
     const served: Buffer[] = [];
-    for (const watch of watches) {
+    for (const watch of asked) {
       const { held } = watch;
-      if (!held) continue;
-      if (now >= watch.jsonUntil) {
-        watch.json = Buffer.from(JSON.stringify(toQuote(held.value, details.held(held.value, now), now)));
-        watch.jsonUntil = reuseUntil(held.fetchedAt, now);
+      if (!held || watch.unknown) continue;
+      if (monotonic >= watch.jsonUntil) {
+        watch.json = Buffer.from(JSON.stringify(toQuote(held.value, detailsOf(held.value, now), now)));
+        watch.jsonUntil = monotonic + (reuseUntil(held.fetchedAt, now) - now);
       }
       served.push(watch.json!);
     }
-    const lost = served.length === 0 && watches.find(({ unknown }) => !unknown);
-    if (lost) throw feed.unavailable(lost);
+    const lost = served.length === 0 && asked.find(({ unknown }) => !unknown);
+    if (lost) throw watches.unavailable(lost);
     return served;
   }
 
-  function withDetails(watches: Watch[], now: number, waitMs: number): Buffer[] | Promise<Buffer[]> {
-    const awaited = requestDetails(watches, now);
-    if (awaited.length === 0) return finish(watches, now);
-    return within(waitMs, Promise.all(awaited)).then(() => finish(watches, clock.now()));
+  function withDetails(asked: Watch[], waitMs: number): Buffer[] | Promise<Buffer[]> {
+    const now = clock.now();
+    const started = asked.flatMap((watch) => startMissingDetails(watch, now));
+    return started.length === 0 ? finish(asked) : within(waitMs, Promise.all(started)).then(() => finish(asked));
   }
 
   function serve(codes: string[]): Buffer[] | Promise<Buffer[]> {
-    const now = clock.now();
-    const watches = feed.watch(codes, now);
-    if (watches.every(({ jsonUntil }) => now < jsonUntil)) return watches.map(({ json }) => json!);
-    if (feed.areReady(watches, now)) return withDetails(watches, now, WAIT_FOR_DETAILS);
+    const [asked, monotonic] = [watches.ask(codes), clock.monotonic()];
+    if (asked.every(({ jsonUntil }) => monotonic < jsonUntil)) return asked.map(({ json }) => json!);
+    if (watches.areReady(asked, clock.now())) return withDetails(asked, WAIT_FOR_DETAILS);
     const deadline = performance.now() + ANSWER_WITHIN;
-    return feed
-      .untilReady(watches)
-      .then(() => withDetails(watches, clock.now(), Math.min(WAIT_FOR_DETAILS, deadline - performance.now())));
+    return watches
+      .untilReady(asked)
+      .then(() => withDetails(asked, Math.min(WAIT_FOR_DETAILS, deadline - performance.now())));
   }
 
   return { serve };

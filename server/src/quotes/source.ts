@@ -1,39 +1,42 @@
-import { SECOND } from '@/domain/time';
+import { FROZEN_AFTER } from '@/domain/quotes';
+import { kstDate, SECOND } from '@/domain/time';
 
 import { backOff, isWaiting, type Backoff } from '../cache/backoff';
 import { isRefusalOfKey, messageOf, SourceError } from '../errors';
-import { fetchQuoteRows, type QuoteReply } from '../providers/portal/quotes';
+import { fetchQuoteRows, MOST_CODES_A_CALL, type QuoteReply } from '../providers/portal/quotes';
 import type { Runtime } from '../runtime';
-import { currentAt, FROZEN_AFTER, toReading, type Reading } from './reading';
-import type { Listing } from '../stocks/listing';
+import { BUSIEST_STOCKS, createFreezeCheck } from './frozen';
+import { storedQuoteSchema, toStoredQuote, type StoredQuote } from './storedQuote';
+import { MOST_STOCKS, type Listing } from '../stocks/listing';
 import type { Entry, Table } from '../store/types';
 
-/** More than there are listed stocks. */
-export const MOST_STOCKS = 6000;
+export const MOST_WATCHED_A_CALL = MOST_CODES_A_CALL - BUSIEST_STOCKS.length;
 
 /** Why a call brought no quote for a code. */
-export interface Miss {
+interface NoQuote {
   error: unknown;
   unknown: boolean;
 }
 
 export interface QuoteSource {
-  table: Table<Reading>;
+  table: Table<StoredQuote>;
   /** Listed, or quoted before. */
   isKnown(code: string): boolean;
   /** Set from a failed call until a good one. */
   outage(): Backoff | undefined;
-  isPaused(): boolean;
+  isBackingOff(): boolean;
   /** One portal call. Stores what is good, and says which codes it missed. Never rejects. */
-  call(codes: string[]): Promise<Map<string, Miss>>;
+  call(codes: string[]): Promise<Map<string, NoQuote>>;
 }
 
 const LEFT_OUT = new SourceError('the reply leaves the stock out');
 const UNREADABLE = new SourceError('its row could not be read');
 const OUTDATED = new SourceError('the reply is older than the last one');
 
-export function createQuoteSource({ clock, health, portal, store }: Runtime, listing: Listing): QuoteSource {
-  const table = store.table<Reading>('quotes.v1', MOST_STOCKS);
+export function createQuoteSource(runtime: Runtime, listing: Listing): QuoteSource {
+  const { clock, health, portal, store } = runtime;
+  const table = store.table('quotes.v1', MOST_STOCKS, storedQuoteSchema);
+  const currentAt = createFreezeCheck(runtime, table);
   const source = health.source('quotes');
   let outage: Backoff | undefined;
 
@@ -44,20 +47,25 @@ export function createQuoteSource({ clock, health, portal, store }: Runtime, lis
     reply: QuoteReply,
     calledAt: number,
     warnings: string[],
-  ): Promise<Map<string, Miss>> {
-    const readAt = currentAt(calledAt, reply.builtAt);
+  ): Promise<Map<string, NoQuote>> {
+    const readAt = await currentAt(reply, calledAt);
     if (readAt < calledAt)
       warnings.unshift(`the portal's replies are ${Math.round((calledAt - readAt) / SECOND)} s old`);
 
     const rows = new Map(reply.rows.map((row) => [row.code, row]));
-    const entries: Entry<Reading>[] = [];
-    const misses = new Map<string, Miss>();
+    const entries: Entry<StoredQuote>[] = [];
+    const misses = new Map<string, NoQuote>();
     for (const code of codes) {
       const row = rows.get(code);
       const held = table.get(code)?.value;
       if (!row) {
         const unreadable = reply.unreadable.includes(code);
-        misses.set(code, { error: unreadable ? UNREADABLE : LEFT_OUT, unknown: !unreadable && !isKnown(code) });
+        const isDelisted =
+          rows.size > 0 && listing.peek() !== undefined && !listing.find(code) && held?.day !== kstDate(calledAt);
+        misses.set(code, {
+          error: unreadable ? UNREADABLE : LEFT_OUT,
+          unknown: !unreadable && (isDelisted || !isKnown(code)),
+        });
       } else if (row.lostNxt && held?.venue === 'NXT' && readAt < held.liveUntil) {
         misses.set(code, { error: UNREADABLE, unknown: false });
       } else if (held && held.readAt - readAt > FROZEN_AFTER && held.readAt <= clock.now()) {
@@ -66,12 +74,11 @@ export function createQuoteSource({ clock, health, portal, store }: Runtime, lis
         const stock = listing.find(code);
         row.name ??= stock?.name ?? null;
         row.market ??= stock?.market ?? null;
-        entries.push([code, { value: toReading(row, readAt), fetchedAt: calledAt }]);
+        entries.push([code, { value: toStoredQuote(row, readAt), fetchedAt: calledAt }]);
       }
     }
 
-    // A stock that has left the listing is expected to be left out.
-    const lost = [...misses].filter(([code, miss]) => !miss.unknown && (listing.find(code) || !listing.peek()));
+    const lost = [...misses.values()].filter(({ unknown }) => !unknown);
     if (lost.length > 0) warnings.push(`${lost.length} of ${codes.length} stocks brought no new quote`);
     if (lost.length > 0 && entries.length === 0) source.failed(warnings[0]!);
     else source.succeeded(warnings);
@@ -79,25 +86,26 @@ export function createQuoteSource({ clock, health, portal, store }: Runtime, lis
     return misses;
   }
 
-  async function call(codes: string[]): Promise<Map<string, Miss>> {
+  async function call(codes: string[]): Promise<Map<string, NoQuote>> {
     const calledAt = clock.now();
     const warnings: string[] = [];
     try {
-      const reply = await fetchQuoteRows(portal, codes, (problem) => warnings.push(problem));
+      const asked = [...new Set([...codes, ...BUSIEST_STOCKS])];
+      const reply = await fetchQuoteRows(portal, asked, (problem) => warnings.push(problem));
       outage = undefined;
       return await accept(codes, reply, calledAt, warnings);
     } catch (error) {
-      // How the portal answers a call of invented codes alone is not known. It must not pause real stocks.
+      // A call that was made for invented codes alone must not hold real stocks back.
       if (listing.peek() && !codes.some(isKnown)) {
         const unknown = isRefusalOfKey(error);
         if (!unknown) source.failed(messageOf(error));
         return new Map(codes.map((code) => [code, { error, unknown }]));
       }
-      outage = backOff(outage, error, clock.now());
+      outage = backOff(outage, error, clock.monotonic());
       source.failed(messageOf(error));
       return new Map();
     }
   }
 
-  return { table, isKnown, call, outage: () => outage, isPaused: () => isWaiting(outage, clock.now()) };
+  return { table, isKnown, call, outage: () => outage, isBackingOff: () => isWaiting(outage, clock.monotonic()) };
 }

@@ -1,57 +1,121 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { SECOND } from '@/domain/time';
+import PQueue from 'p-queue';
 
 import type { LastGood } from '../cache/lastGood';
+import { within } from '../cache/within';
 import type { Runtime } from '../runtime';
 
-const CALLS_A_SECOND = 10;
-const BURST = 30;
-const MS_A_CALL = SECOND / CALLS_A_SECOND;
-/** Among several relays, calls that a reply is waiting for may go this far past the burst. */
-const URGENT_BURST = 40;
+/** With more requests waiting than this, an address is asking for more than phones do. */
+const MOST_WAITING_REQUESTS = 4;
+/** Each further request of that address queues only its first call, in this place. */
+const GREEDY_PLACE = 7;
+/** Fetching ahead takes every third place, so it yields to phones and a greedy address cannot stop it. */
+const AHEAD_STRIDE = 3;
+/** For a call that nobody waits for any more. */
+const LAST_PLACE = Number.MAX_SAFE_INTEGER;
+/** Relays share the rate over windows of this many seconds. First places may take one second's worth more. */
+const SHARED_SECONDS = 3;
 const SPENT_BY_OTHERS = new Error('other relays have spent the budget');
 
-type PerStockCache = Pick<LastGood<unknown>, 'isDue' | 'isLoading' | 'refresh'>;
-
-/** Caps the calls that cost one per stock: fundamentals and minute bars together. */
-export interface CallBudget {
-  /**
-   * Joins or starts the key's load, if a call can start within `maxWaitMs`; otherwise null. A caller that
-   * can wait takes its place ahead of those that cannot.
-   */
-  load(cache: PerStockCache, key: string, maxWaitMs?: number): Promise<void> | null;
+/** One portal call for one stock. */
+export interface StockCall {
+  cache: Pick<LastGood<unknown>, 'name' | 'isDue' | 'pull' | 'refresh' | 'unavailable'>;
+  key: string;
+  /** Called when its value may have changed. */
+  changed?(): void;
 }
 
-export function createCallBudget({ clock, store }: Runtime): CallBudget {
-  let tokens = BURST;
-  let filledAt = clock.now();
+/** Caps the calls that cost one per stock. Lists are served side by side: every list's first call, then every second. */
+export interface CallBudget {
+  /** Loads what is due for a request from that address, and waits for it at most `waitMs`. */
+  load(calls: StockCall[], address: string, waitMs: number): Promise<void>;
+  /** The same for calls that no request is waiting for. Only as many are queued as can start in that time. */
+  loadAhead(calls: StockCall[], waitMs: number): Promise<void>;
+  /** The load, if it can be under way at once. */
+  loadIfIdle(call: StockCall): Promise<void> | null;
+  stop(): void;
+}
 
-  function refill(): void {
-    const now = clock.now();
-    tokens = Math.min(BURST, tokens + Math.max(0, now - filledAt) / MS_A_CALL);
-    filledAt = now;
+interface Turn {
+  id: string;
+  /** One from each list that is waiting for it. */
+  priorities: Set<number>;
+  hasStarted: boolean;
+  done: Promise<void>;
+}
+
+export function createCallBudget({ settings: { stockCallRate }, store }: Runtime): CallBudget {
+  const queue = new PQueue({ interval: SECOND, intervalCap: stockCallRate });
+  const turns = new Map<string, Turn>();
+  const waitingRequests = new Map<string, number>();
+  let lists = 1;
+
+  const idOf = ({ cache, key }: StockCall): string => `${cache.name}:${key}`;
+  const priorityOf = ({ priorities }: Turn): number => Math.max(-LAST_PLACE, ...priorities);
+
+  async function take(turn: Turn, { cache, key, changed }: StockCall): Promise<void> {
+    turn.hasStarted = true;
+    await cache.refresh(key, async () => {
+      const limit = stockCallRate * (SHARED_SECONDS + (priorityOf(turn) > -1 ? 1 : 0));
+      if (!(await store.peers.spend('per-stock-calls', limit, SHARED_SECONDS * SECOND))) throw SPENT_BY_OTHERS;
+    });
+    turns.delete(turn.id);
+    changed?.();
   }
 
-  async function spend(cache: PerStockCache, key: string, waitMs: number, urgent: boolean): Promise<void> {
-    let called = false;
-    tokens -= 1;
-    await cache.refresh(key, async () => {
-      if (waitMs > 0) await sleep(waitMs);
-      called = true;
-      const limit = urgent ? URGENT_BURST : BURST;
-      if (!(await store.peers.spend('per-stock-calls', limit, BURST * MS_A_CALL))) throw SPENT_BY_OTHERS;
-    });
-    // Another relay had the value.
-    if (!called) tokens += 1;
+  function turnOf(call: StockCall): Turn {
+    const id = idOf(call);
+    const queued = turns.get(id);
+    if (queued) return queued;
+    const turn: Turn = { id, priorities: new Set(), hasStarted: false, done: Promise.resolve() };
+    turns.set(id, turn);
+    turn.done = queue.add(() => take(turn, call), { id, priority: priorityOf(turn) });
+    return turn;
+  }
+
+  function reorder(turn: Turn, change: 'add' | 'delete', priority: number): void {
+    turn.priorities[change](priority);
+    if (!turn.hasStarted) queue.setPriority(turn.id, priorityOf(turn));
+  }
+
+  /** What another relay has loaded costs no turn. */
+  async function stillDue(calls: StockCall[]): Promise<StockCall[]> {
+    const due = calls.filter(({ cache, key }) => cache.isDue(key));
+    const keysOf = (cache: StockCall['cache']): string[] =>
+      due.flatMap((call) => (call.cache === cache ? call.key : []));
+    await Promise.all([...new Set(due.map(({ cache }) => cache))].map((cache) => cache.pull(keysOf(cache))));
+    return due.filter(({ cache, key, changed }) => cache.isDue(key) || changed?.());
+  }
+
+  async function waitInLine(calls: StockCall[], placeOf: (index: number) => number, waitMs: number): Promise<void> {
+    // Within a place the newest list goes first, so a phone never stands behind a flood that came before it.
+    const age = 1 / ++lists;
+    const places = calls.map((call, index) => ({ turn: turnOf(call), priority: -(placeOf(index) + age) }));
+    for (const { turn, priority } of places) reorder(turn, 'add', priority);
+    await within(waitMs, Promise.all(places.map(({ turn }) => turn.done)));
+    for (const { turn, priority } of places) reorder(turn, 'delete', priority);
   }
 
   return {
-    load(cache, key, maxWaitMs = 0) {
-      if (cache.isLoading(key) || !cache.isDue(key)) return cache.refresh(key);
-      refill();
-      const waitMs = (1 - tokens) * MS_A_CALL;
-      return waitMs > maxWaitMs ? null : spend(cache, key, waitMs, maxWaitMs > 0);
+    async load(calls, address, waitMs) {
+      const due = await stillDue(calls);
+      if (due.length === 0) return;
+      const waiting = (waitingRequests.get(address) ?? 0) + 1;
+      waitingRequests.set(address, waiting);
+      if (waiting > MOST_WAITING_REQUESTS) await waitInLine(due.slice(0, 1), () => GREEDY_PLACE, waitMs);
+      else await waitInLine(due, (index) => index, waitMs);
+      const left = waitingRequests.get(address)! - 1;
+      if (left > 0) waitingRequests.set(address, left);
+      else waitingRequests.delete(address);
     },
+    async loadAhead(calls, waitMs) {
+      const due = (await stillDue(calls)).slice(0, Math.ceil((stockCallRate * waitMs) / SECOND));
+      await waitInLine(due, (index) => 1 + index * AHEAD_STRIDE, waitMs);
+    },
+    loadIfIdle(call) {
+      const turn = queue.size === 0 && call.cache.isDue(call.key) ? turnOf(call) : turns.get(idOf(call));
+      return turn?.hasStarted ? turn.done : null;
+    },
+    stop: () => queue.pause(),
   };
 }

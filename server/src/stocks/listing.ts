@@ -1,11 +1,17 @@
-import type { Stock } from '@/domain/contract';
-import { DAY, kstDate, kstInstant } from '@/domain/time';
+import { stockSchema, type Stock } from '@/domain/contract';
+import { DAY, kstDate, kstInstant, MINUTE } from '@/domain/time';
+import * as z from 'zod/mini';
 
 import type { LastGood } from '../cache/lastGood';
 import { SourceError } from '../errors';
-import { fetchListing } from '../providers/portal/listing';
+import { fetchListing, type ReadPages } from '../providers/portal/listing';
 import type { Runtime } from '../runtime';
 
+/** More than there are listed stocks. */
+export const MOST_STOCKS = 6000;
+
+/** For this long after a failed try, the next ones ask only for the pages that it lacked. */
+const KEEP_PAGES_FOR = 15 * MINUTE;
 /** Trading is over by then, so the order holds still while the pages are read. */
 const RENEWAL_TIME = '20:30';
 /** A table that shrinks by more than this overnight is a fault of the source. */
@@ -24,16 +30,23 @@ function latestRenewal(now: number): number {
 }
 
 export function createListing({ cache, clock, portal }: Runtime): Listing {
+  let partial: { pages: ReadPages; until: number } | undefined;
+
   const table = cache<Stock[]>({
     name: 'listing',
+    schema: z.array(stockSchema).check(z.minLength(1)),
     max: 1,
     fresh: ({ fetchedAt }, now) => fetchedAt >= latestRenewal(now),
     async load(_key, { previous, warn }) {
-      const stocks = await fetchListing(portal, warn);
+      if (!partial || clock.monotonic() >= partial.until) {
+        partial = { pages: new Map(), until: clock.monotonic() + KEEP_PAGES_FOR };
+      }
+      const stocks = await fetchListing(portal, warn, partial.pages);
       const known = previous && clock.now() - previous.fetchedAt < DOUBT_FOR ? previous.value.length : 0;
       if (stocks.length < known * LEAST_SHARE_OF_PREVIOUS) {
         throw new SourceError(`the listing shrank from ${known} to ${stocks.length} stocks`);
       }
+      partial = undefined;
       return stocks;
     },
   });

@@ -21,19 +21,32 @@ export interface ListingPage {
 export async function fetchListingPage(portal: Portal, market: Market, page: number, warn: Warn): Promise<ListingPage> {
   const path = `/api/stocks/marketValue/${market}?page=${page}&pageSize=${PAGE_SIZE}`;
   const reply = fieldsOf(await portal.get('mobile', path));
-  const rows = readRows(reply.stocks, 'listed stocks', warn, (row) => {
-    const [code, name, kind] = [toText(row.itemCode), toText(row.stockName), toText(row.stockEndType)];
+  const rows = readRows(reply.stocks, 'listed stocks', warn, (row, miss) => {
+    const [code, name, kind] = ['itemCode', 'stockName', 'stockEndType'].map(
+      (field) => toText(row[field]) ?? miss(field),
+    );
     return code && CODE_PATTERN.test(code) && name && kind ? { stock: { code, name, market }, kind } : null;
   });
   const total = toNumber(reply.totalCount);
-  if (!total) throw new SourceError(`the ${market} listing has no total`);
+  if (!total) throw new SourceError(`the ${market} listing has no totalCount`);
   return { total, rows };
 }
 
-async function fetchMarket(portal: Portal, market: Market, warn: Warn): Promise<Stock[]> {
-  const { total, rows } = await fetchListingPage(portal, market, 1, warn);
+/** The full pages that earlier tries have read. */
+export type ReadPages = Map<string, ListingPage>;
+
+async function fetchMarket(portal: Portal, market: Market, warn: Warn, read: ReadPages): Promise<Stock[]> {
+  async function pageAt(number: number): Promise<ListingPage> {
+    const key = `${market}:${number}`;
+    const page = read.get(key) ?? (await fetchListingPage(portal, market, number, warn));
+    if (page.rows.length >= Math.min(PAGE_SIZE, page.total - (number - 1) * PAGE_SIZE)) read.set(key, page);
+    return page;
+  }
+
+  const { total, rows: first } = await pageAt(1);
+  const rows = [...first];
   const pages = Math.min(MOST_PAGES, Math.ceil(total / PAGE_SIZE));
-  for (let page = 2; page <= pages; page++) rows.push(...(await fetchListingPage(portal, market, page, warn)).rows);
+  for (let page = 2; page <= pages; page++) rows.push(...(await pageAt(page)).rows);
 
   const distinct = [...new Map(rows.map((row) => [row.stock.code, row])).values()];
   if (distinct.length < total * LEAST_SHARE_OF_TOTAL) {
@@ -45,7 +58,10 @@ async function fetchMarket(portal: Portal, market: Market, warn: Warn): Promise<
 }
 
 /** Shares and ETFs: KOSPI, then KOSDAQ, each by market value. Throws rather than give a short table. */
-export async function fetchListing(portal: Portal, warn: Warn): Promise<Stock[]> {
-  const markets = await Promise.all([fetchMarket(portal, 'KOSPI', warn), fetchMarket(portal, 'KOSDAQ', warn)]);
+export async function fetchListing(portal: Portal, warn: Warn, read: ReadPages = new Map()): Promise<Stock[]> {
+  const markets = await Promise.all([
+    fetchMarket(portal, 'KOSPI', warn, read),
+    fetchMarket(portal, 'KOSDAQ', warn, read),
+  ]);
   return [...new Map(markets.flat().map((stock) => [stock.code, stock])).values()];
 }

@@ -1,57 +1,53 @@
-import type { SessionRange } from '@/domain/pivots';
-import { regularHours, settledAt } from '@/domain/quotes';
-import { formatKst, kstDate, MINUTE, type IsoDate } from '@/domain/time';
+import type { Venue } from '@/domain/contract';
+import { rangeOf, regularHours, settledAt, type MinuteBar } from '@/domain/quotes';
+import { kstDate, type IsoDate } from '@/domain/time';
 
 import type { Portal } from './client';
-import { fieldsOf, readRows, toInstant, toPositive, type Fields } from './values';
+import { compactDate, readRows, toInstant, toPositive } from './values';
 import { SourceError } from '../../errors';
 import type { Warn } from '../../health';
 
-export interface RegularSession extends SessionRange {
-  /** Without it the close is only the last trade so far. */
-  hasClosingAuction: boolean;
-  hasEveryBar: boolean;
+const CHARTS: Record<Venue, string> = { KRX: '/chart/domestic/item', NXT: '/chart/domestic/NXT/item' };
+
+export interface MinuteBars {
+  /** In order. A minute without a trade has none. */
+  bars: MinuteBar[];
+  /** The minute of each bar that could not be read, or null where that is lost too. */
+  lost: (number | null)[];
 }
 
-function readBar(row: Fields): (SessionRange & { at: number }) | null {
-  const at = toInstant(row.localDateTime);
-  const [high, low, close] = [toPositive(row.highPrice), toPositive(row.lowPrice), toPositive(row.currentPrice)];
-  return at && high && low && close && low <= high ? { at, high, low, close } : null;
+/** A stock's day on one venue, the evening included. With no date it is the latest day on which the stock traded. */
+export async function fetchMinuteBars(
+  portal: Portal,
+  { code, venue, date }: { code: string; venue: Venue; date?: IsoDate },
+  warn: Warn,
+): Promise<MinuteBars> {
+  const query = date ? `?startDateTime=${compactDate(date)}080000&endDateTime=${compactDate(date)}200000` : '';
+  const reply = await portal.get('api', `${CHARTS[venue]}/${code}/minute${query}`);
+  const lost: MinuteBars['lost'] = [];
+  const read = readRows(reply, 'minute bars', warn, (row, miss) => {
+    const at = toInstant(row.localDateTime) ?? miss('localDateTime');
+    const [high, low, close] = ['highPrice', 'lowPrice', 'currentPrice'].map(
+      (name) => toPositive(row[name]) ?? miss(name),
+    );
+    if (at && high && low && close && low <= close && close <= high) return { at, high, low, close };
+    lost.push(at);
+    return null;
+  });
+  const bars = read.filter(({ at }) => !date || kstDate(at) === date).sort((a, b) => a.at - b.at);
+  if (bars.length === 0 && read.length > 0) throw new SourceError('the minute bars are of another day');
+  return { bars, lost };
 }
 
-/** High, low and close of a stock's KRX regular session. Null when it had no trades. */
 export async function fetchRegularSession(
   portal: Portal,
   code: string,
   date: IsoDate,
   warn: Warn,
-): Promise<RegularSession | null> {
-  const { start, end } = regularHours(date);
-  const lastMinute = settledAt(date) - MINUTE;
-  const [from, to] = [start, lastMinute].map((at) => formatKst(at, 'YYYYMMDDHHmmss'));
-  const reply = await portal.get('api', `/chart/domestic/item/${code}/minute?startDateTime=${from}&endDateTime=${to}`);
-  const read = readRows(reply, 'minute bars', warn, readBar);
-  const rows = reply as unknown[];
-
-  const bars = read.filter(({ at }) => at >= start && at <= lastMinute).sort((a, b) => a.at - b.at);
-  const last = bars.at(-1);
-  if (!last) {
-    if (read.some(({ at }) => kstDate(at) !== date)) throw new SourceError('the minute bars are of another day');
-    return null;
-  }
-  const hasClosingAuction = last.at >= end;
-  if (!hasClosingAuction && rows.length > read.length) {
-    const lostTheClose = rows.map(fieldsOf).some((row) => {
-      const at = toInstant(row.localDateTime) ?? lastMinute;
-      return !readBar(row) && at > last.at && at <= lastMinute;
-    });
-    if (lostTheClose) throw new SourceError('the closing minute bar could not be read');
-  }
-  return {
-    high: Math.max(...bars.map(({ high }) => high)),
-    low: Math.min(...bars.map(({ low }) => low)),
-    close: last.close,
-    hasClosingAuction,
-    hasEveryBar: rows.length === read.length,
-  };
+): Promise<(Omit<MinuteBar, 'at'> & { hasClosingAuction: boolean }) | null> {
+  const bars = (await fetchMinuteBars(portal, { code, venue: 'KRX', date }, warn)).bars.filter(
+    ({ at }) => at < settledAt(date),
+  );
+  const range = rangeOf(bars);
+  return range && { ...range, hasClosingAuction: bars.at(-1)!.at >= regularHours(date).end };
 }

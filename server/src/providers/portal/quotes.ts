@@ -1,9 +1,19 @@
 import { CODE_PATTERN, type Market, type Quote } from '@/domain/contract';
 import type { TradingSession } from '@/domain/market';
-import type { KrxState, VenueFigures, Venues } from '@/domain/quotes';
+import { isFarOutsideRange, type KrxState, type VenueFigures, type Venues } from '@/domain/quotes';
 
 import type { Portal } from './client';
-import { fieldsOf, isBlank, toInstant, toNumber, toText, type Fields } from './values';
+import {
+  fieldsOf,
+  isBlank,
+  missedFields,
+  toInstant,
+  toNumber,
+  toPositive,
+  toText,
+  type Fields,
+  type Miss,
+} from './values';
 import { SourceError } from '../../errors';
 import type { Warn } from '../../health';
 
@@ -16,7 +26,7 @@ export interface QuoteRow extends Venues {
   code: string;
   name: string | null;
   market: Market | null;
-  /** The NXT block is there in a form that cannot be read, so `nxt` is null for no good reason. */
+  /** The NXT block is there in a form that cannot be read, so its price is passed over for no good reason. */
   lostNxt: boolean;
 }
 
@@ -38,6 +48,15 @@ const NXT_SESSIONS = new Map<unknown, TradingSession>([
   ['REGULAR_MARKET', 'REGULAR'],
   ['AFTER_MARKET', 'AFTER'],
 ]);
+/** By `tradableStatus`. A restricted stock is only barred from the after-market. */
+const STOPS = new Map<unknown, 'HALTED' | 'PAUSED' | null>([
+  ['tradable', null],
+  ['sessionRestricted', null],
+  ['stop', 'PAUSED'],
+  ['halt', 'HALTED'],
+]);
+/** Without any of these, NXT's price cannot be carried. */
+const NXT_ESSENTIALS = ['overPrice', 'tradingSessionType', 'accumulatedTradingVolume'];
 /** By the code of `compareToPreviousPrice`. */
 const DIRECTIONS = new Map<unknown, { sign: number; status: Quote['status'] }>([
   ['1', { sign: 1, status: 'LIMIT_UP' }],
@@ -47,22 +66,27 @@ const DIRECTIONS = new Map<unknown, { sign: number; status: Quote['status'] }>([
   ['5', { sign: -1, status: 'NORMAL' }],
 ]);
 
-/** Records that a field is absent or malformed. */
-type Miss = (field: string) => null;
-
 /** Takes the unformatted `…Raw` twin where there is one. A blank is the portal's way to say "none". */
 function readNumber(block: Fields, field: string, rawTwin: string, miss: Miss): number | null {
   const number = toNumber(block[rawTwin]) ?? toNumber(block[field]);
   return number !== null || isBlank(block[rawTwin]) || isBlank(block[field]) ? number : miss(field);
 }
 
-function positive(number: number | null): number | null {
-  return number !== null && number > 0 ? number : null;
+/** `tradeStopType` says HALTED of a pause too, so it counts only where `tradableStatus` is absent or new to us. */
+function readStop(block: Fields): 'HALTED' | 'PAUSED' | null {
+  const stop = STOPS.get(block.tradableStatus);
+  if (stop !== undefined) return stop;
+  return fieldsOf(block.tradeStopType).name === 'HALTED' ? 'HALTED' : null;
 }
 
-function readFigures(block: Fields, price: number, miss: Miss): VenueFigures {
+/** Null with no price, or one far outside the block's own range. */
+function readFigures(block: Fields, priceField: string, rawPrice: string, miss: Miss): VenueFigures | null {
+  const price = toPositive(readNumber(block, priceField, rawPrice, miss));
+  if (!price) return null;
+  const high = toPositive(readNumber(block, 'highPrice', 'highPriceRaw', miss));
+  const low = toPositive(readNumber(block, 'lowPrice', 'lowPriceRaw', miss));
+  if (isFarOutsideRange({ price, high, low })) return miss(priceField);
   const direction = DIRECTIONS.get(fieldsOf(block.compareToPreviousPrice).code) ?? miss('compareToPreviousPrice');
-  const halted = fieldsOf(block.tradeStopType).name === 'HALTED' || block.tradableStatus === 'halt';
   const volume = readNumber(block, 'accumulatedTradingVolume', 'accumulatedTradingVolumeRaw', miss);
 
   /** A move that has lost its minus sign would show a fall as a rise. */
@@ -75,11 +99,12 @@ function readFigures(block: Fields, price: number, miss: Miss): VenueFigures {
     price,
     change: readMove('compareToPreviousClosePrice', 'compareToPreviousClosePriceRaw', price),
     changePct: readMove('fluctuationsRatio', 'fluctuationsRatioRaw', Infinity),
-    open: positive(readNumber(block, 'openPrice', 'openPriceRaw', miss)),
-    high: positive(readNumber(block, 'highPrice', 'highPriceRaw', miss)),
-    low: positive(readNumber(block, 'lowPrice', 'lowPriceRaw', miss)),
-    volume: volume === null || (Number.isSafeInteger(volume) && volume >= 0) ? volume : miss('volume'),
-    status: halted ? 'HALTED' : (direction?.status ?? null),
+    open: toPositive(readNumber(block, 'openPrice', 'openPriceRaw', miss)),
+    high,
+    low,
+    volume:
+      volume === null || (Number.isSafeInteger(volume) && volume >= 0) ? volume : miss('accumulatedTradingVolume'),
+    status: readStop(block) ?? direction?.status ?? null,
     tradedAt: toInstant(block.localTradedAt) ?? miss('localTradedAt'),
   };
 }
@@ -90,35 +115,44 @@ function readKrxState(row: Fields, miss: Miss): KrxState | null {
   if (marketStatus !== 'OPEN' && marketStatus !== 'CLOSE') return miss('marketStatus');
   if (typeof row.marketSessionType !== 'string') miss('marketSessionType');
   const trading = marketStatus === 'OPEN' && detail !== 'break' && detail !== 'close';
-  if (row.marketSessionType === 'afterMarket') return trading ? 'AFTER' : 'AFTER_ENDED';
+  if (row.marketSessionType === 'afterMarket') {
+    return trading && row.tradableStatus !== 'sessionRestricted' ? 'AFTER' : 'AFTER_ENDED';
+  }
   return trading ? 'REGULAR' : 'REGULAR_ENDED';
 }
 
-function readNxt(value: unknown, missInRow: Miss): Venues['nxt'] {
-  if (value === null) return null;
-  if (value === undefined) return missInRow('overMarketPriceInfo');
-  const miss: Miss = (field) => missInRow(`overMarketPriceInfo.${field}`);
+function readNxt(value: unknown, missInRow: Miss): Pick<QuoteRow, 'nxt' | 'lostNxt'> {
+  if (value === null) return { nxt: null, lostNxt: false };
+  if (value === undefined) return { nxt: missInRow('overMarketPriceInfo'), lostNxt: true };
+  let lostNxt = false;
+  const miss: Miss = (field) => {
+    lostNxt ||= NXT_ESSENTIALS.includes(field);
+    return missInRow(`overMarketPriceInfo.${field}`);
+  };
   const block = fieldsOf(value);
-  const price = positive(readNumber(block, 'overPrice', 'overPriceRaw', miss));
-  if (!price) return null;
-  return Object.assign(readFigures(block, price, miss), {
-    session: NXT_SESSIONS.get(block.tradingSessionType) ?? miss('tradingSessionType'),
-    isOpen: typeof block.overMarketStatus === 'string' ? block.overMarketStatus === 'OPEN' : miss('overMarketStatus'),
-  });
+  const figures = readFigures(block, 'overPrice', 'overPriceRaw', miss);
+  const nxt =
+    figures &&
+    Object.assign(figures, {
+      // Blank on a morning with no pre-market.
+      session:
+        block.tradingSessionType === ''
+          ? null
+          : (NXT_SESSIONS.get(block.tradingSessionType) ?? miss('tradingSessionType')),
+      isOpen: typeof block.overMarketStatus === 'string' ? block.overMarketStatus === 'OPEN' : miss('overMarketStatus'),
+    });
+  return { nxt, lostNxt };
 }
 
 function readRow(code: string, row: Fields, miss: Miss): QuoteRow | null {
-  const price = positive(readNumber(row, 'closePrice', 'closePriceRaw', miss));
-  if (!price) return null;
-  const nxt = readNxt(row.overMarketPriceInfo, miss);
-  const block = row.overMarketPriceInfo;
+  const figures = readFigures(row, 'closePrice', 'closePriceRaw', miss);
+  if (!figures) return null;
   return {
     code,
     name: toText(row.stockName) ?? miss('stockName'),
     market: MARKETS.get(fieldsOf(row.stockExchangeType).code) ?? null,
-    krx: Object.assign(readFigures(row, price, miss), { state: readKrxState(row, miss) }),
-    nxt,
-    lostNxt: nxt ? nxt.session === null : block !== null && !isBlank(fieldsOf(block).overPrice),
+    krx: Object.assign(figures, { state: readKrxState(row, miss) }),
+    ...readNxt(row.overMarketPriceInfo, miss),
   };
 }
 
@@ -126,10 +160,9 @@ function readRow(code: string, row: Fields, miss: Miss): QuoteRow | null {
 export async function fetchQuoteRows(portal: Portal, codes: string[], warn: Warn): Promise<QuoteReply> {
   const path = `/api/realtime/domestic/stock/${codes.join(',')}`;
   const { datas, time } = fieldsOf(await portal.get('poll', path, { maxBytes: SIZE_LIMIT }));
-  if (!Array.isArray(datas)) throw new SourceError('the reply has no list of quotes');
+  if (!Array.isArray(datas)) throw new SourceError('the reply has no list of quotes (datas)');
 
-  const missed = new Set<string>();
-  const miss: Miss = (field) => (missed.add(field), null);
+  const { miss, named } = missedFields();
   const reply: QuoteReply = { builtAt: toInstant(time) ?? miss('time'), rows: [], unreadable: [] };
   for (const fields of datas.map(fieldsOf)) {
     const code = toText(fields.itemCode);
@@ -138,7 +171,7 @@ export async function fetchQuoteRows(portal: Portal, codes: string[], warn: Warn
     else if (code) reply.unreadable.push(code);
   }
 
-  const fields = missed.size > 0 ? ` (missing or malformed: ${[...missed].join(', ')})` : '';
+  const fields = named();
   const lost = datas.length - reply.rows.length;
   if (lost > 0 && reply.rows.length + reply.unreadable.length === 0) {
     throw new SourceError(`none of the quotes could be read${fields}`);

@@ -58,15 +58,29 @@ export function compactDate(date: IsoDate): string {
   return date.replaceAll('-', '');
 }
 
+/** Records that a field is absent or malformed. */
+export type Miss = (field: string) => null;
+
+/** Gathers such fields, to name them at the end of a warning. */
+export function missedFields(): { miss: Miss; named(): string } {
+  const fields = new Set<string>();
+  return {
+    miss: (field) => (fields.add(field), null),
+    named: () => (fields.size > 0 ? ` (missing or malformed: ${[...fields].join(', ')})` : ''),
+  };
+}
+
 /**
  * Reads a list row by row. A row that `read` gives null for costs that row and a warning.
  * Throws when it is no list, or has rows and none of them can be read. An empty list gives an empty one.
  */
-export function readRows<T>(list: unknown, what: string, warn: Warn, read: (row: Fields) => T | null): T[] {
+export function readRows<T>(list: unknown, what: string, warn: Warn, read: (row: Fields, miss: Miss) => T | null): T[] {
   if (!Array.isArray(list)) throw new SourceError(`the reply has no list of ${what}`);
-  const rows = list.map((row) => read(fieldsOf(row))).filter((row) => row !== null);
+  const { miss, named } = missedFields();
+  const rows = list.map((row) => read(fieldsOf(row), miss)).filter((row) => row !== null);
   const lost = list.length - rows.length;
-  if (lost > 0 && rows.length === 0) throw new SourceError(`none of the ${what} could be read`);
-  if (lost > 0) warn(`${lost} of ${list.length} ${what} could not be read`);
+  if (lost > 0 && rows.length === 0) throw new SourceError(`none of the ${what} could be read${named()}`);
+  if (lost > 0) warn(`${lost} of ${list.length} ${what} could not be read${named()}`);
+  else if (named()) warn(`some ${what} were read only in part${named()}`);
   return rows;
 }

@@ -1,0 +1,83 @@
+import type { Intraday, Venue } from '@/domain/contract';
+import {
+  extendLine,
+  isWhole,
+  lineFromBars,
+  lineVenues,
+  lineWindows,
+  tradingMinute,
+  type MinuteClose,
+} from '@/domain/intraday';
+import { endsAtQuote, rangeOf, type MinuteBar } from '@/domain/quotes';
+import { kstDate, kstIso, MINUTE } from '@/domain/time';
+import * as z from 'zod/mini';
+
+import type { StockRows } from './perStock';
+import { toQuote, type StoredQuote } from './storedQuote';
+import type { Watch } from './watches';
+import { SourceError } from '../errors';
+import { fetchMinuteBars } from '../providers/portal/minuteBars';
+import type { Runtime } from '../runtime';
+import { isAhead } from '../store/memory';
+import type { Held, Table } from '../store/types';
+
+/** Bars are needed only until a line has been made of them, here or on another relay. */
+const MOST_DAYS_OF_BARS = 100;
+/** How far the portal's bars may trail its quotes. */
+const BARS_LAG = 2 * MINUTE;
+
+/** Bars that are cut off would be drawn as a flat line up to now. */
+function stopEarly(bars: MinuteBar[], quote: StoredQuote, venue: Venue): boolean {
+  const quoted = venue === quote.venue ? quote : venue === 'KRX' && quote.krx;
+  const areRecent = (bars.at(-1)?.at ?? 0) >= tradingMinute(quote.readAt) - BARS_LAG;
+  return quoted ? !areRecent && !endsAtQuote(rangeOf(bars), quoted) : false;
+}
+
+function reach(held: Held<unknown>, now: number): boolean {
+  return !isAhead(held, now) && isWhole({ fetchedAt: kstIso(held.fetchedAt) }, now);
+}
+
+/** A line is filled from minute bars when it is first asked for. From then on quotes extend it, until they leave a gap. */
+export function createLines({ cache, clock, portal }: Runtime, quotes: Table<StoredQuote>): StockRows<Intraday> {
+  const dayBars = cache<MinuteClose[]>({
+    name: 'line-bars',
+    schema: z.array(z.object({ at: z.number(), close: z.number() })),
+    max: MOST_DAYS_OF_BARS,
+    fresh: reach,
+    async load(key, { warn }) {
+      const [code, venue] = key.split(':') as [string, Venue];
+      const [[{ date }], quote] = [lineWindows(clock.now()), quotes.get(code)?.value];
+      const bars = (await fetchMinuteBars(portal, { code, venue }, warn)).bars.filter(({ at }) => kstDate(at) === date);
+      if (quote?.day === date && stopEarly(bars, quote, venue)) {
+        throw new SourceError("a stock's minute bars fall short of its quote");
+      }
+      return bars.map(({ at, close }) => ({ at, close }));
+    },
+  });
+
+  /** Fills a line that has a gap, if the bars for it are held. Returns the keys of those that are not. */
+  function fill(watch: Watch): string[] {
+    const [quote, now] = [watch.held?.value, clock.now()];
+    if (!quote) return [];
+    const { line } = watch;
+    if (line && isWhole(line, quote.readAt) && !isAhead({ value: line, fetchedAt: Date.parse(line.fetchedAt!) }, now))
+      return [];
+
+    const days = lineVenues(now, quote.venue)
+      .filter((venue) => venue === 'KRX' || quote.venue === 'NXT')
+      .map((venue) => ({ venue, key: `${watch.code}:${venue}` }))
+      .map((day) => ({ ...day, held: dayBars.peek(day.key) }));
+    const missing = days.filter(({ held }) => !held || !reach(held, now)).map(({ key }) => key);
+    if (missing.length === 0) {
+      const bars = Object.fromEntries(days.map(({ venue, held }) => [venue, held!.value]));
+      const readAt = Math.min(now, ...days.map(({ held }) => held!.fetchedAt));
+      watch.line = extendLine(lineFromBars(quote, bars, days.length > 0 ? readAt : quote.readAt), toQuote(quote));
+    }
+    return missing;
+  }
+
+  return {
+    calls: (watch) => fill(watch).map((key) => ({ cache: dayBars, key, changed: () => void fill(watch) })),
+    row: ({ line }) => line,
+  };
+}
