@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { hoursFrom, nextSeriesRefresh, seriesStatus } from '@/domain/chart';
-import { SERIES_SYMBOLS, type IndexSeries, type SeriesSymbol } from '@/domain/contract';
+import { hoursFrom, marketOf } from '@/domain/age';
+import { nextSeriesRefresh, seriesKind, seriesStatus } from '@/domain/chart';
+import { INDEX_SYMBOLS, type IndexSeries } from '@/domain/contract';
 import { kstIso, SECOND } from '@/domain/time';
 import { presentBars } from '@/presenters/bars';
 import { formatSigned } from '@/presenters/format';
@@ -18,14 +19,14 @@ const POINTS = [
   { date: '2026-09-30', value: 1350.5 },
 ];
 
-function series(symbol: SeriesSymbol, fields: Partial<IndexSeries> = {}): IndexSeries {
-  return { symbol, period: '1Y', points: POINTS, asOf: null, fetchedAt: null, ...fields };
+function series(symbol: string, fields: Partial<IndexSeries> = {}): IndexSeries {
+  return { symbol, period: '1Y', points: POINTS, change: null, changePct: null, asOf: null, fetchedAt: null, ...fields };
 }
 
 const instants = fc
   .integer({ min: kst('2026-01-01 00:00') / SECOND, max: kst('2029-12-31 00:00') / SECOND })
   .map((seconds) => seconds * SECOND);
-const symbols = fc.constantFrom(...SERIES_SYMBOLS);
+const symbols = fc.constantFrom(...INDEX_SYMBOLS, '005930');
 
 describe('a line’s text', () => {
   test.each([
@@ -34,8 +35,8 @@ describe('a line’s text', () => {
     ['1Y', 'since 9/30/25', '▼ 49.50', '−3.54%', 'down'],
   ] as const)('over %s measures the last value against the first', (period, since, change, changePct, direction) => {
     const line = presentLine(series('KOSPI'), period, 'en')!;
-    expect(line).toMatchObject({ since, direction, unit: null, high: '1,420.25' });
-    expect(line.read(line.points.length - 1)).toMatchObject({ value: '1,350.50', change, changePct, direction });
+    expect(line).toMatchObject({ direction, unit: null, high: '1,420.25' });
+    expect(line.read(line.points.length - 1)).toMatchObject({ value: '1,350.50', since, change, changePct, direction });
   });
 
   test('sums the chart up in words, and says that the exchange rate is won per dollar', () => {
@@ -46,6 +47,16 @@ describe('a line’s text', () => {
     expect(presentLine(series('USDKRW'), '1Y', 'ko')!.read(1).spoken).toBe(
       '2026년 6월 30일 (화), 1,250.00 원 (1달러당), 하락 −10.71%',
     );
+  });
+
+  test('gives a stock in whole won, with the day’s change before the period’s, and says what its points are', () => {
+    const points = [{ date: '2026-06-30', value: 80_000 }, { date: '2026-09-30', value: 71_200 }];
+    const line = presentLine(series('005930', { points, change: 400, changePct: 0.56 }), '3M', 'ko', '삼성전자')!;
+    expect(line.dayMove).toEqual({ change: '▲ 400', changePct: '+0.56%', direction: 'up' });
+    expect(line.read(1)).toMatchObject({ value: '71,200', change: '▼ 8,800', since: '3개월 전보다' });
+    expect(line.summary).toMatch(/^삼성전자 3개월 차트\. 전일 대비 상승 \+0\.56%\. .*71,200 원, 하락 −11\.00%/);
+    expect(line.basis).toContain('20:00');
+    expect(presentLine(series('005930', { points }), '1Y', 'ko')!.read(1).since).toBe('6/30보다');
   });
 
   test('makes up no change for a lone point, and nothing at all for no points', () => {
@@ -77,11 +88,11 @@ describe('the last value', () => {
   test.each([
     // Instrument, struck, read, now (KST, in 2026).
     ['KOSPI', '09-30 10:15', '09-30 10:15', '09-30 10:16', 'OPEN'],
-    ['KOSPI', '09-30 10:15', '09-30 10:15', '09-30 10:17', 'DELAYED'],
+    ['KOSPI', '09-30 10:15', '09-30 10:15', '09-30 10:18', 'DELAYED'],
     ['KOSPI', '09-30 09:30', '09-30 10:15', '09-30 10:15', 'QUIET'],
     ['KOSPI', '09-30 15:29', '09-30 15:29', '09-30 18:00', 'DELAYED'],
     ['KOSPI', '10-02 15:30', '10-02 16:00', '10-06 08:59', 'CLOSED'],
-    ['KOSPI', '10-02 15:30', '10-02 16:00', '10-06 09:02', 'DELAYED'],
+    ['KOSPI', '10-02 15:30', '10-02 16:00', '10-06 09:03', 'DELAYED'],
     ['KOSPI', '09-30 11:00', '09-30 11:00', '09-30 10:15', 'DELAYED'],
     ['DOW', '09-30 05:00', '09-30 10:15', '09-30 22:29', 'CLOSED'],
     ['DOW', '09-30 23:00', '09-30 23:00', '09-30 23:00', 'OPEN'],
@@ -119,9 +130,9 @@ describe('the last value', () => {
         fc.boolean(),
         fc.boolean(),
         (symbol, near, offset, atOpen, shown) => {
-          const askedAt = hoursFrom(symbol, near)[atOpen ? 'start' : 'end'] + offset * SECOND;
+          const askedAt = hoursFrom(marketOf(seriesKind(symbol)), near)[atOpen ? 'start' : 'end'] + offset * SECOND;
           const read = series(symbol, { fetchedAt: kstIso(askedAt - 15 * SECOND) });
-          const answeredAt = nextSeriesRefresh(read, askedAt, shown) + 5 * SECOND;
+          const answeredAt = nextSeriesRefresh(read, askedAt, shown, 1) + 5 * SECOND;
           expect(seriesStatus(read, answeredAt).status).not.toBe('DELAYED');
         },
       ),
@@ -135,7 +146,7 @@ test('New York’s hours follow its daylight saving', () => {
   const changeovers = ['2026-03-06', '2026-03-09', '2026-10-30', '2026-11-02', '2027-03-12', '2027-03-15'];
   fc.assert(
     fc.property(instants, (at) => {
-      const { start, end } = hoursFrom('SP500', at);
+      const { start, end } = hoursFrom('us', at);
       expect([start, end].map(inNewYork.format)).toEqual(['09:30', '16:00']);
     }),
     { examples: changeovers.map((date) => [kst(`${date} 12:00`)]) },
