@@ -27,17 +27,20 @@ function choose(part: Partial<ChartChoice>): void {
 }
 
 /** The remembered chart, unless a link names another. KOSPI takes the place of a stock that has been deleted. */
-function useChoice(): ChartChoice {
+function useChoice(): [ChartChoice, (symbol: string) => void] {
   const { symbol: remembered, period } = useValue(chartChoice);
   const linked = useLocalSearchParams().symbol?.toString().toUpperCase();
 
   useEffect(() => {
-    if (!linked) return;
-    if (isChartable(linked)) choose({ symbol: linked });
-    router.setParams({ symbol: undefined });
+    if (linked && isChartable(linked)) choose({ symbol: linked });
   }, [linked]);
 
-  return { symbol: [linked ?? '', remembered].find(isChartable) ?? 'KOSPI', period };
+  function chooseSymbol(symbol: string): void {
+    if (linked) router.setParams({ symbol: undefined });
+    choose({ symbol });
+  }
+
+  return [{ symbol: [linked ?? '', remembered].find(isChartable) ?? 'KOSPI', period }, chooseSymbol];
 }
 
 export function QuotesScreen(): ReactNode {
@@ -45,14 +48,14 @@ export function QuotesScreen(): ReactNode {
   const { tabs } = useMessages(commonMessages);
   const restored = useChartsRestored();
   const stocks = useValue(watchlist);
-  const choice = useChoice();
+  const [choice, chooseSymbol] = useChoice();
   const state = useSeries(choice.symbol);
   const short = useWindowDimensions().height < SHORT_SCREEN;
   const labels: Record<string, string> = {
     ...t.symbols,
     ...Object.fromEntries(stocks.map(({ code, name }) => [code, name])),
   };
-  const instrument = { labels, value: choice.symbol, onChange: (symbol: string) => choose({ symbol }) };
+  const instrument = { labels, value: choice.symbol, onChange: chooseSymbol };
   const periods = (
     <Segmented
       label={t.period}

@@ -31,9 +31,11 @@ export function nextRefresh({ trading, closed, spread = trading }: Pace, askedAt
   const { session, start, end } = phaseAt(askedAt - CLOCK_MARGIN / 2);
   const pace = session === 'CLOSED' ? closed : trading;
   // All phones ask within `spread` of a boundary. Their next waits differ, so that they fill a longer pace evenly.
-  const followsBoundary = askedAt < turnAfter(start, 1, spread) + CLOCK_MARGIN && spread < pace;
+  const followsBoundary = askedAt < turnAfter(start, turn, spread) + spread / 2 && spread < pace;
   const wait = followsBoundary ? spread + Math.floor(turn * (pace - spread)) : pace;
-  return askedAt + wait < end ? askedAt + wait : turnAfter(end, turn, spread);
+  const nextTurn = turnAfter(end, turn, spread);
+  // A session's last wait runs on to the turn, or the crowd would ask twice. A wait while Closed is too long for that.
+  return session !== 'CLOSED' && askedAt + wait >= end ? nextTurn : Math.min(askedAt + wait, nextTurn);
 }
 
 /** After 7 s, or 60 s while Closed. */

@@ -46,7 +46,9 @@ function rewriteSeries(edit: (series: object) => object) {
 
 test('the chart shows the last value with its time, and the choice survives a restart', async () => {
   let app = await openQuotes();
-  expect(headline(app)).toHaveTextContent(/^KOSPI9\/30 10:15 KSTTrading6,006\.25▼ 111\.33−1\.82%today▲ [\d,.]+\+[\d.]+%since 6\/30$/);
+  expect(headline(app)).toHaveTextContent(
+    /^KOSPI9\/30 10:15 KSTTrading6,006\.25▼ 111\.33−1\.82%today▲ [\d,.]+\+[\d.]+%since 6\/30$/,
+  );
   expect(app.getByText(/^\+[\d.]+%$/)).toHaveStyle({ color: colors.up });
   await app.press('KRW/USD', 'radio');
   await app.press('1Y', 'radio');

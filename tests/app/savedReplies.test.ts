@@ -2,7 +2,8 @@ import { MINUTE } from '@/domain/time';
 
 import { device, happen, launch, requestsTo, setConnected, wait, watch } from './support';
 
-const add = (code: string) => happen(() => jest.requireActual('@/services/watchlist/watchlist').addStock({ code, name: code }));
+const add = (code: string) =>
+  happen(() => jest.requireActual('@/services/watchlist/watchlist').addStock({ code, name: code }));
 
 function answerWith(status: number, body: string) {
   device.relay.answer = async () => ({ status, headers: {}, body });

@@ -105,5 +105,8 @@ test.each([
   });
   expect(await pace.load()).toEqual(expected);
   await pace.update(({ ms }) => ({ ms: ms + 1 }));
-  expect(JSON.parse(device.storage.get('stock-quote-widget/pace')!)).toEqual({ version: 3, value: { ms: expected.ms + 1 } });
+  expect(JSON.parse(device.storage.get('stock-quote-widget/pace')!)).toEqual({
+    version: 3,
+    value: { ms: expected.ms + 1 },
+  });
 });

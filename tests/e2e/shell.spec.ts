@@ -10,7 +10,8 @@ async function doubleTap(page: Page, target: Locator, between: () => Promise<unk
   const start = Date.now() / 1000;
   for (const timestamp of [start, start + 0.15]) {
     const tap = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1, timestamp } as const;
-    for (const type of ['mousePressed', 'mouseReleased'] as const) await session.send('Input.dispatchMouseEvent', { type, ...tap });
+    for (const type of ['mousePressed', 'mouseReleased'] as const)
+      await session.send('Input.dispatchMouseEvent', { type, ...tap });
     await between();
   }
 }
@@ -43,7 +44,10 @@ test('two tabs follow each other’s list', async ({ page, context }) => {
   await expect(page.getByText('Add your first stock')).toBeVisible();
   const other = await context.newPage();
   await other.goto('/search?q=005930');
-  await other.getByRole('button', { name: /^삼성전자/ }).first().click();
+  await other
+    .getByRole('button', { name: /^삼성전자/ })
+    .first()
+    .click();
   await expect(row(page)).toBeVisible();
 });
 
@@ -75,7 +79,9 @@ test.describe('when the later chunk cannot be loaded', () => {
   test('the page stays if the server is away, and Retry works once it is back', async ({ page }) => {
     const loads = countLoads(page);
     await page.route('**/*', (route) =>
-      route.request().resourceType() === 'fetch' || route.request().url().includes('laterParts') ? route.abort() : route.continue(),
+      route.request().resourceType() === 'fetch' || route.request().url().includes('laterParts')
+        ? route.abort()
+        : route.continue(),
     );
     await page.goto('/settings', { waitUntil: 'networkidle' });
     await page.unrouteAll();

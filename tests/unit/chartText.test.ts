@@ -20,7 +20,16 @@ const POINTS = [
 ];
 
 function series(symbol: string, fields: Partial<IndexSeries> = {}): IndexSeries {
-  return { symbol, period: '1Y', points: POINTS, change: null, changePct: null, asOf: null, fetchedAt: null, ...fields };
+  return {
+    symbol,
+    period: '1Y',
+    points: POINTS,
+    change: null,
+    changePct: null,
+    asOf: null,
+    fetchedAt: null,
+    ...fields,
+  };
 }
 
 const instants = fc
@@ -50,7 +59,10 @@ describe('a line’s text', () => {
   });
 
   test('gives a stock in whole won, with the day’s change before the period’s, and says what its points are', () => {
-    const points = [{ date: '2026-06-30', value: 80_000 }, { date: '2026-09-30', value: 71_200 }];
+    const points = [
+      { date: '2026-06-30', value: 80_000 },
+      { date: '2026-09-30', value: 71_200 },
+    ];
     const line = presentLine(series('005930', { points, change: 400, changePct: 0.56 }), '3M', 'ko', '삼성전자')!;
     expect(line.dayMove).toEqual({ change: '▲ 400', changePct: '+0.56%', direction: 'up' });
     expect(line.read(1)).toMatchObject({ value: '71,200', change: '▼ 8,800', since: '3개월 전보다' });
