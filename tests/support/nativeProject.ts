@@ -7,11 +7,15 @@ import { EXPO_CLI, QUIET_EXPO } from '@/scripts/expo';
 
 import { runToEnd, type Place } from './commands';
 
+export function checkoutFiles() {
+  const files = execFileSync('git', ['ls-files', '-z', '--cached', '--others', '--exclude-standard']).toString();
+  return files.split('\0').filter(existsSync).sort();
+}
+
 /** A copy of the checkout in which native folders can be generated. The caller removes it. */
 export function scratchCopy() {
   const dir = mkdtempSync(join(tmpdir(), 'native-project-'));
-  const files = execFileSync('git', ['ls-files', '-z', '--cached', '--others', '--exclude-standard']).toString();
-  for (const file of files.split('\0').filter(existsSync)) cpSync(file, join(dir, file));
+  for (const file of checkoutFiles()) cpSync(file, join(dir, file));
   symlinkSync(resolve('node_modules'), join(dir, 'node_modules'));
   return dir;
 }
