@@ -1,15 +1,13 @@
 import { colors } from '@/constants/theme';
 import { APP_LINK } from '@/constants/widgets';
-import { isDelayed, readTime } from '@/domain/age';
+import { ageOf, readTime } from '@/domain/age';
 import type { Language, Quote } from '@/domain/contract';
 import { DAY, kstMidnight } from '@/domain/time';
 import {
-  cardDelayedFrom,
   changesOf,
-  widgetDelayedFrom,
   type Snapshot,
   type SnapshotRow,
-  type Look,
+  type RowText,
 } from '@/domain/widgets';
 import { commonMessages } from '@/locales/common';
 import { quoteMessages } from '@/locales/quote';
@@ -17,8 +15,8 @@ import { watchlistMessages } from '@/locales/watchlist';
 
 import { presentQuote, presentSession, quoteTime, type QuoteText } from './quote';
 
-/** A `picture` is a widget that cannot change by itself, as on Android. */
-export type Surface = 'widget' | 'picture' | 'card';
+/** Android's widgets are static: they change only when the app draws them. */
+export type Surface = 'widget' | 'staticWidget' | 'card';
 
 type Named = Parameters<typeof presentQuote>[0];
 
@@ -38,20 +36,19 @@ const ANOTHER_DAY = 0;
 
 function delayedFrom(quote: Quote | undefined, { surface, now }: RowInput): number {
   if (!quote) return Infinity;
-  const readAt = readTime(quote);
-  // A read with no time, or from the future, is delayed from the start.
-  if (readAt === null || isDelayed(quote, Math.min(readAt, now))) return now;
-  return surface === 'card' ? cardDelayedFrom(readAt, now) : widgetDelayedFrom(readAt);
+  // The card claims to be live, so it has the screens' limit.
+  const { state, until } = ageOf(surface === 'card' ? 'quote' : 'widget', readTime(quote), now);
+  return state === 'CURRENT' ? until : now;
 }
 
-function lookAt(at: number, text: QuoteText, delayed: boolean, input: RowInput): Look {
+function textAt(at: number, text: QuoteText, delayed: boolean, input: RowInput): RowText {
   const { surface, quotes, now, language } = input;
   const quote = quotes[text.code];
   const t = quoteMessages[language];
   const { name, price, changePct, direction, statusLabel } = text;
   const { sessionLabel } = presentSession(quote, at, language);
-  // A picture, and a card that nobody redraws, may still be up tomorrow.
-  const dated = surface === 'picture' || (surface === 'card' && delayed);
+  // A static widget, and a card that nobody redraws, may still be up tomorrow.
+  const dated = surface === 'staticWidget' || (surface === 'card' && delayed);
   const time = quote ? quoteTime(quote, dated ? ANOTHER_DAY : at, surface === 'card' ? 'HH:mm:ss' : 'HH:mm') : '';
   const label = delayed ? t.delayed : [statusLabel, sessionLabel].filter(Boolean).join(' · ');
   const spoken = [name, quote?.price != null && t.won(price), quote?.changePct != null && changePct, label, time];
@@ -76,13 +73,13 @@ export function presentRow(stock: Named, input: RowInput): SnapshotRow {
   const midnight = kstMidnight(now) + DAY;
   const later = [...new Set([limit, midnight])].filter((at) => at > now && at < Infinity).sort((a, b) => a - b);
   const text = presentQuote(stock, quote, now, language);
-  const looks = [now, ...later].map((at) => lookAt(at, text, at >= limit, input));
+  const looks = [now, ...later].map((at) => textAt(at, text, at >= limit, input));
   return {
     code: stock.code,
     url: `${APP_LINK}stand?code=${stock.code}`,
     quotedAt: Date.parse(quote?.asOf ?? quote?.fetchedAt ?? '') || 0,
     sample: quote && sample ? commonMessages[language].sampleData : '',
-    looks: looks.filter((look, index) => look.spoken !== looks[index - 1]?.spoken),
+    looks: looks.filter((shown, index) => shown.spoken !== looks[index - 1]?.spoken),
   };
 }
 

@@ -1,5 +1,3 @@
-// The card's service and its button can start the app with no screen, so their handlers are set as the bundle loads.
-import '@/integrations/liveCard';
-
+import './androidCard';
 import './androidWidgets';
 import './backgroundRefresh';

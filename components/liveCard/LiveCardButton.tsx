@@ -4,14 +4,10 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { colors, radius } from '@/constants/theme';
 import { useMessages } from '@/contexts/language';
-import { widgetMessages } from '@/locales/widgets';
-
-export interface LiveCardToggleProps {
-  onNotice: (text: string) => void;
-}
+import { liveCardMessages } from '@/locales/liveCard';
 
 export function LiveCardButton({ on, onPress }: { on: boolean; onPress: () => void }): ReactNode {
-  const t = useMessages(widgetMessages);
+  const t = useMessages(liveCardMessages);
   return (
     <IconButton
       icon="bolt"

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { useMessages } from '@/contexts/language';
-import { widgetMessages } from '@/locales/widgets';
+import { liveCardMessages } from '@/locales/liveCard';
+import { showNotice } from '@/services/app/notices';
 
-import { LiveCardButton, type LiveCardToggleProps } from './LiveCardButton';
+import { LiveCardButton } from './LiveCardButton';
 
-export function LiveCardToggle({ onNotice }: LiveCardToggleProps): ReactNode {
-  const t = useMessages(widgetMessages);
-  return <LiveCardButton on={false} onPress={() => onNotice(t.needsPhone)} />;
+export function LiveCardToggle(): ReactNode {
+  const t = useMessages(liveCardMessages);
+  return <LiveCardButton on={false} onPress={() => showNotice({ subject: 'live-card', text: t.needsPhone })} />;
 }

@@ -1,2 +1,3 @@
+export * from './choice';
 export * from './text';
 export * from './timing';

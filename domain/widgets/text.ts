@@ -4,11 +4,9 @@ import { codeSchema } from '@/domain/contract';
 
 // iOS keeps this text in UserDefaults, which rejects null. What does not apply is an empty string.
 
-export const WIDGET_ROWS = 4;
-
 /** How one stock reads from some time on. */
-const lookSchema = z.object({
-  /** Epoch milliseconds by the relay's clock. Zero for a row's first look. */
+const rowTextSchema = z.object({
+  /** Epoch milliseconds by the relay's clock. Zero for a row's first text. */
   from: z.number(),
   name: z.string(),
   price: z.string(),
@@ -22,7 +20,7 @@ const lookSchema = z.object({
   labelColor: z.string(),
   spoken: z.string(),
 });
-export type Look = z.infer<typeof lookSchema>;
+export type RowText = z.infer<typeof rowTextSchema>;
 
 const rowSchema = z.object({
   code: codeSchema,
@@ -32,13 +30,13 @@ const rowSchema = z.object({
   /** "Sample data", or empty. */
   sample: z.string(),
   /** In order. The text is read long after it is written, so it comes with its own future. */
-  looks: z.array(lookSchema),
+  looks: z.array(rowTextSchema),
 });
 export type SnapshotRow = z.infer<typeof rowSchema>;
 
 export const widgetReplySchema = z.object({
   rows: z.array(rowSchema),
-  /** The times at which some row takes its next look. */
+  /** The times at which some row takes its next text. */
   changes: z.array(z.number()),
 });
 

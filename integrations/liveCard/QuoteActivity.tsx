@@ -10,7 +10,7 @@ export function QuoteActivity(props: CardContent, environment: LiveActivityEnvir
   const ui = globalThis as unknown as WidgetRuntime;
   const { HStack, Spacer, Text, VStack } = ui;
   const { colors, sample } = props;
-  const look = environment.isStale ? props.stale : props.current;
+  const shown = environment.isStale ? props.stale : props.current;
 
   const text = (content: string, size: number, color: string, scale = 0.6): JSX.Element => (
     <Text
@@ -25,15 +25,15 @@ export function QuoteActivity(props: CardContent, environment: LiveActivityEnvir
       {content}
     </Text>
   );
-  const name = (size: number): JSX.Element => text(look.name, size, colors.text, 0.9);
+  const name = (size: number): JSX.Element => text(shown.name, size, colors.text, 0.9);
   const sampleMark = (size: number): JSX.Element | [] => (sample ? text(sample, size, colors.caution) : []);
   // Where there is little room, "Delayed" takes the place of the move.
   const move = (size: number): JSX.Element =>
-    look.delayed ? text(look.label, size, look.labelColor) : text(look.changePct, size, look.color);
+    shown.delayed ? text(shown.label, size, shown.labelColor) : text(shown.changePct, size, shown.color);
 
   const footer = (
     <HStack spacing={8}>
-      {text(`${look.label} ${look.time}`, 12, look.labelColor)}
+      {text(`${shown.label} ${shown.time}`, 12, shown.labelColor)}
       <Spacer minLength={0} />
       {sampleMark(12)}
     </HStack>
@@ -48,15 +48,15 @@ export function QuoteActivity(props: CardContent, environment: LiveActivityEnvir
           ui.padding({ all: 14 }),
           ui.activityBackgroundTint(colors.background),
           ui.accessibilityElement(),
-          ui.accessibilityLabel(sample ? `${look.spoken}, ${sample}` : look.spoken),
+          ui.accessibilityLabel(sample ? `${shown.spoken}, ${sample}` : shown.spoken),
         ]}
       >
         <HStack spacing={8} alignment="firstTextBaseline">
           {name(17)}
           <Spacer minLength={0} />
           <HStack spacing={8} alignment="firstTextBaseline" modifiers={[ui.layoutPriority(1)]}>
-            {text(look.price, 28, look.color)}
-            {text(look.changePct, 17, look.color)}
+            {text(shown.price, 28, shown.color)}
+            {text(shown.changePct, 17, shown.color)}
           </HStack>
         </HStack>
         {footer}
@@ -65,12 +65,12 @@ export function QuoteActivity(props: CardContent, environment: LiveActivityEnvir
     compactLeading: (
       <VStack spacing={0} modifiers={[ui.frame({ maxWidth: 64 })]}>
         {name(9)}
-        {text(look.price, 13, look.color)}
+        {text(shown.price, 13, shown.color)}
       </VStack>
     ),
     compactTrailing: (
       <VStack spacing={0} modifiers={[ui.frame({ maxWidth: 64 })]}>
-        {sample ? sampleMark(9) : text(look.time, 9, look.labelColor)}
+        {sample ? sampleMark(9) : text(shown.time, 9, shown.labelColor)}
         {move(13)}
       </VStack>
     ),
@@ -81,10 +81,10 @@ export function QuoteActivity(props: CardContent, environment: LiveActivityEnvir
       </VStack>
     ),
     expandedLeading: <HStack modifiers={inset}>{name(17)}</HStack>,
-    expandedTrailing: <HStack modifiers={inset}>{text(look.changePct, 17, look.color)}</HStack>,
+    expandedTrailing: <HStack modifiers={inset}>{text(shown.changePct, 17, shown.color)}</HStack>,
     expandedBottom: (
       <VStack alignment="leading" spacing={2} modifiers={inset}>
-        {text(look.price, 34, look.color)}
+        {text(shown.price, 34, shown.color)}
         {footer}
       </VStack>
     ),

@@ -21,7 +21,7 @@ async function end(): Promise<void> {
 }
 
 export const liveCard: LiveCard = {
-  isShowing: async () => activities.getInstances().length > 0,
+  isOn: async () => activities.getInstances().length > 0,
   async start(content) {
     // An activity's link is fixed when it starts, so another stock needs a new one.
     await end();
@@ -32,5 +32,4 @@ export const liveCard: LiveCard = {
     await lastSeen?.update(content, staleDate(content));
   },
   end,
-  onEnded() {},
 };

@@ -1,11 +1,19 @@
 import type { JSX } from 'react';
-import { FlexWidget, TextWidget, type ClickActionProps, type HexColor } from 'react-native-android-widget';
+import { FlexWidget, TextWidget, type ClickActionProps, type HexColor, type WidgetInfo } from 'react-native-android-widget';
 
 import { radius, space } from '@/constants/theme';
 import { ANDROID_WIDGETS } from '@/constants/widgets';
-import type { Snapshot, SnapshotRow } from '@/domain/widgets';
+import { stocksOn, type Snapshot, type SnapshotRow, type WidgetSize } from '@/domain/widgets';
+import { widgetMessages } from '@/locales/widgets';
+import { fitSize } from '@/presenters/textFit';
+
+import type { WidgetContent } from './types';
 
 // The library calls these as plain functions and draws the result to a bitmap: no hooks and no fragments.
+
+const PADDING = { paddingHorizontal: space.gap, paddingVertical: 6 };
+const ROW_HEIGHT = { least: 33, most: 52 };
+const FOOT_HEIGHT = 15;
 
 function text(content: string, fontSize: number, color: string): JSX.Element {
   return (
@@ -24,36 +32,36 @@ function opens(uri: string, ...spoken: string[]): ClickActionProps {
   return { clickAction: 'OPEN_URI', clickActionData: { uri }, accessibilityLabel: spoken.filter(Boolean).join(', ') };
 }
 
-function single({ url, sample, looks }: SnapshotRow, { colors }: Snapshot): JSX.Element {
-  const look = looks[0]!;
+function single({ url, sample, looks }: SnapshotRow, { colors }: Snapshot, width: number): JSX.Element {
+  const shown = looks[0]!;
   return (
     <FlexWidget
-      {...opens(url, look.spoken, sample)}
+      {...opens(url, shown.spoken, sample)}
       style={{ flex: 1, width: 'match_parent', justifyContent: 'center' }}
     >
-      {text(look.name, 14, colors.text)}
-      {text(look.price, look.price.length > 7 ? 19 : 23, look.color)}
-      {text(look.changePct, 15, look.color)}
-      {text(look.label, 10, look.labelColor)}
-      {text(look.time, 10, look.labelColor)}
+      {text(shown.name, 14, colors.text)}
+      {text(shown.price, fitSize(shown.price, width, 30), shown.color)}
+      {text(shown.changePct, 15, shown.color)}
+      {text(shown.label, 10, shown.labelColor)}
+      {text(shown.time, 10, shown.labelColor)}
     </FlexWidget>
   );
 }
 
-function line({ code, url, sample, looks }: SnapshotRow, { colors }: Snapshot): JSX.Element {
-  const look = looks[0]!;
+function line({ code, url, sample, looks }: SnapshotRow, { colors }: Snapshot, height: number): JSX.Element {
+  const shown = looks[0]!;
   return (
     <FlexWidget
       key={code}
-      {...opens(url, look.spoken, sample)}
-      style={{ flex: 1, width: 'match_parent', flexDirection: 'row', alignItems: 'center' }}
+      {...opens(url, shown.spoken, sample)}
+      style={{ height, width: 'match_parent', flexDirection: 'row', alignItems: 'center' }}
     >
       <FlexWidget style={{ flex: 1, width: 0 }}>
-        {text(look.name, 13, colors.text)}
-        {text(`${look.label} ${look.time}`, 10, look.labelColor)}
+        {text(shown.name, 13, colors.text)}
+        {text(`${shown.label} ${shown.time}`, 10, shown.labelColor)}
       </FlexWidget>
-      {text(look.price, 16, look.color)}
-      <FlexWidget style={{ width: 62, alignItems: 'flex-end' }}>{text(look.changePct, 13, look.color)}</FlexWidget>
+      {text(shown.price, 16, shown.color)}
+      <FlexWidget style={{ width: 62, alignItems: 'flex-end' }}>{text(shown.changePct, 13, shown.color)}</FlexWidget>
     </FlexWidget>
   );
 }
@@ -66,24 +74,38 @@ function invitation({ empty, colors }: Snapshot): JSX.Element {
   );
 }
 
-/** The Android widget of this name. */
-export function pictureOf(widgetName: string, snapshot: Snapshot): JSX.Element {
-  const small = widgetName === ANDROID_WIDGETS.small;
-  const rows = small ? snapshot.rows.slice(0, 1) : snapshot.rows;
+export function sizeOf({ widgetName }: WidgetInfo): WidgetSize {
+  return ANDROID_WIDGETS[widgetName as keyof typeof ANDROID_WIDGETS];
+}
+
+/** One placed widget. Launchers' cells differ, so a list draws the rows that fit and counts the rest. */
+export function androidLayout(widget: WidgetInfo, content: WidgetContent): JSX.Element {
+  const { colors, choices, language } = content;
+  const size = sizeOf(widget);
+  const stocks = stocksOn(size, content.rows, choices[widget.widgetId]);
+  const room = widget.height - 2 * PADDING.paddingVertical - FOOT_HEIGHT;
+  const rows = stocks.slice(0, Math.max(1, Math.floor(room / ROW_HEIGHT.least)));
+  const height = Math.min(Math.floor(room / rows.length), ROW_HEIGHT.most);
+  const width = widget.width - 2 * PADDING.paddingHorizontal;
+  const draw = (row: SnapshotRow): JSX.Element => (size === 'small' ? single(row, content, width) : line(row, content, height));
   const sample = rows.find((row) => row.sample)?.sample;
+  const notShown = stocks.length - rows.length;
   return (
     <FlexWidget
       style={{
+        ...PADDING,
         width: 'match_parent',
         height: 'match_parent',
-        paddingHorizontal: space.gap,
-        paddingVertical: space.small,
+        justifyContent: size === 'large' ? 'flex-start' : 'center',
         borderRadius: radius.card,
-        backgroundColor: snapshot.colors.background as HexColor,
+        backgroundColor: colors.background as HexColor,
       }}
     >
-      {rows.length === 0 ? invitation(snapshot) : rows.map((row) => (small ? single : line)(row, snapshot))}
-      {sample && text(sample, 10, snapshot.colors.caution)}
+      {rows.length === 0 ? invitation(content) : rows.map(draw)}
+      <FlexWidget style={{ flexDirection: 'row', flexGap: space.small }}>
+        {sample && text(sample, 10, colors.caution)}
+        {notShown > 0 && text(widgetMessages[language].notShown(notShown), 10, colors.text)}
+      </FlexWidget>
     </FlexWidget>
   );
 }

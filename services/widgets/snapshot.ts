@@ -11,12 +11,15 @@ import { restoreReplies } from '@/services/relay/savedReplies';
 import { storageProblems } from '@/services/storage/problems';
 import { watchlist } from '@/services/watchlist/watchlist';
 
+import { widgetChoices } from './choices';
+
 /**
  * Reads what widgets and card are made of, which a task with no screen has to do for itself.
  * False while the watchlist cannot be read: it then looks empty, and nothing may be drawn from that.
  */
 export async function loadSnapshotSource(): Promise<boolean> {
-  await Promise.all([restoreReplies(quotesResource), watchlist.load(), languagePreference.load(), clockOffset.load()]);
+  const stored = [watchlist, widgetChoices, languagePreference, clockOffset];
+  await Promise.all([restoreReplies(quotesResource), ...stored.map((value) => value.load())]);
   return !storageProblems.get().some(({ subject, kind }) => subject === 'watchlist' && kind === 'READ_FAILED');
 }
 

@@ -26,7 +26,7 @@ function present(surface: Surface, quote, now: number) {
 const stampsOf = (surface: Surface, quote, now: number) =>
   present(surface, quote, now).rows[0].looks.map(({ from, label, time }) => [from, `${label} ${time}`]);
 
-const lookAt = ({ rows }, time: number) => rows[0].looks.findLast(({ from }) => from <= time);
+const textAt = ({ rows }, time: number) => rows[0].looks.findLast(({ from }) => from <= time);
 const seconds = (most: number) => fc.nat(most / SECOND).map((count) => count * SECOND);
 const instants = seconds(14 * DAY).map((offset) => at('00:00', '2026-09-20') + offset);
 
@@ -52,12 +52,12 @@ describe('a widget’s text', () => {
 
   it('shows a halt beside the session, and a dash for a missing field', () => {
     const quote = quoteAt(at('16:00'), { status: 'HALTED', changePct: null });
-    expect(lookAt(present('widget', quote, at('16:00')), 0)).toMatchObject({ label: 'Halted · After', changePct: '—' });
+    expect(textAt(present('widget', quote, at('16:00')), 0)).toMatchObject({ label: 'Halted · After', changePct: '—' });
   });
 
   it('is Delayed from the start for a read with no time, or one from the future', () => {
     for (const quote of [quoteAt(at('10:15'), { asOf: null, fetchedAt: null }), quoteAt(at('11:15'))]) {
-      expect(lookAt(present('widget', quote, at('10:15')), 0)).toMatchObject({ delayed: true, color: colors.flat });
+      expect(textAt(present('widget', quote, at('10:15')), 0)).toMatchObject({ delayed: true, color: colors.flat });
     }
   });
 
@@ -66,20 +66,20 @@ describe('a widget’s text', () => {
     fc.assert(
       fc.property(instants, seconds(HOUR), later, (readAt, age, wait) => {
         const [quote, seenAt] = [quoteAt(readAt), readAt + age + wait];
-        const glance = present('widget', quote, readAt + age);
-        const look = lookAt(glance, seenAt);
-        expect(look.time.includes('/')).toBe(kstDate(Date.parse(quote.asOf!)) !== kstDate(seenAt));
+        const snapshot = present('widget', quote, readAt + age);
+        const shown = textAt(snapshot, seenAt);
+        expect(shown.time.includes('/')).toBe(kstDate(Date.parse(quote.asOf!)) !== kstDate(seenAt));
         const trading = quote.session !== 'CLOSED';
-        expect(look.delayed).toBe(seenAt >= phaseAt(readAt).end || (trading && seenAt >= readAt + 35 * MINUTE));
-        expect(look.color).toBe(look.delayed ? colors.flat : colors.up);
-        expect([0, ...glance.changes]).toContain(look.from);
-        expect(JSON.stringify(glance)).not.toContain('null');
+        expect(shown.delayed).toBe(seenAt >= phaseAt(readAt).end || (trading && seenAt >= readAt + 35 * MINUTE));
+        expect(shown.color).toBe(shown.delayed ? colors.flat : colors.up);
+        expect([0, ...snapshot.changes]).toContain(shown.from);
+        expect(JSON.stringify(snapshot)).not.toContain('null');
       }),
     );
   });
 
   it('always has its date where it is drawn as a picture', () => {
-    expect(stampsOf('picture', quoteAt(at('10:15')), at('10:15'))[0]).toEqual([0, 'Regular 9/30 10:15']);
+    expect(stampsOf('staticWidget', quoteAt(at('10:15')), at('10:15'))[0]).toEqual([0, 'Regular 9/30 10:15']);
   });
 });
 
@@ -87,16 +87,16 @@ describe('the live card', () => {
   it('never counts as live a quote that the screens call Delayed', () => {
     fc.assert(
       fc.property(instants, seconds(MINUTE), seconds(3 * MINUTE), (readAt, age, wait) => {
-        const look = lookAt(present('card', quoteAt(readAt), readAt + age), readAt + age + wait);
-        if (isDelayed(quoteAt(readAt), readAt + age + wait)) expect(look.delayed).toBe(true);
-        if (age + wait <= 5 * SECOND) expect(look.delayed).toBe(false);
+        const shown = textAt(present('card', quoteAt(readAt), readAt + age), readAt + age + wait);
+        if (isDelayed(quoteAt(readAt), readAt + age + wait)) expect(shown.delayed).toBe(true);
+        if (age + wait <= 5 * SECOND) expect(shown.delayed).toBe(false);
       }),
     );
   });
 
   it('drops its session within seconds of the close if nothing redraws it', () => {
-    const glance = present('card', quoteAt(at('15:29:55')), at('15:29:55'));
-    expect(lookAt(glance, at('15:30:10')).label).toBe('Delayed');
+    const snapshot = present('card', quoteAt(at('15:29:55')), at('15:29:55'));
+    expect(textAt(snapshot, at('15:30:10')).label).toBe('Delayed');
   });
 
   it('updates after 10–15 s, after 60 s while Closed, and at a boundary', () => {

@@ -1,12 +1,13 @@
 import * as z from 'zod/mini';
 
-import { LANGUAGES, type Language, type Quote } from '@/domain/contract';
+import type { Language, Quote } from '@/domain/contract';
 import { changesOf, WIDGET_ROWS, widgetReplySchema, type SnapshotRow } from '@/domain/widgets';
 import { presentRow } from '@/presenters/snapshot';
 
 import type { RelayPlugin } from '../context';
 import { codesParameter } from './codes';
 import { errorResponses } from './errors';
+import { languageParameter } from './language';
 import { sendJoined } from './sendJoined';
 
 const OPEN = Buffer.from('{"rows":[');
@@ -17,8 +18,8 @@ export const widgetRoute: RelayPlugin = async (app, { context: { clock, listing,
   const schema = {
     summary: 'Finished text for the iOS widget; a stock with no quote is left out, so the widget keeps its last one',
     querystring: z.object({
-      codes: codesParameter(WIDGET_ROWS),
-      lang: z._default(z.enum(LANGUAGES, { error: `give ${LANGUAGES.join(' or ')}` }), 'ko'),
+      codes: codesParameter(WIDGET_ROWS.large),
+      lang: languageParameter,
     }),
     response: { 200: widgetReplySchema, ...errorResponses },
   };
