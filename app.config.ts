@@ -5,9 +5,8 @@ import type { ExpoConfig } from 'expo/config';
 
 import { colors, FIGURE_FONT } from './constants/theme';
 import { version } from './package.json';
+import { withStoreSettings } from './plugins/store';
 import { withWidgets } from './plugins/widgets';
-
-const APP_ID = process.env.APP_ID ?? 'com.example.stockquotewidget';
 
 const config: ExpoConfig = {
   name: 'Stock Quote Widget',
@@ -19,9 +18,8 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: colors.page,
   icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: { supportsTablet: true, config: { usesNonExemptEncryption: false } },
   android: {
-    package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/images/mark.png', backgroundColor: colors.page },
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -37,7 +35,9 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['ko', 'en'] }],
     ['expo-notifications', { icon: './assets/images/notification.png', color: colors.accent }],
     'expo-background-task',
+    // Built with the iOS 27 SDK, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ],
 };
 
-export default withWidgets(config);
+export default withWidgets(withStoreSettings(config));

@@ -16,7 +16,8 @@ export const liveCardMessages = defineMessages(
     },
     about: {
       ios: '관심종목 화면의 번개 버튼으로 켭니다. 앱이 열려 있는 동안 10~15초마다 갱신되고, 앱을 벗어나면 지연으로 표시됩니다.',
-      android: '관심종목 화면의 번개 버튼으로 켭니다. 알림에서 10~15초마다 갱신되며, 절전으로 갱신이 멈춘 동안에는 가격을 숨깁니다.',
+      android:
+        '관심종목 화면의 번개 버튼으로 켭니다. 알림에서 10~15초마다 갱신되며, 절전으로 갱신이 멈춘 동안에는 가격을 숨깁니다.',
     },
     stock: '표시할 종목',
     turnOff: '끄기',
@@ -36,7 +37,8 @@ export const liveCardMessages = defineMessages(
     },
     about: {
       ios: 'Turn it on with the bolt on the Watchlist. It updates every 10–15 s while the app is open, and says Delayed once you leave.',
-      android: 'Turn it on with the bolt on the Watchlist. It is a notification that updates every 10–15 s, and hides its price while power saving stops that.',
+      android:
+        'Turn it on with the bolt on the Watchlist. It is a notification that updates every 10–15 s, and hides its price while power saving stops that.',
     },
     stock: 'Stock to show',
     turnOff: 'Turn off',

@@ -4,6 +4,7 @@ import { defineMessages } from './define';
 export const privacyMessages = defineMessages(
   {
     title: '개인정보 처리방침',
+    notOpened: (url: string) => `브라우저를 열지 못했습니다. ${url} 에서 볼 수 있습니다.`,
     paragraphs: [
       'Stock Quote Widget에는 계정이 없습니다. 이름, 연락처, 위치, 광고 식별자를 수집하지 않으며 이용자를 추적하지 않습니다.',
       '관심종목과 설정은 이용자의 기기에 저장됩니다. 앱이나 브라우저의 사이트 데이터를 삭제하면 함께 지워지며, 기기의 백업에는 남을 수 있습니다.',
@@ -15,6 +16,7 @@ export const privacyMessages = defineMessages(
   },
   {
     title: 'Privacy policy',
+    notOpened: (url) => `No browser could open it. The policy is at ${url}`,
     paragraphs: [
       'Stock Quote Widget has no accounts. It collects no name, contacts, location or advertising identifier, and does not track you.',
       'Your watchlist and settings are stored on your device. Deleting the app, or the site’s data in a browser, erases them. Your device’s own backups may keep a copy.',

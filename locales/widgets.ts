@@ -20,15 +20,22 @@ export const widgetMessages = defineMessages(
       SmallQuotes: { name: '한 종목', description: '한 종목의 현재가를 크게 봅니다.' },
       MediumQuotes: { name: '관심종목 4', description: '최대 4종목의 시세를 한눈에 봅니다.' },
       LargeQuotes: { name: '관심종목 10', description: '최대 10종목의 시세를 한눈에 봅니다.' },
-      QuoteWidget: { name: '관심종목', description: '한 종목 또는 4종목의 시세를 봅니다. 종목은 앱 설정에서 고릅니다.' },
-      LargeQuoteWidget: { name: '관심종목 10', description: '최대 10종목의 시세를 봅니다. 종목은 앱 설정에서 고릅니다.' },
+      QuoteWidget: {
+        name: '관심종목',
+        description: '한 종목 또는 4종목의 시세를 봅니다. 종목은 앱 설정에서 고릅니다.',
+      },
+      LargeQuoteWidget: {
+        name: '관심종목 10',
+        description: '최대 10종목의 시세를 봅니다. 종목은 앱 설정에서 고릅니다.',
+      },
     },
   },
   {
     title: 'Widgets',
     about: {
       ios: 'Press and hold the home or lock screen to add one. Choose the stocks here: widgets of the same size show the same ones.',
-      android: 'Press and hold the home screen to add one. To give a widget its own stocks, press and hold it and open its settings.',
+      android:
+        'Press and hold the home screen to add one. To give a widget its own stocks, press and hold it and open its settings.',
       default: 'Widgets need the phone app.',
     },
     sizes: { small: 'Small', medium: 'Medium', large: 'Large', lockScreen: 'Lock screen' },

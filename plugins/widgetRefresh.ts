@@ -4,7 +4,8 @@ import { dirname, join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { withFinalizedMod } from 'expo/config-plugins';
 
-import { IOS_WIDGET } from '../constants/widgets';
+import { EXTENSION } from './extensionResources';
+import { IOS_WIDGETS } from '../constants/widgets';
 
 const STOCK_PROVIDER = 'provider: WidgetsTimelineProvider(name: name)';
 
@@ -41,7 +42,7 @@ function readExpecting(file: string, texts: string[]): string {
   );
 }
 
-/** Appends our provider to the widget's generated file, so the Xcode project needs no new entry. */
+/** Appends our provider to the widget's generated file, where it is private, so the Xcode project needs no new entry. */
 export function installProvider(widgetFile: string, libraryDir: string): void {
   for (const [file, texts] of Object.entries(RELIED_ON)) readExpecting(join(libraryDir, file), texts);
   const widget = readExpecting(widgetFile, [STOCK_PROVIDER, 'import WidgetKit', 'import ExpoWidgets']);
@@ -52,13 +53,15 @@ export function installProvider(widgetFile: string, libraryDir: string): void {
   );
 }
 
-/** Makes the iOS widget fetch for itself. It runs last, after expo-widgets has written its files anew. */
+/** Makes each iOS widget fetch for itself. It runs last, after expo-widgets has written its files anew. */
 export function withWidgetRefresh(config: ExpoConfig): ExpoConfig {
   return withFinalizedMod(config, [
     'ios',
     (mod) => {
-      const widgetFile = join(mod.modRequest.platformProjectRoot, 'ExpoWidgetsTarget', `${IOS_WIDGET}.swift`);
-      installProvider(widgetFile, dirname(require.resolve('expo-widgets/package.json')));
+      for (const name of Object.keys(IOS_WIDGETS)) {
+        const widgetFile = join(mod.modRequest.platformProjectRoot, EXTENSION, `${name}.swift`);
+        installProvider(widgetFile, dirname(require.resolve('expo-widgets/package.json')));
+      }
       return mod;
     },
   ]);

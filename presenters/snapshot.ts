@@ -3,16 +3,12 @@ import { APP_LINK } from '@/constants/widgets';
 import { ageOf, readTime } from '@/domain/age';
 import type { Language, Quote } from '@/domain/contract';
 import { DAY, kstMidnight } from '@/domain/time';
-import {
-  changesOf,
-  type Snapshot,
-  type SnapshotRow,
-  type RowText,
-} from '@/domain/widgets';
+import { changesOf, type Snapshot, type SnapshotRow, type RowText } from '@/domain/widgets';
 import { commonMessages } from '@/locales/common';
 import { quoteMessages } from '@/locales/quote';
 import { watchlistMessages } from '@/locales/watchlist';
 
+import { MISSING } from './format';
 import { presentQuote, presentSession, quoteTime, type QuoteText } from './quote';
 
 /** Android's widgets are static: they change only when the app draws them. */
@@ -50,8 +46,8 @@ function textAt(at: number, text: QuoteText, delayed: boolean, input: RowInput):
   // A static widget, and a card that nobody redraws, may still be up tomorrow.
   const dated = surface === 'staticWidget' || (surface === 'card' && delayed);
   const time = quote ? quoteTime(quote, dated ? ANOTHER_DAY : at, surface === 'card' ? 'HH:mm:ss' : 'HH:mm') : '';
-  const label = delayed ? t.delayed : [statusLabel, sessionLabel].filter(Boolean).join(' · ');
-  const spoken = [name, quote?.price != null && t.won(price), quote?.changePct != null && changePct, label, time];
+  const label = delayed ? commonMessages[language].delayed : [statusLabel, sessionLabel].filter(Boolean).join(' · ');
+  const spoken = [name, price !== MISSING && t.won(price), changePct !== MISSING && changePct, label, time];
   return {
     from: at === now ? 0 : at,
     name,

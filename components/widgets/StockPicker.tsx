@@ -28,7 +28,12 @@ export function StockPicker(choice: StockChoice): ReactNode {
 
   return (
     <View>
-      <Touchable aria-label={`${label}, ${summary}`} aria-expanded={open} style={styles.row} onPress={() => setOpen(!open)}>
+      <Touchable
+        aria-label={`${label}, ${summary}`}
+        aria-expanded={open}
+        style={styles.row}
+        onPress={() => setOpen(!open)}
+      >
         <AppText>{label}</AppText>
         <AppText variant="heading" tone="accent" numberOfLines={1} ellipsizeMode="middle" style={styles.summary}>
           {summary}

@@ -9,7 +9,11 @@ export type WidgetChoices = Record<string, string[] | undefined>;
  * What a widget shows, in the list's order: its chosen stocks, or with no choice the first that fit.
  * The top of the list stands in for a chosen stock that has been deleted.
  */
-export function stocksOn<Stock extends { code: string }>(size: WidgetSize, list: Stock[], chosen: string[] = []): Stock[] {
+export function stocksOn<Stock extends { code: string }>(
+  size: WidgetSize,
+  list: Stock[],
+  chosen: string[] = [],
+): Stock[] {
   const isChosen = ({ code }: Stock): boolean => chosen.includes(code);
   const room = Math.min(chosen.length || Infinity, WIDGET_ROWS[size]);
   const shown = [...list.filter(isChosen), ...list.filter((stock) => !isChosen(stock))].slice(0, room);

@@ -53,7 +53,10 @@ export function onCardEvent({ tapped, turnedOff, timedOut }: CardListeners): voi
 
 /** The library reads titles and bodies as HTML. */
 function asText(...parts: string[]): string {
-  return parts.filter(Boolean).join(' · ').replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
+  return parts
+    .filter(Boolean)
+    .join(' · ')
+    .replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
 function ongoing(channelId: string, { labels }: CardContent): NotificationAndroid {

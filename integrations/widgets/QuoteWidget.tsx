@@ -15,7 +15,9 @@ export function QuoteWidget(props: Partial<IosWidgetProps>, environment: WidgetE
   const onLockScreen = family === 'accessoryRectangular';
   const isList = family === 'systemMedium' || family === 'systemLarge';
   // What version 1.0 saved has no codes.
-  const rows = (props.rows ?? []).filter((row, index) => props.codes?.[family]?.includes(row.code) ?? (isList || index === 0));
+  const rows = (props.rows ?? []).filter(
+    (row, index) => props.codes?.[family]?.includes(row.code) ?? (isList || index === 0),
+  );
   const first = rows[0];
   const sample = rows.find((row) => row.sample)?.sample;
 
@@ -37,7 +39,8 @@ export function QuoteWidget(props: Partial<IosWidgetProps>, environment: WidgetE
       {content}
     </Text>
   );
-  const stamp = (shown: RowText, size: number): JSX.Element => text(`${shown.label} ${shown.time}`, size, shown.labelColor);
+  const stamp = (shown: RowText, size: number): JSX.Element =>
+    text(`${shown.label} ${shown.time}`, size, shown.labelColor);
   const spoken = (shown: RowText): string => (sample ? `${shown.spoken}, ${sample}` : shown.spoken);
 
   const single = (shown: RowText): JSX.Element => (

@@ -1,5 +1,11 @@
 import type { JSX } from 'react';
-import { FlexWidget, TextWidget, type ClickActionProps, type HexColor, type WidgetInfo } from 'react-native-android-widget';
+import {
+  FlexWidget,
+  TextWidget,
+  type ClickActionProps,
+  type HexColor,
+  type WidgetInfo,
+} from 'react-native-android-widget';
 
 import { radius, space } from '@/constants/theme';
 import { ANDROID_WIDGETS } from '@/constants/widgets';
@@ -87,7 +93,8 @@ export function androidLayout(widget: WidgetInfo, content: WidgetContent): JSX.E
   const rows = stocks.slice(0, Math.max(1, Math.floor(room / ROW_HEIGHT.least)));
   const height = Math.min(Math.floor(room / rows.length), ROW_HEIGHT.most);
   const width = widget.width - 2 * PADDING.paddingHorizontal;
-  const draw = (row: SnapshotRow): JSX.Element => (size === 'small' ? single(row, content, width) : line(row, content, height));
+  const draw = (row: SnapshotRow): JSX.Element =>
+    size === 'small' ? single(row, content, width) : line(row, content, height);
   const sample = rows.find((row) => row.sample)?.sample;
   const notShown = stocks.length - rows.length;
   return (

@@ -21,10 +21,15 @@ function laterOf(row: SnapshotRow, held: SnapshotRow[]): SnapshotRow {
   return other && other.quotedAt > row.quotedAt ? other : row;
 }
 
-async function showOn({ widget, sizes }: (typeof kinds)[number], { choices, language, ...content }: WidgetContent): Promise<void> {
+async function showOn(
+  { widget, sizes }: (typeof kinds)[number],
+  { choices, language, ...content }: WidgetContent,
+): Promise<void> {
   const held = (await widget.getTimeline())[0]?.props;
   const sameLanguage = held?.empty?.text === content.empty.text;
-  const codes = Object.fromEntries(sizes.map(([family, size]) => [family, codesOf(stocksOn(size, content.rows, choices[size]))]));
+  const codes = Object.fromEntries(
+    sizes.map(([family, size]) => [family, codesOf(stocksOn(size, content.rows, choices[size]))]),
+  );
   const rows = content.rows
     .filter(({ code }) => Object.values(codes).flat().includes(code))
     .map((row) => laterOf(row, (sameLanguage && held.rows) || []));

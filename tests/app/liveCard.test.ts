@@ -70,7 +70,7 @@ test('with no screen polling, it fetches for itself until it is turned off', asy
   expect(requestsTo('/quote')).toHaveLength(requests);
 });
 
-test('every region has a stale look, which iOS shows 30 s after the last quote', async () => {
+test('every region has a stale text, which iOS shows 30 s after the last quote', async () => {
   await launchWithCard();
   const regions = (at: number) => Object.entries(card(at)).map(([name, view]) => [name, textsOf(view).join(' | ')]);
   expect(Object.fromEntries(regions(Date.now() + 28_000))).toEqual({

@@ -25,7 +25,7 @@ describe.each(PHONES)('the app on %s', (_, Phone) => {
       flows: '3,418',
       news: '환율 사흘째 하락',
       'compare?cluster=cluster-a': '다솜뉴스',
-      'search?q=네이버': '035420',
+      'search?q=naver': '035420',
       settings: 'Restore purchase',
       stand: '281,500',
     };

@@ -1,9 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
+import { STARTER_LISTING } from '@/domain/listing';
 import { MINUTE } from '@/domain/time';
 import { presentSnapshot } from '@/presenters/snapshot';
 
 import { kst, startOnSample } from './support';
+
+const CODES = STARTER_LISTING.map(({ code }) => code);
 
 describe('/widget', () => {
   it('gives the very text that the app writes for the same quotes', async () => {
@@ -41,11 +44,17 @@ describe('/widget', () => {
     expect((await relay.get('/widget?codes=000660')).status).toBe(503);
   });
 
+  it('has rows for the large widget’s ten stocks', async () => {
+    const { relay } = await startOnSample('2026-10-14 10:15');
+    const { body } = await relay.get(`/widget?codes=${CODES.slice(0, 10)}`);
+    expect(body.rows.map(({ code }) => code)).toEqual(CODES.slice(0, 10));
+  });
+
   it('names what is wrong with a request', async () => {
     const { relay } = await startOnSample('2026-10-14 10:15');
     const problems = {
       '': 'codes: ',
-      'codes=005930,000660,035420,005380,000270': 'at most 4 codes',
+      [`codes=${CODES.slice(0, 11)}`]: 'at most 10 codes',
       'codes=005930&lang=fr': 'lang: give ko or en',
     };
     for (const [query, cause] of Object.entries(problems)) {

@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { colors } from '@/constants/theme';
-import { isDelayed } from '@/domain/age';
+import { quoteAge } from '@/domain/age';
 import { quoteSchema } from '@/domain/contract';
 import { phaseAt } from '@/domain/market';
 import { DAY, HOUR, kstDate, kstInstant, kstIso, MINUTE, SECOND } from '@/domain/time';
-import { nextCardUpdate } from '@/domain/widgets';
+import { nextCardUpdate, stocksOn, stocksOnAny, WIDGET_ROWS } from '@/domain/widgets';
 import { presentSnapshot, type Surface } from '@/presenters/snapshot';
 
 const STOCK = { code: '005930', name: '삼성전자' };
@@ -55,6 +55,15 @@ describe('a widget’s text', () => {
     expect(textAt(present('widget', quote, at('16:00')), 0)).toMatchObject({ label: 'Halted · After', changePct: '—' });
   });
 
+  it('shows a pause beside the session, with the price still live', () => {
+    const shown = textAt(present('widget', quoteAt(at('10:15'), { status: 'PAUSED' }), at('10:15')), 0);
+    expect(shown).toMatchObject({
+      label: expect.stringMatching(/paused · Regular$/i),
+      price: '71,200',
+      color: colors.up,
+    });
+  });
+
   it('is Delayed from the start for a read with no time, or one from the future', () => {
     for (const quote of [quoteAt(at('10:15'), { asOf: null, fetchedAt: null }), quoteAt(at('11:15'))]) {
       expect(textAt(present('widget', quote, at('10:15')), 0)).toMatchObject({ delayed: true, color: colors.flat });
@@ -78,30 +87,61 @@ describe('a widget’s text', () => {
     );
   });
 
-  it('always has its date where it is drawn as a picture', () => {
+  it('always has its date where only the app can redraw it', () => {
     expect(stampsOf('staticWidget', quoteAt(at('10:15')), at('10:15'))[0]).toEqual([0, 'Regular 9/30 10:15']);
   });
 });
 
+describe('a widget’s stocks', () => {
+  const listOf = (codes: Iterable<string>) => [...codes].map((code) => ({ code }));
+
+  it.each([
+    ['medium', '', 'ABCD'],
+    ['small', 'E', 'E'],
+    ['medium', 'FB', 'BF'],
+    ['small', 'x', 'A'],
+    ['medium', 'AxF', 'ABF'],
+  ] as const)('on a %s one with “%s” chosen from ABCDEF are %s', (size, chosen, shown) => {
+    expect(stocksOn(size, listOf('ABCDEF'), [...chosen])).toEqual(listOf(shown));
+  });
+
+  it('fit it, hold all that is chosen and saved, and are among those that the app prepares', () => {
+    const codes = [...'abcdefghijklmnopqrstuvwxyz0123'];
+    const sizes = fc.constantFrom(...Object.entries(WIDGET_ROWS));
+    fc.assert(
+      fc.property(sizes, fc.shuffledSubarray(codes), fc.shuffledSubarray(codes), ([size, room], saved, wanted) => {
+        const [list, chosen] = [listOf(saved), wanted.slice(0, room)];
+        const shown = stocksOn(size, list, chosen);
+        expect(shown).toHaveLength(Math.min(list.length, chosen.length || room));
+        expect(shown).toEqual(expect.arrayContaining(list.filter(({ code }) => chosen.includes(code))));
+        expect(stocksOn(size, stocksOnAny(list, { 7: chosen }), chosen)).toEqual(shown);
+      }),
+    );
+  });
+});
+
 describe('the live card', () => {
-  it('never counts as live a quote that the screens call Delayed', () => {
+  it('is Delayed exactly when the screens are, though nothing redraws it', () => {
     fc.assert(
       fc.property(instants, seconds(MINUTE), seconds(3 * MINUTE), (readAt, age, wait) => {
         const shown = textAt(present('card', quoteAt(readAt), readAt + age), readAt + age + wait);
-        if (isDelayed(quoteAt(readAt), readAt + age + wait)) expect(shown.delayed).toBe(true);
-        if (age + wait <= 5 * SECOND) expect(shown.delayed).toBe(false);
+        expect(shown.delayed).toBe(quoteAge(quoteAt(readAt), readAt + age + wait).state !== 'CURRENT');
       }),
     );
   });
 
-  it('drops its session within seconds of the close if nothing redraws it', () => {
+  it('drops its session 30 s after its last read before the close', () => {
     const snapshot = present('card', quoteAt(at('15:29:55')), at('15:29:55'));
-    expect(textAt(snapshot, at('15:30:10')).label).toBe('Delayed');
+    expect(textAt(snapshot, at('15:30:26')).label).toBe('Delayed');
   });
 
-  it('updates after 10–15 s, after 60 s while Closed, and at a boundary', () => {
-    expect([0, 1].map((jitter) => nextCardUpdate(at('10:15'), jitter))).toEqual([at('10:15:10'), at('10:15:15')]);
-    expect(nextCardUpdate(at('21:00'), 0.5)).toBe(at('21:01'));
-    expect(nextCardUpdate(at('08:59:55'), 0.5)).toBe(at('09:00:01'));
+  it('updates after 10–15 s, after 60 s while Closed, and at its turn after a boundary', () => {
+    expect([0, 1].map((jitter) => nextCardUpdate(at('10:15'), at('10:15'), 0, jitter))).toEqual([
+      at('10:15:10'),
+      at('10:15:15'),
+    ]);
+    expect(nextCardUpdate(at('21:00:20'), at('21:00'), 0, 0.5)).toBe(at('21:01'));
+    const atTheBell = [0, 1].map((turn) => nextCardUpdate(at('08:59:58'), at('08:59:58'), turn, 0.5));
+    expect(atTheBell).toEqual([at('09:00:01'), at('09:00:08')]);
   });
 });

@@ -1,5 +1,4 @@
-import * as z from 'zod/mini';
-
 import { LANGUAGES } from '@/domain/contract';
+import * as z from 'zod/mini';
 
 export const languageParameter = z._default(z.enum(LANGUAGES, { error: `give ${LANGUAGES.join(' or ')}` }), 'ko');

@@ -1,7 +1,6 @@
-import * as z from 'zod/mini';
-
 import type { Language } from '@/domain/contract';
 import { privacyMessages } from '@/locales/privacy';
+import * as z from 'zod/mini';
 
 import type { RelayPlugin } from '../context';
 import { languageParameter } from './language';
@@ -22,5 +21,7 @@ ${paragraphs.map((text) => `<p>${text}</p>`).join('\n')}
 
 export const privacyRoute: RelayPlugin = async (app) => {
   const schema = { summary: 'The privacy policy, as a page', querystring: z.object({ lang: languageParameter }) };
-  app.get('/privacy', { schema }, ({ query }, reply) => reply.type('text/html; charset=utf-8').send(pageIn(query.lang)));
+  app.get('/privacy', { schema }, ({ query }, reply) =>
+    reply.type('text/html; charset=utf-8').send(pageIn(query.lang)),
+  );
 };

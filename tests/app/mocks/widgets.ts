@@ -6,15 +6,16 @@ jest.mock('expo-widgets/build/ExpoWidgets', () => {
     value != null && (typeof value !== 'object' || Object.values(value).every(storable));
 
   class Widget {
+    saved: typeof mockPhone.widget;
     constructor(name: string, layout: string) {
-      Object.assign(mockPhone.widget, { name, layout });
+      this.saved = Object.assign(name === 'QuoteWidget' ? mockPhone.widget : mockPhone.largeWidget, { layout });
     }
     updateTimeline(entries: typeof mockPhone.widget.timeline) {
       if (!storable(entries)) throw new Error('Attempt to insert non-property list object');
-      mockPhone.widget.timeline = JSON.parse(JSON.stringify(entries));
-      mockPhone.widget.reloads++;
+      this.saved.timeline = JSON.parse(JSON.stringify(entries));
+      this.saved.reloads++;
     }
-    getTimeline = () => mockPhone.widget.timeline;
+    getTimeline = () => this.saved.timeline;
   }
 
   function handleOf(activity: (typeof mockPhone.activities)[number]) {

@@ -6,9 +6,12 @@ interface Activity {
   updates: number[];
 }
 
+const newWidget = () => ({ layout: '', reloads: 0, timeline: [] as { timestamp: number; props: object }[] });
+
 function newPhone() {
   return {
-    widget: { name: '', layout: '', reloads: 0, timeline: [] as { timestamp: number; props: object }[] },
+    widget: newWidget(),
+    largeWidget: newWidget(),
     activityLayout: '',
     activities: [] as Activity[],
     activitiesAllowed: true,

@@ -44,19 +44,22 @@ export class AndroidPhone extends Phone {
         getConstants: () => ({ isTesting: false, reactNativeVersion, Version: 35, uiMode: 'normal', ...build }),
       },
       HeadlessJsTaskSupport: { notifyTaskFinished: (id) => this.finishTask(id) },
-      IntentAndroid: { getInitialURL: () => this.intent.url ?? '', openURL: (url) => this.bringUp(url) },
+      IntentAndroid: { getInitialURL: () => this.intent.url ?? '' },
       AndroidWidget: {
         getWidgetInfo: (name) => this.widgets.map(({ info }) => info).filter(({ widgetName }) => widgetName === name),
         drawWidgetById: ({ light }, _name, id) =>
-          void Object.assign(this.widgets.find(({ info }) => info.widgetId === id)!, { tree: light }),
+          void Object.assign(
+            this.widgets.find(({ info }) => info.widgetId === id)!,
+            { tree: light },
+          ),
         finishWidgetConfiguration: () => queueMicrotask(() => (this.unmount(), this.setAppState('background'))),
       },
       NotifeeApiModule: {
         getConstants: () => ({ ANDROID_API_LEVEL: 35 }),
         requestPermission: () => ({ authorizationStatus: Number(this.notificationsAllowed), android: {} }),
-        createChannel: (channel) => void this.channels.set(channel.id, { ...this.channels.get(channel.id), ...channel }),
+        createChannel: (channel) =>
+          void this.channels.set(channel.id, { ...this.channels.get(channel.id), ...channel }),
         isChannelBlocked: (id) => this.channels.get(id)?.blocked ?? false,
-        getDisplayedNotifications: () => this.notifications,
         displayNotification: (notification) => this.post(notification),
         cancelAllNotificationsWithIds: (ids) => ids.forEach((id) => id !== this.service && this.posted.delete(id)),
         stopForegroundService: () => {

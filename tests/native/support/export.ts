@@ -17,7 +17,10 @@ export const MAIN_ACTIVITY = join(EXPORT, 'MainActivity.kt');
 
 export function exportedFile(os: string, ending: '.js' | '.map') {
   const folder = join(EXPORT, '_expo/static/js', os);
-  return join(folder, readdirSync(folder).find((name) => name.endsWith(ending))!);
+  return join(
+    folder,
+    readdirSync(folder).find((name) => name.endsWith(ending))!,
+  );
 }
 
 async function succeed(command: Promise<{ status: number | null }>) {

@@ -51,7 +51,13 @@ export class IPhone extends Phone {
         return handleOf(this.activities.at(-1));
       },
     }));
-    return { turbo, expo: { ExpoGlassEffect: { isLiquidGlassAvailable: true, ViewPrototypes: {} }, ExpoWidgets: { Widget, LiveActivityFactory, widgetsDirectory: null } } };
+    return {
+      turbo,
+      expo: {
+        ExpoGlassEffect: { isLiquidGlassAvailable: true, ViewPrototypes: {} },
+        ExpoWidgets: { Widget, LiveActivityFactory, widgetsDirectory: null },
+      },
+    };
   }
 
   protected bringUp(url?: string) {

@@ -8,7 +8,9 @@ import { featureFlags } from './specs';
 
 /** Worklets and Reanimated are C++ objects with a thread of their own, which is not run: every call does nothing. */
 function idle(known: object) {
-  return new Proxy(known, { get: (target, key) => target[key] ?? (() => (/^create/.test(String(key)) ? {} : undefined)) });
+  return new Proxy(known, {
+    get: (target, key) => target[key] ?? (() => (/^create/.test(String(key)) ? {} : undefined)),
+  });
 }
 
 function createSynchronizable(value: unknown) {
@@ -81,7 +83,10 @@ export function commonModules(phone: Phone, app: Process) {
     RNCNetInfo: { getCurrentState: () => phone.connection },
     RNCSafeAreaContext: { getConstants: () => ({ initialWindowMetrics: phone.safeArea }) },
     RNGestureHandlerModule: { install: () => true },
-    ReanimatedModule: installing('__reanimatedModuleProxy', { getStaticFeatureFlag: (name) => animationFlags[name], getSettledUpdates: () => [] }),
+    ReanimatedModule: installing('__reanimatedModuleProxy', {
+      getStaticFeatureFlag: (name) => animationFlags[name],
+      getSettledUpdates: () => [],
+    }),
     SourceCode: { getConstants: () => ({ scriptURL: 'file:///main.jsbundle' }) },
     StatusBarManager: { getConstants: () => ({ HEIGHT: phone.safeArea.insets.top, DEFAULT_BACKGROUND_COLOR: 0 }) },
     WorkletsModule: { ...installing('__workletsModuleProxy', { createSynchronizable }), start: () => true },

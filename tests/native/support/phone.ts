@@ -117,7 +117,7 @@ export abstract class Phone {
     else this.stoppedAt += ms;
   }
   async wait(ms = MOMENT) {
-    for (const end = this.now + ms; this.now < end; ) {
+    for (const end = this.now + ms; this.now < end;) {
       await this.app?.clock.tickAsync(Math.min(end - this.now, MOMENT));
       if (this.appState !== 'active' && this.tasks.size === 0) this.sleep(end - this.now);
     }
@@ -184,7 +184,10 @@ export abstract class Phone {
   /** Resolves to what the task reports: 1 for success. */
   async runBackgroundTask() {
     let reported: unknown;
-    const executionInfo = { taskName: this.backgroundTask!.name, eventId: this.beginTask((result) => (reported = result)) };
+    const executionInfo = {
+      taskName: this.backgroundTask!.name,
+      eventId: this.beginTask((result) => (reported = result)),
+    };
     this.process().emitFrom('ExpoTaskManager', 'TaskManager.executeTask', { data: {}, error: null, executionInfo });
     await this.wait();
     return reported;

@@ -118,4 +118,5 @@ export function fits(value, { type, ...detail }): boolean {
   }
 }
 
-export const given = (value, { optional, typeAnnotation }) => (optional && value == null) || fits(value, typeAnnotation);
+export const given = (value, { optional, typeAnnotation }) =>
+  (optional && value == null) || fits(value, typeAnnotation);
