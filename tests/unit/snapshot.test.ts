@@ -79,7 +79,7 @@ describe('a widget’s text', () => {
         const shown = textAt(snapshot, seenAt);
         expect(shown.time.includes('/')).toBe(kstDate(Date.parse(quote.asOf!)) !== kstDate(seenAt));
         const trading = quote.session !== 'CLOSED';
-        expect(shown.delayed).toBe(seenAt >= phaseAt(readAt).end || (trading && seenAt >= readAt + 35 * MINUTE));
+        expect(shown.delayed).toBe(seenAt >= phaseAt(readAt).end || (trading && seenAt > readAt + 35 * MINUTE));
         expect(shown.color).toBe(shown.delayed ? colors.flat : colors.up);
         expect([0, ...snapshot.changes]).toContain(shown.from);
         expect(JSON.stringify(snapshot)).not.toContain('null');
