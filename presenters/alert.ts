@@ -1,10 +1,9 @@
 import type { Alert } from '@/domain/alerts';
 import type { Language } from '@/domain/contract';
-import { formatKst } from '@/domain/time';
 import { alertMessages } from '@/locales/alerts';
 import { commonMessages } from '@/locales/common';
 
-import { formatNumber, formatSignedPercent } from './format';
+import { formatDay, formatNumber, formatSignedPercent, formatStamp } from './format';
 
 export interface AlertText {
   id: string;
@@ -14,10 +13,11 @@ export interface AlertText {
 }
 
 /** For the notification and the banner alike. Both outlast the figure, so they carry its time. */
-export function presentAlert({ kind, pct, price, firedAt, sample }: Alert, language: Language): AlertText {
+export function presentAlert(alert: Alert, now: number, language: Language): AlertText {
+  const { kind, pct, price, settledOn, firedAt, sample } = alert;
   const t = alertMessages[language];
   const title = `${t.moved[kind][pct > 0 ? 'up' : 'down']} ${formatSignedPercent(pct)}`;
-  const time = t.asOf(formatKst(Date.parse(firedAt), 'HH:mm'));
+  const time = settledOn ? t.settled(formatDay(settledOn)) : t.asOf(formatStamp(Date.parse(firedAt), now));
   return {
     id: sample ? `sample-${kind}` : kind,
     title: sample ? `[${commonMessages[language].sampleData}] ${title}` : title,

@@ -1,32 +1,26 @@
-import { useContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { BarSeries } from '@/components/chart/BarSeries';
 import { FigureRow } from '@/components/overview/FigureRow';
-import { Delayed } from '@/components/overview/tone';
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { useMessages } from '@/contexts/language';
-import type { Flows } from '@/domain/contract';
-import { flowsMessages } from '@/locales/flows';
-import { formatSigned } from '@/presenters/format';
+import { FiguresCard } from '@/components/overview/FiguresCard';
+import { useLanguage } from '@/contexts/language';
+import type { ForeignFlowText } from '@/presenters/flows';
+import { formatAmount } from '@/presenters/format';
 
-export function ForeignFlowCard({ flows: { foreign20, foreign20Dates } }: { flows: Flows }): ReactNode {
-  const { foreign: t, unit } = useMessages(flowsMessages);
-  const delayed = useContext(Delayed);
-  // With one list short, no bar could be trusted to have its own date.
-  const isPaired = foreign20.length === foreign20Dates.length;
-  const points = isPaired ? foreign20Dates.map((date, index) => ({ date, value: foreign20[index]! })) : [];
-  const total = foreign20.reduce((sum, value) => sum + value, 0);
+export function ForeignFlowCard({ card }: { card: ForeignFlowText }): ReactNode {
+  const language = useLanguage();
+  const [total] = card.figures;
   return (
-    <Card title={t.title} note={unit} referenceOnly>
-      {points.length > 0 ? (
-        <>
-          <BarSeries points={points} label={t.title} formatValue={formatSigned} muted={delayed} />
-          <FigureRow label={t.total(points.length)} value={formatSigned(total)} change={total} />
-        </>
-      ) : (
-        <AppText tone="secondary">{t.missing}</AppText>
+    <FiguresCard card={card}>
+      <FigureRow figure={total} variant="large" />
+      {card.days.length > 0 && (
+        <BarSeries
+          points={card.days}
+          label={card.title}
+          formatValue={(value) => formatAmount(value, language)}
+          muted={total.age.state !== 'CURRENT'}
+        />
       )}
-    </Card>
+    </FiguresCard>
   );
 }

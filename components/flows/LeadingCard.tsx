@@ -1,20 +1,33 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { FigureRow } from '@/components/overview/FigureRow';
-import { Card } from '@/components/ui/Card';
-import { useMessages } from '@/contexts/language';
-import type { Flows } from '@/domain/contract';
-import { flowsMessages } from '@/locales/flows';
-import { overviewMessages } from '@/locales/overview';
-import { formatDay, formatNumber } from '@/presenters/format';
+import { FigureBox, FigureName, figureStyles, FigureValue } from '@/components/overview/FigureRow';
+import { FiguresCard } from '@/components/overview/FiguresCard';
+import { Hint } from '@/components/overview/Hint';
+import type { LeadingText } from '@/presenters/flows';
 
-export function LeadingCard({ flows: { creditSpread, rateGap, indicatorDate } }: { flows: Flows }): ReactNode {
-  const t = useMessages(flowsMessages).leading;
-  const { points } = useMessages(overviewMessages);
+export function LeadingCard({ card }: { card: LeadingText }): ReactNode {
   return (
-    <Card title={t.title} note={indicatorDate ? formatDay(indicatorDate) : undefined} referenceOnly>
-      <FigureRow label={t.creditSpread} hint={t.creditSpreadHint} value={formatNumber(creditSpread, 3)} unit={points} />
-      <FigureRow label={t.rateGap} hint={t.rateGapHint} value={formatNumber(rateGap, 3)} unit={points} />
-    </Card>
+    <FiguresCard card={card}>
+      {card.figures.map(({ change, meaning, ...spread }) => (
+        <FigureBox key={spread.label} figure={spread}>
+          <View style={figureStyles.row}>
+            <FigureName figure={spread} />
+            <View style={styles.end}>
+              <FigureValue figure={spread} />
+              {change && (
+                <View style={figureStyles.inline}>
+                  <Hint text={change.label} />
+                  <FigureValue figure={change} variant="caption" />
+                </View>
+              )}
+            </View>
+          </View>
+          <Hint text={meaning} />
+        </FigureBox>
+      ))}
+    </FiguresCard>
   );
 }
+
+const styles = StyleSheet.create({ end: { alignItems: 'flex-end' } });

@@ -1,36 +1,34 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FigureRow } from '@/components/overview/FigureRow';
-import { Meter, meterStyles } from '@/components/overview/Meter';
-import { useChangeTone } from '@/components/overview/tone';
-import { Card } from '@/components/ui/Card';
-import { useMessages } from '@/contexts/language';
-import type { Flows } from '@/domain/contract';
-import { flowsMessages } from '@/locales/flows';
-import { formatDay, formatSigned } from '@/presenters/format';
+import { FigureRow, figureStyles } from '@/components/overview/FigureRow';
+import { FiguresCard } from '@/components/overview/FiguresCard';
+import { Meter } from '@/components/overview/Meter';
+import { AppText } from '@/components/ui/AppText';
+import type { CardText } from '@/presenters/overview';
 
-type NetField = 'foreignNet' | 'instNet' | 'indivNet' | 'progArb' | 'progNonArb';
-
-interface NetBuyingCardProps<Field extends NetField> {
-  flows: Flows;
-  fields: Field[];
-  text: Record<NoInfer<Field> | 'title', string>;
+interface NetBuyingCardProps {
+  card: CardText;
+  /** The amount that fills a bar. */
+  scale: number;
+  sentence?: string | null;
+  featured?: boolean;
 }
 
-/** Amounts in KRW 100 million, each with a bar on the scale of the largest. */
-export function NetBuyingCard<Field extends NetField>({ flows, fields, text }: NetBuyingCardProps<Field>): ReactNode {
-  const { unit } = useMessages(flowsMessages);
-  const toneOf = useChangeTone();
-  const largest = Math.max(1, ...fields.map((field) => Math.abs(flows[field] ?? 0)));
+export function NetBuyingCard({ card, scale, sentence, featured }: NetBuyingCardProps): ReactNode {
   return (
-    <Card title={text.title} note={flows.date ? `${formatDay(flows.date)} · ${unit}` : unit} referenceOnly>
-      {fields.map((field) => (
-        <View key={field} style={meterStyles.withRow}>
-          <FigureRow label={text[field]} value={formatSigned(flows[field])} change={flows[field]} />
-          <Meter value={flows[field]} min={-largest} max={largest} marks={[0]} tone={toneOf(flows[field])} />
+    <FiguresCard card={card} featured={featured}>
+      {sentence && (
+        <AppText variant="heading" tone={card.figures[0]?.age.state === 'CURRENT' ? 'text' : 'secondary'}>
+          {sentence}
+        </AppText>
+      )}
+      {card.figures.map((figure) => (
+        <View key={figure.label} style={figureStyles.rows}>
+          <FigureRow figure={figure} variant={featured ? 'large' : undefined} />
+          <Meter value={figure.value} min={-scale} max={scale} marks={[0]} tone={figure.tone} />
         </View>
       ))}
-    </Card>
+    </FiguresCard>
   );
 }

@@ -1,62 +1,106 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText, Figure } from '@/components/ui/AppText';
-import { space } from '@/constants/theme';
-import { formatSignedPercent, MISSING } from '@/presenters/format';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { size, space, type TextVariant } from '@/constants/theme';
+import type { FigureText } from '@/presenters/overview';
 
-import { useChangeTone } from './tone';
+import { FigureMark } from './FiguresCard';
+import { Hint } from './Hint';
 
-interface RowText {
-  label: string;
-  hint?: string;
+interface FigureProps {
+  figure: FigureText;
+  children?: ReactNode;
 }
 
-interface FigureRowProps extends RowText {
-  value: string;
-  /** After the value, in the text face: the figures' face has no letters. */
-  unit?: string;
-  /** Colours the value by its sign. */
-  change?: number | null;
-  /** Just before the value. */
-  mark?: ReactNode;
-  large?: boolean;
+/** A figure with its name, which a screen reader reads as one. It is a link if the figure leads somewhere. */
+export function FigureBox({ figure: { path }, ...props }: FigureProps & { style?: StyleProp<ViewStyle> }): ReactNode {
+  return path ? (
+    <Touchable role="link" onPress={() => router.navigate(path)} {...props} />
+  ) : (
+    <View accessible {...props} />
+  );
 }
 
-/** A name and its figure, which a screen reader reads as one. */
-export function FigureRow({ label, hint, value, unit, change, mark, large }: FigureRowProps): ReactNode {
-  const toneOf = useChangeTone();
+/** Its name, over its hint and its mark. */
+export function FigureName({ figure }: FigureProps): ReactNode {
   return (
-    <View accessible style={styles.row}>
-      <View style={styles.names}>
-        <AppText>{label}</AppText>
-        {hint !== undefined && <Hint text={hint} />}
+    <View style={styles.names}>
+      <View style={styles.label}>
+        <AppText style={styles.shrinks}>{figure.label}</AppText>
+        {figure.path && <Icon name="angle-right" size={14} />}
       </View>
-      {mark}
-      <View style={styles.amount}>
-        <Figure variant={large ? 'title' : 'heading'} tone={change === undefined ? 'text' : toneOf(change)}>
-          {value}
-        </Figure>
-        {unit !== undefined && value !== MISSING && <Hint text={unit} />}
+      <View style={figureStyles.inline}>
+        <Hint text={figure.hint} />
+        <FigureMark figure={figure} />
       </View>
     </View>
   );
 }
 
-export function PercentRow({ pct, ...text }: RowText & { pct: number | null }): ReactNode {
-  return <FigureRow {...text} value={formatSignedPercent(pct)} change={pct} />;
-}
-
-export function Hint({ text }: { text: string }): ReactNode {
+export function FigureValue({ figure, variant = 'heading' }: FigureProps & { variant?: TextVariant }): ReactNode {
   return (
-    <AppText variant="caption" tone="secondary">
-      {text}
-    </AppText>
+    <View style={styles.value}>
+      <Figure variant={variant} tone={figure.tone}>
+        {figure.text}
+      </Figure>
+      <Hint text={figure.unit} />
+    </View>
   );
 }
 
+/** A name and its figure on one line. Children stand between them. */
+export function FigureRow({ figure, variant, children }: FigureProps & { variant?: TextVariant }): ReactNode {
+  return (
+    <FigureBox figure={figure} style={figureStyles.row}>
+      <FigureName figure={figure} />
+      {children}
+      <View style={styles.end}>
+        <FigureValue figure={figure} variant={variant} />
+        <Hint text={figure.level} />
+      </View>
+    </FigureBox>
+  );
+}
+
+/** A few figures side by side, each under its name. */
+export function FigureTiles({ figures }: { figures: FigureText[] }): ReactNode {
+  return (
+    <View style={styles.tiles}>
+      {figures.map((figure) => (
+        <FigureBox key={figure.label} figure={figure} style={styles.tile}>
+          <Hint text={figure.label} />
+          <FigureValue figure={figure} variant="large" />
+          <Hint text={figure.hint} />
+          <FigureMark figure={figure} />
+        </FigureBox>
+      ))}
+    </View>
+  );
+}
+
+export const figureStyles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.small, minHeight: size.target },
+  rows: { gap: space.tight },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  apart: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.small,
+  },
+});
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.small },
   names: { flex: 1 },
-  amount: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  shrinks: { flexShrink: 1 },
+  end: { alignItems: 'flex-end' },
+  value: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap },
+  tile: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
 });

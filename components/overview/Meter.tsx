@@ -32,8 +32,6 @@ export function Meter({ value, min, max, tone, marks = [] }: MeterProps): ReactN
 
 export const meterStyles = StyleSheet.create({
   track: { height: 8, borderRadius: 4, overflow: 'hidden', backgroundColor: colors.border },
-  /** Holds a meter close to the row that it draws. */
-  withRow: { gap: 6, paddingBottom: 2 },
 });
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AllowNotifications } from '@/components/overview/AllowNotifications';
-import { Hint } from '@/components/overview/FigureRow';
+import { Hint } from '@/components/overview/Hint';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { useMessages } from '@/contexts/language';

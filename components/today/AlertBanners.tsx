@@ -8,31 +8,29 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { colors, space } from '@/constants/theme';
 import { useLanguage, useMessages } from '@/contexts/language';
-import { kstDate } from '@/domain/time';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useNow } from '@/hooks/useNow';
 import { useValue } from '@/hooks/useValue';
 import { alertMessages } from '@/locales/alerts';
 import { presentAlert } from '@/presenters/alert';
-import { alertBanners, closeBanner } from '@/services/alerts/banners';
+import { closeBanner } from '@/services/alerts/banners';
+import { waitingAlerts } from '@/services/alerts/waiting';
 
-/** Today's alerts that no notification carried, from the market that the screen shows. */
-export function AlertBanners({ sample }: { sample: boolean | undefined }): ReactNode {
+/** The alerts that no notification carried. */
+export function AlertBanners(): ReactNode {
   const t = useMessages(alertMessages);
   const language = useLanguage();
-  const today = kstDate(useNow());
+  const now = useNow();
   const { permission, allow } = useNotificationPermission();
-  const alerts = useValue(alertBanners).filter(
-    (alert) => kstDate(Date.parse(alert.firedAt)) === today && alert.sample === (sample ?? alert.sample),
-  );
+  const alerts = useValue(waitingAlerts);
   if (alerts.length === 0) return null;
 
   return (
     <Card style={styles.card}>
       {alerts.map((alert) => {
-        const { id, title, body } = presentAlert(alert, language);
+        const { id, title, body } = presentAlert(alert, now, language);
         return (
-          <View key={id} testID="alert-banner" role="alert" style={styles.alert}>
+          <View key={id + alert.firedAt} testID="alert-banner" role="alert" style={styles.alert}>
             <Icon name="bell" size={18} tone="caution" />
             <View accessible style={styles.text}>
               <AppText variant="heading">{title}</AppText>

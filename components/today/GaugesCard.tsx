@@ -1,36 +1,33 @@
-import { useContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FigureRow } from '@/components/overview/FigureRow';
-import { Meter, meterStyles } from '@/components/overview/Meter';
-import { Delayed } from '@/components/overview/tone';
-import { Badge } from '@/components/ui/Badge';
-import { Card } from '@/components/ui/Card';
-import { useMessages } from '@/contexts/language';
-import type { TodayBrief } from '@/domain/contract';
-import { HEAT_BANDS, heatOf } from '@/domain/overview';
-import { todayMessages } from '@/locales/today';
-import { formatDay, formatNumber, formatPercent } from '@/presenters/format';
+import { FigureRow, figureStyles } from '@/components/overview/FigureRow';
+import { FiguresCard } from '@/components/overview/FiguresCard';
+import { Hint } from '@/components/overview/Hint';
+import { Meter } from '@/components/overview/Meter';
+import { AppText } from '@/components/ui/AppText';
+import type { GaugesText } from '@/presenters/today';
 
-export function GaugesCard({ brief: { overheat, crowding, kospiDate } }: { brief: TodayBrief }): ReactNode {
-  const t = useMessages(todayMessages).gauges;
-  const tone = useContext(Delayed) ? 'flat' : 'accent';
-  const heat = overheat === null ? null : heatOf(overheat);
+export function GaugesCard({ card }: { card: GaugesText }): ReactNode {
   return (
-    <Card title={t.title} note={kospiDate ? formatDay(kospiDate) : undefined} referenceOnly>
-      <View style={meterStyles.withRow}>
-        <FigureRow
-          label={t.overheat}
-          hint={t.overheatHint}
-          mark={heat && <Badge label={t.heat[heat]} tone={heat === 'NEUTRAL' ? 'secondary' : 'caution'} />}
-          value={formatNumber(overheat, 1)}
-        />
-        <Meter value={overheat} min={0} max={100} marks={Object.values(HEAT_BANDS)} tone={tone} />
-      </View>
-      <View style={meterStyles.withRow}>
-        <FigureRow label={t.crowding} hint={t.crowdingHint} value={formatPercent(crowding, 1)} />
-        <Meter value={crowding} min={0} max={100} tone={tone} />
-      </View>
-    </Card>
+    <FiguresCard card={card}>
+      {card.figures.map((gauge) => (
+        <View key={gauge.label} style={figureStyles.rows}>
+          <FigureRow figure={gauge}>
+            <AppText variant="heading" tone={gauge.tone}>
+              {gauge.word}
+            </AppText>
+          </FigureRow>
+          <Meter
+            value={gauge.value}
+            min={0}
+            max={100}
+            marks={gauge.marks}
+            tone={gauge.age.state === 'CURRENT' ? 'accent' : 'flat'}
+          />
+          <Hint text={gauge.basis} />
+        </View>
+      ))}
+    </FiguresCard>
   );
 }

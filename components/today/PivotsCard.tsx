@@ -1,27 +1,97 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { FigureRow } from '@/components/overview/FigureRow';
-import { Card } from '@/components/ui/Card';
-import { useMessages } from '@/contexts/language';
-import type { Pivot } from '@/domain/contract';
-import { ladderStart, LEVELS } from '@/domain/pivots';
-import { todayMessages } from '@/locales/today';
-import { formatDay, formatNumber } from '@/presenters/format';
+import { FiguresCard } from '@/components/overview/FiguresCard';
+import { AppText, Figure } from '@/components/ui/AppText';
+import { colors, space } from '@/constants/theme';
+import { clamp } from '@/domain/numbers';
+import type { PivotsText } from '@/presenters/today';
 
-const TOP_DOWN = [...LEVELS].reverse();
+const RUNGS = 5;
+const MARKER = 14;
 
-export function PivotsCard({ pivot, now }: { pivot: Pivot | null; now: number }): ReactNode {
-  const t = useMessages(todayMessages).pivots;
-  const describe = pivot && now < ladderStart(pivot.basisDate) ? t.nextSession : t.basis;
+/** A height on the ladder, in percent from its foot. Each rung is in the middle of its own row. */
+const shareOf = (height: number): number => clamp((height + 0.5) / RUNGS, 0, 1) * 100;
+const percent = (share: number): DimensionValue => `${share}%`;
+
+export function PivotsCard({ card }: { card: PivotsText }): ReactNode {
+  const { place, figures } = card;
+  const tone = place?.kospi.age.state === 'CURRENT' ? 'accent' : 'flat';
   return (
-    <Card title={t.title} note={pivot ? describe(formatDay(pivot.basisDate)) : undefined} referenceOnly>
-      {TOP_DOWN.map((level) => (
-        <FigureRow
-          key={level}
-          label={`${t.level[level]} (${level.toUpperCase()})`}
-          value={formatNumber(pivot?.[level], 2)}
-        />
-      ))}
-    </Card>
+    <FiguresCard card={card}>
+      {place && (
+        <View>
+          <AppText variant="large" tone={tone}>
+            {place.name}
+          </AppText>
+          <FigureRow figure={place.kospi} />
+        </View>
+      )}
+      <View style={styles.ladder}>
+        <View aria-hidden style={styles.rail}>
+          {place && (
+            <>
+              <View
+                style={[
+                  styles.zone,
+                  {
+                    backgroundColor: colors[tone],
+                    bottom: percent(shareOf(place.zone - 1)),
+                    top: percent(100 - shareOf(place.zone)),
+                  },
+                ]}
+              />
+              <View
+                testID="kospi-marker"
+                style={[
+                  styles.marker,
+                  { backgroundColor: colors[place.kospi.tone], bottom: percent(shareOf(place.height)) },
+                ]}
+              />
+            </>
+          )}
+        </View>
+        {figures
+          .map(({ label, hint, text, tone: levelTone }, rung) => {
+            const isEdge = !place || rung === place.zone || rung === place.zone - 1;
+            return (
+              <View key={label} accessible style={styles.rung}>
+                <AppText tone={isEdge ? 'text' : 'secondary'} style={styles.name}>{`${label}  ${hint}`}</AppText>
+                <View style={styles.line} />
+                <Figure tone={isEdge ? levelTone : 'secondary'}>{text}</Figure>
+              </View>
+            );
+          })
+          .reverse()}
+      </View>
+    </FiguresCard>
   );
 }
+
+const styles = StyleSheet.create({
+  ladder: { paddingLeft: MARKER + space.gap },
+  rail: {
+    position: 'absolute',
+    left: MARKER / 2 - 2,
+    top: 0,
+    bottom: 0,
+    width: 4,
+    borderRadius: 2,
+    backgroundColor: colors.border,
+  },
+  zone: { position: 'absolute', left: 0, right: 0, borderRadius: 2 },
+  marker: {
+    position: 'absolute',
+    left: 2 - MARKER / 2,
+    width: MARKER,
+    height: MARKER,
+    marginBottom: -MARKER / 2,
+    borderRadius: MARKER / 2,
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
+  rung: { flexDirection: 'row', alignItems: 'center', gap: space.gap, paddingVertical: 6 },
+  name: { flexShrink: 1 },
+  line: { flex: 1, height: 1, backgroundColor: colors.border },
+});

@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import type { Alert } from '@/domain/alerts';
 import { MINUTE } from '@/domain/time';
 import { notifications } from '@/integrations/notifications';
@@ -9,15 +7,16 @@ import { languageFor, languagePreference } from '@/services/app/languagePreferen
 import { foreground, online } from '@/services/app/state';
 import { receivedBrief } from '@/services/overview/resources';
 import { saveReplies } from '@/services/relay/savedReplies';
+import { tappedPath } from '@/services/taps/tappedPath';
 
-import { showBanner } from './banners';
+import { followBanners, showBanner } from './banners';
 import { alertChannel, pollLocalChannel } from './channel';
 import { alertThresholds } from './thresholds';
 
 const CHECK_EVERY = 5 * MINUTE;
 
 async function deliver(alert: Alert): Promise<void> {
-  const text = presentAlert(alert, languageFor(await languagePreference.load()));
+  const text = presentAlert(alert, now(), languageFor(await languagePreference.load()));
   const posted = await notifications.post(text).catch(() => false);
   if (!posted) await showBanner(alert);
 }
@@ -42,14 +41,10 @@ function checkWhenDue(): void {
   timer = setTimeout(checkWhenDue, age >= CHECK_EVERY ? CHECK_EVERY : CHECK_EVERY - age);
 }
 
-function openToday(): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate('/today');
-}
-
 /** Checks now, every five minutes in the foreground, and when a threshold changes. */
 export function startAlerts(): void {
-  notifications.onOpen(openToday);
+  notifications.onOpen(() => tappedPath.set('/today'));
+  followBanners();
   foreground.subscribe(checkWhenDue);
   online.subscribe(() => online.get() && checkWhenDue());
   void alertThresholds.load().then(() => alertThresholds.subscribe(() => void pollLocalChannel()));

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { FigureRow, figureStyles } from '@/components/overview/FigureRow';
+import { FiguresCard } from '@/components/overview/FiguresCard';
+import { Button } from '@/components/ui/Button';
+import { useMessages } from '@/contexts/language';
+import { todayMessages } from '@/locales/today';
+import type { CardText } from '@/presenters/overview';
+
+export function OvernightCard({ card }: { card: CardText }): ReactNode {
+  const t = useMessages(todayMessages).overnight;
+  return (
+    <FiguresCard card={card}>
+      <View style={figureStyles.rows}>
+        {card.figures.map((figure, index) => (
+          <FigureRow key={index} figure={figure} />
+        ))}
+      </View>
+      <Button kind="outline" label={t.alertSettings} onPress={() => router.navigate('/settings')} />
+    </FiguresCard>
+  );
+}

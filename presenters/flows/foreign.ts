@@ -1,0 +1,29 @@
+import type { Age } from '@/domain/age';
+import type { Flows, SeriesPoint } from '@/domain/contract';
+import { isPartDay, netSeries, totalOf } from '@/domain/overview';
+import { flowsMessages } from '@/locales/flows';
+
+import { formatAmount, formatDay } from '../format';
+import { presentFigure, type CardText, type FigureText, type Reader } from '../overview';
+
+const DAYS = 20;
+
+/** Its one figure is the total. */
+export interface ForeignFlowText extends CardText<[FigureText]> {
+  /** What the total adds up, so none when it is gone. */
+  days: SeriesPoint[];
+}
+
+export function presentForeignFlow(flows: Flows, age: Age, reader: Reader): ForeignFlowText {
+  const { foreign: t, unit } = flowsMessages[reader.language];
+  const days = netSeries(flows, 'foreignNet');
+  const reason = days.length > 0 ? 'GAP' : (flows.gone.foreign20 ?? flows.gone.foreignNet);
+  const format = (value: number): string => formatAmount(value, reader.language);
+  const total = presentFigure(
+    { label: t.total(days.length || DAYS), value: totalOf(days), age, reason, format },
+    reader,
+  );
+  if (total.value === null) return { title: t.title, note: '', figures: [total], days: [] };
+  const hint = isPartDay(flows) ? t.withPartDay(formatDay(flows.date)) : undefined;
+  return { title: t.title, note: unit, figures: [{ ...total, hint }], days };
+}
