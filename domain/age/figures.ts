@@ -33,9 +33,9 @@ export function isDelayed(quote: Stamped, now: number): boolean {
   return quoteAge(quote, now).state !== 'CURRENT';
 }
 
-/** A quote keeps its live badge only while that very session runs. */
+/** A quote keeps its live badge only while that very session runs. Within a phase, the portal knows best which that is. */
 export function shownSession(quote: Quote, now: number): Session {
-  const { session, latest } = phaseAt(now);
-  const readAt = readTime(quote);
-  return quote.session === session && readAt !== null && kstDate(readAt) === latest.date ? session : 'CLOSED';
+  const { session, start, latest } = phaseAt(now);
+  const readAt = readTime(quote) ?? 0;
+  return readAt >= start || (quote.session === session && kstDate(readAt) === latest.date) ? quote.session : 'CLOSED';
 }

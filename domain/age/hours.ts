@@ -60,3 +60,19 @@ export function hoursFrom(market: MarketName, at: number): DatedHours {
   lastFound[market] = { from: Math.min(at, hours.start), hours };
   return hours;
 }
+
+/** The market's latest session that had begun by `at`. */
+export function latestHours(market: MarketName, at: number): DatedHours {
+  for (let date = kstDate(at); ; date = shiftDate(date, -1)) {
+    const hours = HOURS[market](date)
+      .filter(({ start }) => start <= at)
+      .at(-1);
+    if (hours) return { date, start: hours.start, end: hours.end };
+  }
+}
+
+/** From the first open to the last close of one of the market's own dates. */
+export function hoursOn(market: MarketName, date: IsoDate): Hours | undefined {
+  const all = HOURS[market](date);
+  return all[0] && { start: all[0].start, end: all.at(-1)!.end };
+}

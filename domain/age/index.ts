@@ -1,3 +1,4 @@
 export * from './figures';
 export * from './hours';
 export * from './policy';
+export * from './stillness';

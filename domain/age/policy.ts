@@ -1,6 +1,6 @@
 import { DAY, HOUR, kstInstant, MINUTE, SECOND, type IsoDate } from '@/domain/time';
 
-import { hoursFrom, type MarketName } from './hours';
+import { hoursFrom, hoursOn, type MarketName } from './hours';
 
 interface Rule {
   market: MarketName;
@@ -62,6 +62,23 @@ export function movesFrom(kind: FigureKind, at: number): number {
   return Math.max(at, hoursFrom(rule.market, at - (rule.settling ?? 0)).start);
 }
 
+const closeOn = (kind: FigureKind, date: IsoDate): number =>
+  hoursOn(marketOf(kind), date)?.end ?? kstInstant(date) + DAY;
+
+/** Whether a read of that date's figure came when it could no longer change. */
+export function isFinal(kind: FigureKind, date: IsoDate, readAt: number): boolean {
+  const rule: Rule = RULES[kind];
+  return readAt >= closeOn(kind, date) + (rule.settling ?? 0);
+}
+
+/**
+ * The last instant at which that date was its market's latest session. A source that answers but has missed a later
+ * session counts as read no later than this, so its close turns late like any other.
+ */
+export function lastAsLatest(kind: FigureKind, date: IsoDate): number {
+  return hoursFrom(marketOf(kind), closeOn(kind, date)).start - SECOND;
+}
+
 /** The first instant at which a read is late. It depends on the read alone, so no mark flashes at a boundary. */
 export function lateFrom(kind: FigureKind, readAt: number): number {
   const { market, trading, closed = Infinity, boundary = trading + 1, settling = 0 }: Rule = RULES[kind];
@@ -92,6 +109,10 @@ export function ageOf(kind: FigureKind, read: string | number | null, now: numbe
   const [late, over] = [lateFrom(kind, readAt), goneFrom(kind, readAt, date)];
   if (now >= over) return gone('PART_DAY');
   return now >= late ? { state: 'LATE', readAt, until: over } : { state: 'CURRENT', readAt, until: late };
+}
+
+export function isCurrent(kind: FigureKind, read: string | number | null, now: number): boolean {
+  return ageOf(kind, read, now).state === 'CURRENT';
 }
 
 /** A derived figure is as old as its oldest input. */

@@ -5,6 +5,10 @@ import { dateSchema, figure, instantSchema, orNull } from './fields';
 export const INDEX_SYMBOLS = ['KOSPI', 'KOSDAQ', 'SP500', 'NASDAQ', 'DOW', 'USDKRW'] as const;
 export type IndexSymbol = (typeof INDEX_SYMBOLS)[number];
 
+export function isIndexSymbol(symbol: string): symbol is IndexSymbol {
+  return (INDEX_SYMBOLS as readonly string[]).includes(symbol);
+}
+
 export const indexQuoteSchema = z.object({
   symbol: z.enum(INDEX_SYMBOLS),
   value: figure,

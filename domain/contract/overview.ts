@@ -24,7 +24,7 @@ const readAt = orNull(instantSchema);
 const directionSchema = z.enum(['UP', 'FLAT', 'DOWN']);
 const semiSchema = z.object({ soxPct: figure, nvdaPct: figure, muPct: figure });
 
-const openingSignalSchema = z.object({
+export const openingSignalSchema = z.object({
   /** The KOSPI session that it came before. */
   date: dateSchema,
   kospiScore: z.int(),

@@ -1,19 +1,11 @@
 import * as z from 'zod/mini';
 
 import { dateSchema, figure, instantSchema, orNull } from './fields';
-import { INDEX_SYMBOLS, type IndexSymbol } from './indices';
-
-export function isIndexSymbol(symbol: string): symbol is IndexSymbol {
-  return (INDEX_SYMBOLS as readonly string[]).includes(symbol);
-}
-
-export const SERIES_SYMBOLS = ['KOSPI', 'SP500', 'NASDAQ', 'DOW', 'USDKRW'] as const;
-export type SeriesSymbol = (typeof SERIES_SYMBOLS)[number];
 
 export const SERIES_PERIODS = ['1M', '3M', '1Y'] as const;
 export type SeriesPeriod = (typeof SERIES_PERIODS)[number];
 
-const pointSchema = z.object({ date: dateSchema, value: z.number() });
+export const pointSchema = z.object({ date: dateSchema, value: z.number() });
 export type SeriesPoint = z.infer<typeof pointSchema>;
 
 export const seriesSchema = z.object({

@@ -1,4 +1,5 @@
 import type { SeriesPeriod, SeriesPoint } from '@/domain/contract';
+import { previousTradingDay } from '@/domain/market';
 import { shiftDate, type IsoDate } from '@/domain/time';
 
 const PERIOD_MONTHS: Record<SeriesPeriod, number> = { '1M': 1, '3M': 3, '1Y': 12 };
@@ -21,4 +22,15 @@ export function cutPeriod(points: SeriesPoint[], period: SeriesPeriod): SeriesPo
   const start = periodStart(last.date, period);
   const firstInside = points.findIndex(({ date }) => date > start);
   return points.slice(Math.max(0, firstInside - 1));
+}
+
+/**
+ * Whether no trading day is missing among days that are oldest first. `sessions` are dates known to follow each
+ * other, which is how a holiday that the calendar lacks is told from a gap.
+ */
+export function isUnbroken(days: { date: IsoDate }[], sessions: IsoDate[]): boolean {
+  return days.slice(1).every(({ date }, index) => {
+    const before = days[index]!.date;
+    return before >= previousTradingDay(date) || before === sessions[sessions.indexOf(date) - 1];
+  });
 }

@@ -1,8 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { SECOND } from '@/domain/time';
 import type { FastifyReply } from 'fastify';
-
-import { kstIso } from '@/domain/time';
 
 import { compactTime } from './portal/wire';
 
@@ -32,7 +31,10 @@ export function freeze(replyAt: (at: number) => unknown, now: number, { frozenAt
   const json = replyAt(frozenAt ?? now) as object;
   if (frozenAt === undefined || !('time' in json)) return json;
   const text = JSON.stringify({ ...json, time: compactTime(now) });
-  return JSON.parse(restamped ? text.replaceAll(kstIso(frozenAt), kstIso(now)) : text);
+  return JSON.parse(text, (key, stamp: string) => {
+    if (!restamped || key !== 'localTradedAt' || Date.parse(stamp) <= frozenAt - SECOND) return stamp;
+    return new Date(Date.parse(`${stamp.slice(0, 19)}Z`) + now - frozenAt).toISOString().slice(0, 19) + stamp.slice(-6);
+  });
 }
 
 /** What to send in place of `payload`. */

@@ -45,6 +45,14 @@ describe('on the evening of 2026-10-30', () => {
     expect([(await source('flows')).state, (await source('flows-trend')).state]).toEqual(['ok', 'ok']);
   });
 
+  it('gives all six indices as the portal wrote them', async () => {
+    const rows = [...replies['/realtime/domestic/index/'].datas, ...replies['/worldstock/index/'].datas, fxRow];
+    const written = rows
+      .filter((row) => row.reutersCode !== '.SOX')
+      .map((row) => ({ value: figure(row.closePrice), changePct: figure(row.fluctuationsRatio), date: '2026-10-30' }));
+    expect(await (await start()).read('/indices')).toMatchObject(written);
+  });
+
   it('adds the investor codes up to the same net buying', async () => {
     const { read } = await start({ '/index/KOSPI/integration': undefined });
     expect(await read('/flows')).toMatchObject({ ...NET_BUYING, progArb: null });
@@ -149,4 +157,42 @@ it('reads the 3-year yield, and subtracts on the date that the corporate rate ha
     KFIA103009: { result: [{ localTradedAt: '2026-09-28T00:00:00+09:00', closePrice: '4.750' }] },
   });
   expect(await read('/flows')).toMatchObject({ creditSpread: 0.64, rateGap: null, indicatorDate: '2026-09-28' });
+});
+
+it.each(['frontapi_marketIndex_prices_energy_CLcv1_20260930', 'api_marketindex_energy_CLcv1_prices_20260930_0713'])(
+  'has oil’s settled −3.48% at 07:13 on 30 September from %s, when its row has started again',
+  async (name) => {
+    const [row] = capture('polling_marketindex_energy_CLcv1_20261023').datas;
+    const { read } = await relayOn('2026-09-30 07:13', {
+      '/energy/': { datas: [{ ...row, localTradedAt: '2026-09-29T17:03:00-05:00' }] },
+      'category=energy': capture(name),
+    });
+    expect(await read('/today')).toMatchObject({
+      oilDate: '2026-09-30',
+      oilSettledDate: '2026-09-29',
+      oilSettledClose: 89.38,
+      oilSettledPct: -3.48,
+      oilSettledBase: 92.6,
+    });
+  },
+);
+
+it('takes the S&P 500’s close from its history at 07:13 when its row fails', async () => {
+  const { read } = await relayOn('2026-09-30 07:13', { '/.INX/price': capture('api_index_price_INX_20260930_0713') });
+  expect(await read('/indices')).toMatchObject([
+    { symbol: 'SP500', value: 7670.84, change: -12.85, changePct: -0.17, date: '2026-09-29' },
+  ]);
+});
+
+it('charts a stock’s daily bars, ending on its quote', async () => {
+  const bars = capture('chart_domestic_item_005930_day_20260929');
+  const { read } = await relayOn('2026-09-29 20:28', {
+    '/005930/day': bars,
+    '/domestic/stock/': capture('polling_domestic_stock_20260929_2028_closed'),
+  });
+  const [{ points }, [quote]] = [await read('/series?symbol=005930&period=1Y'), await read('/quote?codes=005930')];
+  expect(points.map(({ value }) => value)).toEqual([
+    ...bars.slice(0, -1).map(({ closePrice }) => closePrice),
+    quote.price,
+  ]);
 });

@@ -55,7 +55,16 @@ it.each([
   ['/minute', { rewrite: () => [] }, 'minute-bars', 'FAILED', 'no bars for 2026-10-13'],
   ['KR2YT', { status: 404 }, 'yield-treasury2y', 'FAILED', 'HTTP 404'],
   ['/energy/', { body: 'html' }, 'oil', 'FAILED', 'not JSON'],
-  ['/index/KOSPI/integration', renamed('riseCount'), 'flows', 'MISMATCH', 'adv'],
+  ['/index/KOSPI/integration', renamed('riseCount'), 'flows', 'MISMATCH', 'riseCount'],
+  ['/index/KOSDAQ/integration', renamed('bizdate'), 'kosdaq-flows', 'FAILED', 'bizdate'],
+  ['marketType=KOSDAQ', renamed('diffValue'), 'kosdaq-flows-trend', 'FAILED', 'diffValue'],
+  ['/realtime/domestic/index/KOSDAQ', renamed('closePrice'), 'kosdaq', 'FAILED', 'closePrice'],
+  ['/index/KOSDAQ/day', renamed('localDate'), 'kosdaq-bars', 'FAILED', 'localDate'],
+  ['/item/005930/day', renamed('closePrice'), 'stock-history', 'FAILED', 'closePrice'],
+  ['/worldstock/index/', renamed('localTradedAt'), 'us-indices', 'FAILED', 'localTradedAt'],
+  ['/exchange/FX', renamed('marketStatus'), 'fx', 'MISMATCH', 'marketStatus'],
+  ['category=energy', renamed('fluctuationsRatio'), 'oil-settlement', 'MISMATCH', 'fluctuationsRatio'],
+  ['/priceTop/', renamed('accumulatedTradingValue'), 'turnover', 'FAILED', 'accumulatedTradingValue'],
   ['/feeds/1', { status: 403 }, expect.stringMatching(/^feed-/), 'FAILED', '/feeds/1'],
 ])('names the one source that is off at %s', async (path, fault, source, result, detail) => {
   const { market, problems } = await startAt('2026-10-14 10:30');

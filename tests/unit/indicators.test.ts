@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { crowding, directionOf, kospiScore, relativeStrength, spreadsOf } from '@/domain/indicators';
+import {
+  crowding,
+  directionOf,
+  kospiScore,
+  relativeStrength,
+  differences,
+  onOneDate,
+  SPREADS,
+} from '@/domain/indicators';
 
 const percent = fc.integer({ min: -1500, max: 1500 }).map((hundredths) => hundredths / 100);
 const inputs = fc.record({ spxPct: percent, soxPct: percent, fxPct: percent });
@@ -103,6 +111,8 @@ describe('crowding', () => {
 });
 
 describe('the spreads', () => {
+  const spreadsOf = (all) =>
+    onOneDate(...Object.values(SPREADS).map(([higher, lower]) => differences(all[higher], all[lower])));
   const october = (values) => Object.entries(values).map(([day, value]) => ({ date: `2026-10-${day}`, value }));
   const yields = {
     corporate3y: october({ 28: 4.6, 29: 4.71 }),

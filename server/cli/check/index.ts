@@ -1,4 +1,7 @@
-import { feedProbes, portalProbes, type Probe } from './probes';
+import { feedProbes } from './feedProbes';
+import { marketProbes } from './marketProbes';
+import { startCheck, type Probe } from './probe';
+import { stockProbes } from './stockProbes';
 import type { Clock } from '../../src/clock';
 import { messageOf } from '../../src/errors';
 import { createDownload } from '../../src/providers/download';
@@ -28,11 +31,11 @@ async function examine([source, probe]: [string, Probe]): Promise<Finding> {
 export async function checkSources(settings: Settings, clock: Clock): Promise<Finding[]> {
   const feeds = loadFeeds(settings.feedsFile);
   const download = createDownload(clock);
-  const portal = createPortal(download, clock, settings.portalUrl);
+  const check = startCheck(createPortal(download, clock, settings.portalUrl), clock.now());
   const examineAll = (probes: Record<string, Probe>): Promise<Finding[]> =>
     Promise.all(Object.entries(probes).map(examine));
   // The feeds come afterwards, so that they cannot use up the portal calls' short time limit.
-  const ofPortal = await examineAll(portalProbes(portal, clock.now()));
+  const ofPortal = await examineAll({ ...stockProbes(check), ...marketProbes(check) });
   return [...ofPortal, ...(await examineAll(feedProbes(download, feeds, clock.now())))];
 }
 

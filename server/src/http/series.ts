@@ -1,29 +1,27 @@
+import { errorSchema, INDEX_SYMBOLS, isIndexSymbol, parseCode, SERIES_PERIODS, seriesSchema } from '@/domain/contract';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
 
-import { SERIES_PERIODS, SERIES_SYMBOLS, seriesSchema } from '@/domain/contract';
-
 import { errorResponses } from './errors';
+import { choiceParameter, typedParameter } from './parameters';
 import { sendCached } from './send';
-import type { GetSeries } from '../indices/series';
+import type { Periods } from '../indices/series';
 
 const schema = {
-  summary: 'Daily closes of an index or the exchange rate, ending with its latest value',
+  summary: 'Daily closes of an index, the exchange rate or a stock, ending with its latest value',
   querystring: z.object({
-    symbol: z.enum(SERIES_SYMBOLS, `must be one of ${SERIES_SYMBOLS.join(', ')}`),
-    period: z.enum(SERIES_PERIODS, `must be one of ${SERIES_PERIODS.join(', ')}`),
+    symbol: typedParameter(`one of ${INDEX_SYMBOLS.join(', ')}, or a stock code`, (text) =>
+      isIndexSymbol(text) ? text : parseCode(text),
+    ),
+    period: choiceParameter(SERIES_PERIODS),
   }),
-  response: { 200: seriesSchema, ...errorResponses },
+  response: { 200: seriesSchema, 404: errorSchema, ...errorResponses },
 };
 
-export const seriesRoute: FastifyPluginAsyncZod<{ getSeries: GetSeries }> = async (app, { getSeries }) => {
-  // Like codes, these are accepted in any case.
-  app.addHook('preValidation', (request, _reply, done) => {
-    const query = request.query as Record<string, unknown>;
-    for (const name of ['symbol', 'period']) query[name] = String(query[name]).trim().toUpperCase();
-    done();
-  });
-  app.get('/series', { schema }, async ({ query }, reply) =>
-    sendCached(reply, await getSeries(query.symbol, query.period)),
+export const seriesRoute: FastifyPluginAsyncZod<{
+  getSeries(symbol: string, client: string): Promise<Periods>;
+}> = async (app, { getSeries }) => {
+  app.get('/series', { schema }, async ({ query, ip }, reply) =>
+    sendCached(reply, (await getSeries(query.symbol, ip))[query.period]),
   );
 };

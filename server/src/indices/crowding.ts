@@ -1,54 +1,50 @@
+import { isFinal } from '@/domain/age';
+import { dateSchema } from '@/domain/contract';
 import { crowding } from '@/domain/indicators';
-import { phaseAt } from '@/domain/market';
-import { settledAt } from '@/domain/quotes';
-import { MINUTE, type IsoDate } from '@/domain/time';
+import { sessionAt } from '@/domain/market';
+import { kstDate, MINUTE } from '@/domain/time';
+import * as z from 'zod/mini';
 
+import { createFreezeGuard, type Movement } from './freezeGuard';
+import { createSingle, READ_LIFE } from './single';
 import type { LastGood } from '../cache/lastGood';
 import { SourceError } from '../errors';
 import type { Warn } from '../health';
-import { isCleared, READING_LIFE } from './readings';
-import type { Portal } from '../providers/portal/client';
-import { fetchKospi } from '../providers/portal/readings';
+import { fetchKoreanIndex } from '../providers/portal/instruments';
 import { fetchTopTurnovers } from '../providers/portal/turnover';
 import type { Runtime } from '../runtime';
 
-export interface Crowding {
-  date: IsoDate;
-  percent: number;
-  /** Read after its session had ended. */
-  isFinal: boolean;
-}
+/** `isFinal`: read after its session had ended. */
+const crowdingSchema = z.object({ date: dateSchema, percent: z.number(), isFinal: z.boolean() });
+export type Crowding = z.infer<typeof crowdingSchema>;
 
-/** Part and whole are read back to back, because both grow by the second. Null while they are cleared. */
-async function fetchCrowding(portal: Portal, now: number, warn: Warn): Promise<Crowding | null> {
-  const market = await fetchKospi(portal, warn);
-  if (isCleared(market)) return null;
-  if (!market.turnover) throw new SourceError('KOSPI’s row has no turnover');
-  const { date, turnovers } = await fetchTopTurnovers(portal);
-  if (date && date !== market.date) return null;
-  const percent = crowding(turnovers, market.turnover);
-  if (percent === null) throw new SourceError('the top ten’s turnover does not fit the market’s');
-  return { date: market.date, percent, isFinal: now >= settledAt(market.date) };
-}
+/** Null while the portal has cleared it for the next session, if the last one's close was not read. */
+export function createCrowding(runtime: Runtime): LastGood<Crowding | null> {
+  const { clock, portal } = runtime;
+  const wholeMoves = createFreezeGuard<Movement>(clock, 'koreanIndex', (movement) => movement);
+  const partMoves = createFreezeGuard<Movement>(clock, 'ranking', (movement) => movement);
 
-export function createCrowding({ cache, clock, every, portal }: Runtime): LastGood<Crowding | null> {
-  const held = cache<Crowding | null>({
+  /** Part and whole are read back to back, because both grow by the second. */
+  async function read(warn: Warn): Promise<Crowding | null> {
+    const now = clock.now();
+    const { date, turnover, asOf, isReset, isTrading } = await fetchKoreanIndex(portal, 'KOSPI', warn);
+    if (isReset) return null;
+    if (!turnover) throw new SourceError('KOSPI’s row has no accumulatedTradingValueRaw');
+    wholeMoves({ figures: turnover, tradingOn: isTrading ? date : null, struckAt: asOf });
+    const top = await fetchTopTurnovers(portal);
+    if (top.struckAt && kstDate(top.struckAt) > date) return null;
+    if (top.struckAt && kstDate(top.struckAt) < date) throw new SourceError('the ranking is of an earlier day');
+    partMoves({ figures: top.turnovers, tradingOn: date, struckAt: top.struckAt });
+    const percent = crowding(top.turnovers, turnover);
+    if (percent === null) throw new SourceError('the top ten’s turnover does not fit the market’s');
+    return { date, percent, isFinal: isFinal('crowding', date, now) };
+  }
+
+  return createSingle<Crowding | null>(runtime, {
     name: 'turnover',
-    max: 1,
-    fresh({ value, fetchedAt }, now) {
-      const isQuiet = value?.isFinal && phaseAt(now).session !== 'REGULAR';
-      return now - fetchedAt < (isQuiet ? 10 * MINUTE : READING_LIFE);
-    },
-    async load(_key, { previous, warn }) {
-      return (await fetchCrowding(portal, clock.now(), warn)) ?? (previous?.value?.isFinal ? previous.value : null);
-    },
+    schema: z.nullable(crowdingSchema),
+    fresh: ({ value, fetchedAt }, now) =>
+      now - fetchedAt < (value?.isFinal && sessionAt(now) !== 'REGULAR' ? 10 * MINUTE : READ_LIFE),
+    load: async (_key, { previous, warn }) => (await read(warn)) ?? (previous?.value?.isFinal ? previous.value : null),
   });
-
-  // People read this before the open, when the portal has cleared it and keeps no history. So the close is
-  // taken each evening, whether or not anyone asks.
-  every('turnover', MINUTE, async () => {
-    const { latest } = phaseAt(clock.now());
-    if (latest.session === 'AFTER' && (held.peek()?.fetchedAt ?? 0) < settledAt(latest.date)) await held.refresh();
-  });
-  return held;
 }

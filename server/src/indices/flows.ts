@@ -1,100 +1,63 @@
-import { flowsSchema, type Flows, type SeriesPoint } from '@/domain/contract';
-import { spreadsOf, YIELDS, type Yield } from '@/domain/indicators';
-import { settledAt } from '@/domain/quotes';
-import { kstDate, kstIso, MINUTE, SECOND } from '@/domain/time';
+import { isCurrent } from '@/domain/age';
+import type { Flows, Market } from '@/domain/contract';
+import { onOneDate, SPREADS, YIELDS, type Yield } from '@/domain/indicators';
 
+import { tradedCloses } from './indexBars';
+import { memoByKey, thisSecond } from './memo';
+import { createNetBuyingSources, netBuyingFigures } from './netBuying';
+import { reasonsOf } from './replies';
+import { createYield, spreadOf, type HeldYield } from './spreads';
+import type { LastGood } from '../cache/lastGood';
 import { HttpError } from '../errors';
-import { withLivePoint } from './line';
-import { memoLast } from './memo';
-import { present } from './readings';
-import { hasOpened } from './sessions';
-import { fetchCloses, YIELD_TABLES } from '../providers/portal/closes';
-import {
-  fetchDayFlows,
-  fetchNetBuyingTrend,
-  TREND_DAYS,
-  type DayFlows,
-  type NetBuying,
-} from '../providers/portal/flows';
+import type { DailyBar } from '../providers/portal/dailyBars';
+import type { DayFlows, NetBuying } from '../providers/portal/flows';
 import type { Runtime } from '../runtime';
 import type { Held } from '../store/types';
 
-const FLOWS_LIFE = 30 * SECOND;
-const YIELD_LIFE = 10 * MINUTE;
-const YIELD_DAYS = 10;
-
-const NO_DAY = { date: null, foreignNet: null, instNet: null, indivNet: null };
-const NO_DETAILS = { progArb: null, progNonArb: null, adv: null, dec: null, unch: null };
-
-function foreignPoint({ date, foreignNet }: NetBuying): SeriesPoint | null {
-  return foreignNet === null ? null : { date, value: foreignNet };
-}
-
-/** The last bar is the figure shown above it. A lone day is no series. */
-function foreignSeries(trend: Held<NetBuying[]> | undefined, day: Held<DayFlows> | undefined): SeriesPoint[] {
-  if (!trend) return [];
-  const history = { ...trend, value: trend.value.flatMap((net) => foreignPoint(net) ?? []) };
-  const live = day && present({ ...day, value: foreignPoint(day.value) });
-  return withLivePoint(history, live).points.slice(-TREND_DAYS);
-}
-
 function assemble(
-  heldDay: Held<DayFlows | null> | undefined,
+  market: Market,
+  now: number,
+  bars: Held<DailyBar[]> | undefined,
+  day: Held<DayFlows | null> | undefined,
   trend: Held<NetBuying[]> | undefined,
-  ...yields: (Held<SeriesPoint[]> | undefined)[]
+  ...yields: HeldYield[]
 ): Flows {
-  const day = present(heldDay);
-  const trendDay = trend && present({ ...trend, value: trend.value.at(-1) ?? null });
-  // When the trend is a day ahead, it gives the net buying, and the older day's details are left out.
-  const latest = day && day.value.date >= (trendDay?.value.date ?? '') ? day : trendDay;
-  const byName = Object.fromEntries(YIELDS.map((name, index) => [name, yields[index]?.value ?? []]));
-  const spreads = spreadsOf(byName as Record<Yield, SeriesPoint[]>);
-  const read = latest ?? (spreads.indicatorDate && yields.find((held) => held));
-  if (!read) throw new HttpError(503, 'The portal is unavailable, and no flows are held.');
+  const sessions = bars ? tradedCloses(bars).value.map(({ date }) => date) : [];
+  const spread = ([higher, lower]: readonly [Yield, Yield]): ReturnType<typeof spreadOf> =>
+    spreadOf(yields[YIELDS.indexOf(higher)], yields[YIELDS.indexOf(lower)], sessions, now);
+  const [credit, gap] = [spread(SPREADS.creditSpread), spread(SPREADS.rateGap)];
+  if (!day && !trend && !credit.latest && !gap.latest)
+    throw new HttpError(503, 'The portal is unavailable, and no flows are held.');
 
-  const foreign = foreignSeries(trend, day);
-  return flowsSchema.parse({
-    ...NO_DAY,
-    ...NO_DETAILS,
-    ...latest?.value,
-    foreign20: foreign.map(({ value }) => value),
-    foreign20Dates: foreign.map(({ date }) => date),
-    ...spreads,
-    fetchedAt: kstIso(read.fetchedAt),
-  });
+  const figures = netBuyingFigures(now, sessions, day, trend);
+  const spreadReads = [credit, gap].flatMap(({ latest }) => latest?.fetchedAt ?? []);
+  // Yields are read far less often than the rest, so they date the whole only once they are late.
+  const reads = figures.fetchedAt
+    ? [figures.fetchedAt, ...spreadReads.filter((read) => !isCurrent('yields', read, now))]
+    : spreadReads;
+  return {
+    market,
+    ...figures,
+    ...onOneDate(credit.days, gap.days),
+    latestCreditSpread: credit.latest,
+    latestRateGap: gap.latest,
+    gone: { ...figures.gone, ...reasonsOf({ creditSpread: credit.gone, rateGap: gap.gone }) },
+    fetchedAt: reads.sort()[0] ?? null,
+  };
 }
 
-/** Throws a 503 when it has no figure at all. The same reply is the same object. */
-export function createFlows({ cache, clock, portal }: Runtime): () => Promise<Flows> {
-  const day = cache<DayFlows | null>({
-    name: 'flows',
-    max: 1,
-    fresh: FLOWS_LIFE,
-    async load(_key, { previous, warn }) {
-      const flows = await fetchDayFlows(portal, warn);
-      if (hasOpened(flows.date, clock.now())) return flows;
-      // The zeros of a day that has not opened are no figures. The day before stays, if it was read complete.
-      return previous?.value && previous.fetchedAt >= settledAt(previous.value.date) ? previous.value : null;
-    },
-  });
-  const trend = cache<NetBuying[]>({
-    name: 'flows-trend',
-    max: 1,
-    fresh: FLOWS_LIFE,
-    async load(_key, { warn }) {
-      const days = await fetchNetBuyingTrend(portal, kstDate(clock.now()), warn);
-      return hasOpened(days.at(-1)!.date, clock.now()) ? days : days.slice(0, -1);
-    },
-  });
-  const yields = YIELDS.map((name) =>
-    cache<SeriesPoint[]>({
-      name: `yield-${name}`,
-      max: 1,
-      fresh: YIELD_LIFE,
-      load: (_key, { warn }) => fetchCloses(portal, YIELD_TABLES[name], YIELD_DAYS, warn),
-    }),
-  );
-  const reply = memoLast(assemble);
+/** Throws a 503 when nothing is held. The same reply is the same object. */
+export function createFlows(runtime: Runtime, kospiBars: LastGood<DailyBar[]>): (market: Market) => Promise<Flows> {
+  const markets = {
+    KOSPI: createNetBuyingSources(runtime, 'KOSPI'),
+    KOSDAQ: createNetBuyingSources(runtime, 'KOSDAQ'),
+  };
+  const yields = YIELDS.map((name) => createYield(runtime, name));
+  const reply = memoByKey(assemble);
 
-  return async () => reply(...(await Promise.all([day.get(), trend.get(), ...yields.map((held) => held.get())])));
+  return async (market) => {
+    const { day, trend } = markets[market];
+    const inputs = await Promise.all([kospiBars.get(), day.get(), trend.get(), ...yields.map((held) => held.get())]);
+    return reply(market, thisSecond(runtime.clock), ...inputs);
+  };
 }

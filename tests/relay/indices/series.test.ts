@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { SERIES_PERIODS, SERIES_SYMBOLS, seriesSchema } from '@/domain/contract';
+import { INDEX_SYMBOLS, SERIES_PERIODS, seriesSchema } from '@/domain/contract';
 import { MINUTE } from '@/domain/time';
 
 import { figure, PATHS, startAt } from './support';
@@ -9,10 +9,10 @@ const series = (symbol, period = '1M') => `/series?symbol=${symbol}&period=${per
 const lastDates = ({ points }, count = 2) => points.slice(-count).map(({ date }) => date);
 const SP500_ROW = '/api/realtime/worldstock/index/.INX';
 
-it('serves five instruments over three periods, each in its own dates', async () => {
+it('serves six instruments over three periods, each in its own dates', async () => {
   const { read } = await startAt('2026-10-27 10:30');
   const spans = {};
-  for (const symbol of SERIES_SYMBOLS) {
+  for (const symbol of INDEX_SYMBOLS) {
     for (const period of SERIES_PERIODS) {
       const reply = await read(series(symbol, period));
       const dates = reply.points.map(({ date }) => date);
@@ -24,7 +24,14 @@ it('serves five instruments over three periods, each in its own dates', async ()
   // The end, then each period's start. Chuseok and a weekend push Korea's month back to 23 September.
   const korean = ['2026-10-27', '2026-09-23', '2026-07-27', '2025-10-27'];
   const american = ['2026-10-26', '2026-09-25', '2026-07-24', '2025-10-24'];
-  expect(spans).toEqual({ KOSPI: korean, USDKRW: korean, SP500: american, NASDAQ: american, DOW: american });
+  expect(spans).toEqual({
+    KOSPI: korean,
+    KOSDAQ: korean,
+    USDKRW: korean,
+    SP500: american,
+    NASDAQ: american,
+    DOW: american,
+  });
 });
 
 it('reads a year once, in pages, and then only the newest closes', async () => {
@@ -49,7 +56,7 @@ it('takes its query in any case, and names what is wrong with a bad one', async 
   const { get, read } = await startAt('2026-10-14 10:30');
   expect(await read(series('%20kospi', '1y'))).toMatchObject({ symbol: 'KOSPI', period: '1Y' });
   for (const [path, message] of [
-    [series('KOSDAQ'), 'symbol: must be one of KOSPI, SP500, NASDAQ, DOW, USDKRW'],
+    [series('DAX'), 'symbol: must be one of KOSPI, KOSDAQ, SP500, NASDAQ, DOW, USDKRW, or a stock code'],
     [series('KOSPI', '5Y'), 'period: must be one of 1M, 3M, 1Y'],
     ['/series?symbol=DOW', 'period: must be one of 1M, 3M, 1Y'],
     ['/series?symbol=DOW&symbol=KOSPI&period=1M', expect.stringContaining('symbol')],
@@ -119,6 +126,29 @@ describe('the last point', () => {
 });
 
 describe('a failing portal', () => {
+  it('never leaves a failed row’s 10:00 value as that day’s close', async () => {
+    const { read, market, truth } = await startAt('2026-10-13 10:00');
+    await read(series('KOSPI'));
+    market.fail(PATHS.kospi, { status: 500 });
+    const { points } = await read(series('KOSPI'), '2026-10-14 07:00');
+    expect(points.at(-1)).toEqual({ date: '2026-10-13', value: truth('KOSPI', '2026-10-13') });
+  });
+
+  it('drops a failed history’s part-day value once a later day follows it', async () => {
+    const { read, market } = await startAt('2026-10-13 10:00');
+    await read(series('KOSPI'));
+    market.fail(PATHS.kospiBars, { status: 500 });
+    expect(lastDates(await read(series('KOSPI'), '2026-10-14 10:00'))).toEqual(['2026-10-12', '2026-10-14']);
+  });
+
+  it('leaves the old S&P 500 late after a session that its row missed and its history lacks', async () => {
+    const { read, market, stateOf } = await startAt('2026-10-13 12:00');
+    await read(series('SP500'));
+    market.fail(PATHS.usIndices, { status: 500 });
+    const reply = await read(series('SP500'), '2026-10-14 07:00');
+    expect([lastDates(reply, 1), stateOf('us', reply.fetchedAt)]).toEqual([['2026-10-12'], 'LATE']);
+  });
+
   it.each([
     ['an HTML page', { body: 'html' }],
     ['a cut-off body', { body: 'cut-off' }],

@@ -1,5 +1,6 @@
 import { onTestFinished } from 'vitest';
 
+import { ageOf } from '@/domain/age';
 import { startSampleMarket } from '@/server/sample';
 
 import { startRelay, testClock } from '../support';
@@ -13,6 +14,7 @@ export const PATHS = {
   fx: '/marketindex/exchange/',
   fxHistory: 'category=exchange',
   oil: '/marketindex/energy/',
+  oilHistory: 'category=energy',
   turnover: '/priceTop/',
   flows: '/api/index/KOSPI/integration',
   trend: '/trend/daily',
@@ -22,13 +24,16 @@ export const figure = (text) => Number(String(text).replaceAll(',', ''));
 export const usFigures = ({ spxPct, semi, usDate }) => ({ spxPct, semi, usDate });
 export const editRow = (fields, index = 0) => ({ rewrite: ({ datas }) => void Object.assign(datas[index], fields) });
 
-/** The names of a reply's null fields, `semi`'s among them. */
-export function nullFields({ semi, ...rest }) {
+/** The names of a reply's null figures, `semi`'s among them. Their dates and read times go with them. */
+export function nullFields({ semi, openingSignal: _keptAtTheBell, ...rest }) {
   return Object.entries({ ...rest, ...semi })
-    .filter(([, value]) => value === null)
+    .filter(([name, value]) => value === null && !/(Date|FetchedAt)$/.test(name))
     .map(([name]) => name)
     .sort();
 }
+
+export const withoutReads = (reply) =>
+  JSON.parse(JSON.stringify(reply, (key, value) => (/fetchedAt$/i.test(key) ? undefined : value)));
 
 /** A relay in front of the sample market, both on one clock. */
 export async function startAt(time, options = {}) {
@@ -49,6 +54,9 @@ export async function startAt(time, options = {}) {
     },
     /** What the portal itself says. */
     portal: async (path) => (await fetch(market.url + path)).json(),
+    /** An instrument's true value, on a date or as it stands now. */
+    truth: (code, date) => market.world.instruments[code].barOn(date, clock.now()).close,
+    stateOf: (kind, read) => ageOf(kind, read, clock.now()).state,
     async restart() {
       await relay.close();
       relay = await startRelay({ clock, portalUrl: market.url, dataDir: relay.dataDir });

@@ -1,13 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
+import { kospiScore } from '@/domain/indicators';
+
 import { editRow, nullFields, PATHS, startAt, usFigures } from './support';
 
 describe('a failing source', () => {
   const LOSSES = [
     ['usIndices', 'direction kospiScore soxPct spxPct'],
     ['usStocks', 'muPct nvdaPct'],
-    ['fx', 'direction fxBase fxClose fxFetchedAt fxPct kospiScore'],
-    ['oil', 'oilBase oilClose oilFetchedAt oilPct'],
+    ['fx', 'direction fxBase fxClose fxPct kospiScore'],
+    ['oil', 'oilBase oilClose oilPct'],
     ['kospi', 'crowding'],
     ['kospiBars', 'kospiPivot overheat'],
     ['turnover', 'crowding'],
@@ -19,16 +21,29 @@ describe('a failing source', () => {
     expect(nullFields(await read('/today')).join(' ')).toBe(lost);
   });
 
-  it.each(LOSSES)('%s, a day later, loses %s in place of showing yesterday’s', async (name, lost) => {
+  it.each([
+    ['usIndices', 'usFetchedAt fetchedAt', ''],
+    ['usStocks', 'usStocksFetchedAt fetchedAt', ''],
+    ['fx', 'fxFetchedAt fetchedAt', ''],
+    ['oil', 'oilFetchedAt fetchedAt', ''],
+    ['kospi', '', 'crowding'],
+    ['kospiBars', '', 'kospiPivot overheat'],
+    ['turnover', '', 'crowding'],
+  ])('%s, a day later, leaves only [%s] old and loses only [%s]', async (name, old, lost) => {
     const { read, market } = await startAt('2026-10-13 12:00');
-    await read('/today');
+    const { fetchedAt } = await read('/today');
     market.fail(PATHS[name], { status: 500 });
     const brief = await read('/today', '2026-10-14 10:30');
-    expect(nullFields(brief).join(' ')).toBe(lost);
+    expect([
+      Object.keys(brief)
+        .filter((field) => brief[field] === fetchedAt)
+        .join(' '),
+      nullFields(brief).join(' '),
+    ]).toEqual([old, lost]);
     expect(brief).toMatchObject({
-      usDate: '2026-10-13',
+      usDate: name === 'usIndices' ? '2026-10-12' : '2026-10-13',
       kospiDate: '2026-10-14',
-      fetchedAt: '2026-10-14T10:30:00+09:00',
+      kospiScore: kospiScore({ ...brief, ...brief.semi }),
     });
   });
 
@@ -43,9 +58,9 @@ describe('a failing source', () => {
     expect(nextDay).toMatchObject({ ...usFigures(good), kospiDate: '2026-10-14', fetchedAt: good.fetchedAt });
     expect(nextDay).toMatchObject({
       date: '2026-10-15',
-      kospiScore: null,
-      fxPct: null,
-      oilPct: null,
+      fxFetchedAt: good.fetchedAt,
+      crowding: null,
+      gone: { crowding: 'PART_DAY' },
       kospiPivot: null,
     });
   });
@@ -71,7 +86,7 @@ describe('a failing source', () => {
   it('is answered without it when it hangs, and with a 503 when all fail', async () => {
     const hanging = await startAt('2026-10-14 10:30');
     hanging.market.fail(PATHS.oil, { delay: Infinity });
-    expect(nullFields(await hanging.read('/today'))).toEqual(['oilBase', 'oilClose', 'oilFetchedAt', 'oilPct']);
+    expect(nullFields(await hanging.read('/today'))).toEqual(['oilBase', 'oilClose', 'oilPct']);
 
     const down = await startAt('2026-10-14 10:30');
     down.market.fail('', { status: 500 });

@@ -25,8 +25,12 @@ it('gives the portal’s own figures, and the score, gauges and pivots made from
   const topTen = stocks.filter(({ stockEndType }) => stockEndType === 'stock').slice(0, 10);
   const topTurnover = topTen.reduce((sum, row) => sum + figure(row.accumulatedTradingValueRaw), 0);
 
-  expect(brief).toMatchObject(todaySchema.parse(brief));
-  expect(brief).toEqual({
+  expect(brief).toEqual(todaySchema.parse(brief));
+  expect(brief).toMatchObject({
+    fxDate: '2026-10-14',
+    oilDate: '2026-10-14',
+    kospiValue: figure(kospi.closePrice),
+    kospiChange: figure(kospi.compareToPreviousClosePrice),
     fxFetchedAt: '2026-10-14T10:30:00+09:00',
     oilFetchedAt: '2026-10-14T10:30:00+09:00',
     date: '2026-10-14',
@@ -102,7 +106,7 @@ describe('the US figures at the portal’s pre-open reset', () => {
   ])('are missing, not zero or a day old, when the history %s', async (_name, fault) => {
     const { read, market, source } = await startAt(RESET);
     market.fail(PATHS.usHistory, fault);
-    const missing = ['direction', 'kospiScore', 'muPct', 'nvdaPct', 'soxPct', 'spxPct', 'usDate'];
+    const missing = ['direction', 'kospiScore', 'muPct', 'nvdaPct', 'soxPct', 'spxPct'];
     expect(nullFields(await read('/today'))).toEqual(missing);
     expect(await source('us-stocks')).toMatchObject({ state: 'degraded' });
   });
@@ -124,6 +128,11 @@ describe('KOSPI', () => {
     const morning = await read('/today');
     expect(kospiFigures(morning)).toEqual(evening);
     expect(morning).toMatchObject({ date: '2026-10-14', kospiDate: '2026-10-13', crowding: expect.any(Number) });
+  });
+
+  it('says that crowding waits for the open when the last close was not seen', async () => {
+    const { read } = await startAt('2026-10-14 08:30');
+    expect(await read('/today')).toMatchObject({ crowding: null, gone: { crowding: 'BEFORE_OPEN' } });
   });
 
   it('does not pass a mid-session figure off as the close', async () => {
@@ -160,7 +169,49 @@ describe('KOSPI', () => {
   });
 });
 
+it('keeps the signal as it stood at the bell until the next one, though nobody asked then', async () => {
+  const { kospiScore: score, fxPct } = await (await startAt('2026-10-14 08:59')).read('/today');
+  const { read, restart, source } = await startAt('2026-10-14 08:59');
+  await vi.waitFor(async () => expect((await source('fx')).state).toBe('ok'), 10_000);
+  expect((await read('/today')).openingSignal).toBeNull();
+  await restart();
+  const night = await read('/today', '2026-10-15 01:00');
+  expect(night).toMatchObject({
+    usDate: '2026-10-14',
+    openingSignal: { date: '2026-10-14', usDate: '2026-10-13', kospiScore: score, fxPct },
+  });
+  expect((await read('/today', '2026-10-15 09:30')).openingSignal).toBeNull();
+});
+
 describe('FX and oil', () => {
+  it.each(['2027-01-06 07:30', '2027-01-06 08:30', '2027-01-06 15:00'])(
+    'keep oil’s settled move at %s',
+    async (time) => {
+      const { read, truth } = await startAt(time);
+      const [base, close] = [truth('CLcv1', '2027-01-04'), truth('CLcv1', '2027-01-05')];
+      expect(await read('/today')).toMatchObject({
+        oilSettledDate: '2027-01-05',
+        oilSettledClose: close,
+        oilSettledBase: base,
+        oilSettledPct: expect.closeTo((close / base - 1) * 100, 2),
+        oilClose: expect.any(Number),
+      });
+    },
+  );
+
+  it('give no settled move of an earlier night', async () => {
+    const { read, market } = await startAt('2027-01-05 08:30');
+    await read('/today');
+    market.fail(PATHS.oilHistory, { status: 500 });
+    expect((await read('/today', '2027-01-06 08:30')).oilSettledPct).toBeNull();
+  });
+
+  it('take oil’s null status at a weekend as normal', async () => {
+    const { read, portal, source } = await startAt('2027-01-09 12:00');
+    expect((await portal('/api/realtime/marketindex/energy/CLcv1')).datas[0].marketStatus).toBeNull();
+    expect([(await read('/today')).oilDate, (await source('oil')).state]).toEqual(['2027-01-08', 'ok']);
+  });
+
   it('name one move by the same base on both sides of midnight', async () => {
     const { read } = await startAt('2026-10-14 23:50');
     const { fxBase, oilBase } = await read('/today');
@@ -188,7 +239,7 @@ describe('FX and oil', () => {
   it('never show a fall that has lost its sign as a rise', async () => {
     const { read, market } = await startAt('2026-10-14 10:30');
     market.fail(PATHS.oil, editRow({ fluctuationsRatio: '2.50', fluctuationsType: { code: '5', name: 'FALLING' } }));
-    expect(nullFields(await read('/today'))).toEqual(['oilBase', 'oilClose', 'oilFetchedAt', 'oilPct']);
+    expect(nullFields(await read('/today'))).toEqual(['oilBase', 'oilClose', 'oilPct']);
   });
 
   it('lose only the base with an unreadable change', async () => {

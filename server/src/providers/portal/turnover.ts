@@ -1,24 +1,22 @@
 import { CROWDING_STOCKS } from '@/domain/indicators';
-import type { IsoDate } from '@/domain/time';
 
 import type { Portal } from './client';
-import { fieldsOf, toDate, toNumber, toText, type Fields } from './values';
+import { required } from './rows';
+import { fieldsOf, toInstant, toNumber, toText, type Fields } from './values';
 import { SourceError } from '../../errors';
 
 const MILLION = 1e6;
 
 export interface TopTurnovers {
   /** Null when the rows do not say. */
-  date: IsoDate | null;
+  struckAt: number | null;
   /** In won. */
   turnovers: number[];
 }
 
 function turnoverOf(row: Fields): number {
-  const millions = toNumber(row.accumulatedTradingValue);
-  const won = toNumber(row.accumulatedTradingValueRaw) ?? (millions === null ? null : millions * MILLION);
-  if (won === null || !toText(row.stockEndType)) throw new SourceError('one of the most traded shares is unreadable');
-  return won;
+  required(row, 'stockEndType', toText);
+  return toNumber(row.accumulatedTradingValueRaw) ?? required(row, 'accumulatedTradingValue', toNumber) * MILLION;
 }
 
 /** The ten most traded KOSPI shares, without ETFs and ETNs. A lost row fails them all: the sum would be too small. */
@@ -27,6 +25,6 @@ export async function fetchTopTurnovers(portal: Portal): Promise<TopTurnovers> {
   const { stocks } = fieldsOf(await portal.get('mobile', '/api/stocks/priceTop/KOSPI?page=1&pageSize=60'));
   const rows = Array.isArray(stocks) ? stocks.map(fieldsOf) : [];
   const shares = rows.filter((row) => (toText(row.stockEndType) ?? 'stock') === 'stock').slice(0, CROWDING_STOCKS);
-  if (shares.length < CROWDING_STOCKS) throw new SourceError(`the reply has only ${shares.length} shares`);
-  return { date: toDate(shares[0]!.localTradedAt), turnovers: shares.map(turnoverOf) };
+  if (shares.length < CROWDING_STOCKS) throw new SourceError(`the list "stocks" has only ${shares.length} shares`);
+  return { struckAt: toInstant(shares[0]!.localTradedAt), turnovers: shares.map(turnoverOf) };
 }
