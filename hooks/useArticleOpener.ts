@@ -1,25 +1,24 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 
+import { useMessages } from '@/contexts/language';
 import { openPage } from '@/integrations/browser/openPage';
+import { newsMessages } from '@/locales/news';
+import { endNotice, showNotice } from '@/services/app/notices';
 import { online } from '@/services/app/state';
 
-export type OpenProblem = 'OFFLINE' | 'NO_BROWSER';
+const subject = 'article';
 
-export interface ArticleOpener {
-  open: (link: string) => void;
-  /** Why the last article did not open, until the connection changes. */
-  problem: OpenProblem | null;
-  dismiss: () => void;
-}
+/** Opens an article in the in-app browser, or says why not. */
+export function useArticleOpener(): { open: (link: string) => void } {
+  const t = useMessages(newsMessages);
+  useEffect(() => online.subscribe(() => endNotice(subject)), []);
 
-export function useArticleOpener(): ArticleOpener {
-  const [problem, setProblem] = useState<OpenProblem | null>(null);
-  const dismiss = useCallback(() => setProblem(null), []);
-  useEffect(() => online.subscribe(dismiss), [dismiss]);
-
-  const open = useCallback((link: string) => {
-    setProblem(online.get() ? null : 'OFFLINE');
-    if (online.get()) openPage(link).catch(() => setProblem('NO_BROWSER'));
-  }, []);
-  return { open, problem, dismiss };
+  const open = useCallback(
+    (link: string) => {
+      if (online.get()) openPage(link).catch(() => showNotice({ subject, text: t.noBrowser }));
+      else showNotice({ subject, text: t.noConnection });
+    },
+    [t],
+  );
+  return { open };
 }

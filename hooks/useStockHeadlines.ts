@@ -1,9 +1,9 @@
-import { isInWindow, latestAbout } from '@/domain/news';
+import { isInWindow } from '@/domain/news';
 import { formatStamp } from '@/presenters/format';
 import { now } from '@/services/app/clock';
 import { stockHeadlinesResource } from '@/services/news/stockHeadlines';
 
-import { useResources } from './useResource';
+import { useResource } from './useResource';
 
 export interface StockHeadline {
   outlet: string;
@@ -12,11 +12,11 @@ export interface StockHeadline {
   link: string;
 }
 
-/** Looks up the latest real headline of any of these stocks. One slow request serves them all. */
-export function useStockHeadlines(codes: readonly string[]): (code: string) => StockHeadline | null {
-  const [state] = useResources(stockHeadlinesResource, codes.length > 0 ? [[...codes].sort().join()] : []);
+/** Looks up the latest real headline of any saved stock, or of the guest. One slow request serves them all. */
+export function useStockHeadlines(): (code: string) => StockHeadline | null {
+  const { reply } = useResource(stockHeadlinesResource);
   return (code) => {
-    const headline = latestAbout(state?.reply?.data ?? [], code);
+    const headline = reply?.data[code]?.headline;
     if (!headline || !isInWindow(headline, now())) return null;
     const { outlet, title, link, publishedAt } = headline;
     return { outlet, title, link, time: formatStamp(Date.parse(publishedAt), now()) };

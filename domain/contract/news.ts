@@ -19,6 +19,9 @@ export const headlineSchema = z.object({
 });
 export type Headline = z.infer<typeof headlineSchema>;
 
+/** The `since` of a phone that holds no edition. */
+export const NO_EDITION = '0';
+
 /** What turns the edition that a phone holds into the relay's. */
 export const newsChangesSchema = z.object({
   /** A hash of all the headlines, so it means the same on every relay. The next request's `since`. */

@@ -74,4 +74,5 @@ export function aliasesOf(code: string): readonly string[] {
 /** Words that headlines use for several stocks at once. */
 export const JOINT_ALIASES: Record<string, readonly string[]> = {
   삼전닉스: ['005930', '000660'],
+  삼전하닉: ['005930', '000660'],
 };

@@ -1,10 +1,15 @@
 export * from './changes';
 export * from './clusters';
+export * from './compare';
+export * from './filler';
 export * from './groupBy';
+export * from './groupIds';
 export * from './issues';
 export * from './links';
 export * from './mentions';
+export * from './rows';
+export type * from './steps';
 export * from './stocks';
 export * from './stories';
 export * from './timing';
-export { tidyTitle, titleTokens } from './titles';
+export { tidyTitle, titleTokens, withoutMarkup } from './titles';

@@ -5,7 +5,7 @@ import { DAY, MINUTE, SECOND } from '@/domain/time';
 /** How long a headline is kept, and how far apart two can be and still tell one story. */
 export const NEWS_WINDOW = DAY;
 
-export function isInWindow({ publishedAt }: Headline, now: number): boolean {
+export function isInWindow({ publishedAt }: Pick<Headline, 'publishedAt'>, now: number): boolean {
   return now - Date.parse(publishedAt) < NEWS_WINDOW;
 }
 
@@ -18,9 +18,9 @@ const QUIET = 15 * SECOND;
 
 /**
  * When a screen that shows headlines on the side asks again: in five to six minutes, and never at a session boundary.
- * `spread`, from 0 to 1, is the phone's own, so that phones that opened together drift apart.
+ * `turn` is the phone's place in the crowd, so phones that opened together drift apart.
  */
-export function nextHeadlineRefresh(askedAt: number, spread: number): number {
-  const due = askedAt + SLOW_INTERVAL + spread * MINUTE;
+export function nextHeadlineRefresh(askedAt: number, turn: number): number {
+  const due = askedAt + SLOW_INTERVAL + turn * MINUTE;
   return phaseAt(due - QUIET).end <= due + QUIET ? due + 2 * QUIET : due;
 }

@@ -1,34 +1,29 @@
 import * as z from 'zod/mini';
 
-import { headlineSchema, MAX_CODES, type Headline } from '@/domain/contract';
-import { newestFirst, nextHeadlineRefresh } from '@/domain/news';
+import { codeSchema, headlineSchema, rowsOf } from '@/domain/contract';
+import { latestAbout, nextHeadlineRefresh } from '@/domain/news';
 import { HOUR } from '@/domain/time';
-import { rowsOf } from '@/integrations/relay/client';
+import { createStockResource } from '@/services/quotes/stockResource';
 import { askRelay } from '@/services/relay/ask';
-import type { Resource } from '@/services/relay/queryClient';
+import { TURN } from '@/services/relay/turn';
 
 const rows = rowsOf(headlineSchema);
-export const SPREAD = Math.random();
 
-let lastAsked = '';
+/** A relay that ignores `?codes=` sends the whole day and marks no filler. Its reply is not used, and rarely asked for. */
+const WAIT_WHEN_NOT_OFFERED = 2 * HOUR;
 
-/**
- * The latest headline of each stock in the id, a list of codes. Null from a relay that ignores `?codes=`: it sends
- * the whole day and marks no filler, so it is asked again only rarely.
- */
-export const stockHeadlinesResource: Resource<Headline[] | null> = {
+/** Each wanted stock's latest headline. */
+export const stockHeadlinesResource = createStockResource({
   name: 'stock-headlines',
-  schema: z.nullable(rows),
-  async load(id) {
-    lastAsked = id;
-    const codes = id.split(',');
-    const ask = (batch: string[]) => askRelay(`/news?codes=${batch.join(',')}&latest=1`, rows);
-    const reply = await ask(codes.slice(0, MAX_CODES));
-    if (reply.data.some(({ storyId }) => storyId === null)) return { ...reply, data: null };
-    // A guest beside a full list is the one case that needs a second request.
-    const rest = codes.length > MAX_CODES ? (await ask(codes.slice(MAX_CODES))).data : [];
-    return { ...reply, data: [...reply.data, ...rest].sort(newestFirst) };
+  row: z.object({ code: codeSchema, headline: z.nullable(headlineSchema), offered: z.boolean() }),
+  async ask(codes) {
+    const reply = await askRelay(`/news?codes=${codes.join(',')}&latest=1`, rows);
+    const offered = reply.data.every(({ storyId }) => storyId !== null);
+    const headlines = offered ? reply.data : [];
+    return { ...reply, data: codes.map((code) => ({ code, headline: latestAbout(headlines, code) ?? null, offered })) };
   },
-  refreshAt: ({ data, askedAt }) => nextHeadlineRefresh(askedAt + (data ? 0 : 2 * HOUR), SPREAD),
-  worthKeeping: (id) => id === lastAsked,
-};
+  refreshAt({ data, askedAt }) {
+    const wait = Object.values(data).every(({ offered }) => offered) ? 0 : WAIT_WHEN_NOT_OFFERED;
+    return nextHeadlineRefresh(askedAt + wait, TURN);
+  },
+});

@@ -41,7 +41,7 @@ test('an issue opens Compare, where each outlet’s headline opens its article',
 });
 
 test('Compare opens cold, and leads to the news when its issue has passed', async () => {
-  expect((await launch('/compare?cluster=cluster-a')).getByText('One issue, as 3 outlets word it')).toBeTruthy();
+  expect((await launch('/compare?cluster=cluster-a')).getByText('3 outlets · 3 articles')).toBeTruthy();
   const app = await launch('/compare?cluster=gone');
   await app.press('See the latest news');
   expect(app.getPathname()).toBe('/news');
@@ -94,16 +94,94 @@ test('new headlines come by themselves, and one with an unsafe link is left out'
   const app = await launch('/news');
   const { news } = device.relay.data;
   news.unshift(
-    { ...news[3], id: 'new', clusterId: 'new', minutesAgo: 0 },
-    { ...news[3], id: 'unsafe', clusterId: 'unsafe', link: 'javascript:alert(1)' },
+    { ...news[3], id: 'new', storyId: 'new', minutesAgo: 0 },
+    { ...news[3], id: 'unsafe', storyId: 'unsafe', link: 'javascript:alert(1)' },
   );
   await wait(2 * MINUTE + 1000, 5000);
-  expect(rows(app)).toEqual(['new', 'h1', 'h4', 'h5', 'h6']);
+  expect(rows(app)).toEqual(['h1', 'new', 'h4', 'h5', 'h6']);
 });
 
 test('it reads in Korean', async () => {
   device.language = 'ko';
   const app = await launch('/news');
   await app.press(/3개 언론사/);
-  expect(app.getByText('같은 이슈, 3개 언론사의 제목')).toBeTruthy();
+  expect(app.getByText('3개 언론사 · 기사 3건')).toBeTruthy();
+});
+
+function publish(id: string, fields = {}) {
+  const { news } = device.relay.data;
+  news.unshift({ ...news.at(-1), id, storyId: id, minutesAgo: 0, ...fields });
+}
+
+test('top issues come before the latest, and routine notices fold away', async () => {
+  publish('notice', { filler: true });
+  publish('fresh');
+  const app = await launch('/news');
+  expect(rows(app)).toEqual(['h1', 'fresh', 'h4', 'h5', 'h6']);
+  await app.press(/1 routine notice/);
+  expect(rows(app).at(-1)).toBe('notice');
+});
+
+test('each saved stock with news has a chip, which is remembered, and its headlines show its live %', async () => {
+  watch('005930', '005935', '035420', '069500');
+  let app = await launch('/news');
+  expect(app.getAllByRole('radio')).toHaveLength(5);
+  await app.press('삼성전자 1', 'radio');
+  app = await launch('/news');
+  expect(rows(app)).toEqual(['h1']);
+  expect(app.getByText('+2.20%')).toBeTruthy();
+
+  device.relay.switches.fail = true;
+  await wait(MINUTE, 5000);
+  expect(app.within(app.getByTestId('headline-h1')).getAllByText(/^Delayed 10:1/)).not.toEqual([]);
+});
+
+test.each([
+  [
+    'scrolled',
+    'scroll',
+    { contentOffset: { y: 200 }, contentSize: { height: 900 }, layoutMeasurement: { height: 600 } },
+  ],
+  ['under a finger', 'touchStart', {}],
+])('a list that is %s keeps still, and offers what has come', async (_state, event, nativeEvent) => {
+  const app = await launch('/news');
+  app.fireEvent(app.getByTestId('news-list'), event, { nativeEvent });
+  publish('fresh');
+  await wait(2 * MINUTE + 1000, 5000);
+  expect(rows(app)).not.toContain('fresh');
+  await app.press(/1 new headline/);
+  expect(rows(app)).toContain('fresh');
+  expect(requestsTo('/news')).toEqual(['/news?since=0', '/news?since=fixed']);
+});
+
+test('Compare names the shared words, marks the rest and the first outlet, and folds follow-ups', async () => {
+  publish('later', { storyId: 'cluster-a', title: '삼성전자 공장 기공식 열려' });
+  const app = await launch('/compare?cluster=cluster-a');
+  expect(app.getByText('삼성전자 · 메모리 · 공장 · 착공')).toBeTruthy();
+  expect(app.getAllByTestId('differs').map(({ props }) => props.children)).toEqual(['내년 가동']);
+  expect(app.within(app.getByTestId('outlet-다솜뉴스')).getByText('First')).toBeTruthy();
+  await app.press(/1 follow-up/);
+  expect(app.getByText('기공식 열려')).toBeTruthy();
+});
+
+test('with every feed failing, it says since when nothing has been read', async () => {
+  const app = await launch('/news');
+  expect(app.getByText('As of 10:15')).toBeTruthy();
+  device.relay.data.feeds.readMinutesAgo = 47;
+  await wait(2 * MINUTE + 1000, 5000);
+  expect(app.getByText('Delayed 09:30')).toBeTruthy();
+  expect(app.getByText('No outlet could be read since 09:30')).toBeTruthy();
+});
+
+test('a relay that knows neither stories nor editions still gives the list and Compare', async () => {
+  const { answer } = device.relay;
+  device.relay.answer = (path) => answer(path.replace(/^\/news.*/, '/news'));
+  device.relay.switches.omit = 'storyId';
+  const app = await launch('/news');
+  device.relay.data.news.pop();
+  await wait(2 * MINUTE + 1000, 5000);
+  expect(rows(app)).toEqual(['h1', 'h4', 'h5']);
+  expect(app.queryByText(/Delayed|server/)).toBeNull();
+  await app.press(/3 outlets/);
+  expect(app.getAllByTestId(/^outlet-/)).toHaveLength(3);
 });

@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, it, vi } from 'vitest';
 
 import type { Headline } from '@/domain/contract';
-import { indexNames, mentionedCodes, toStories } from '@/domain/news';
+import { companyCode, countOutlets, groupBy, indexNames, mentionedCodes } from '@/domain/news';
 import { kstIso } from '@/domain/time';
 import { parseItems } from '@/server/src/providers/feeds/parse';
 
@@ -46,8 +46,8 @@ describe('real feeds', () => {
     expect(readdirSync(capturePath('news')).filter((file) => file.endsWith('.xml'))).toEqual(FILES.map(([f]) => f));
   });
 
-  it.each(FILES)('%s is read right', (file, count, word, linkEnd, time) => {
-    const items = parseItems(bytesOf(file));
+  it.each(FILES)('%s is read right', async (file, count, word, linkEnd, time) => {
+    const items = await parseItems(bytesOf(file));
     expect(items).toHaveLength(count);
     expect(items[0].title).toContain(word);
     expect(items[0].link.slice(-linkEnd.length)).toBe(linkEnd);
@@ -76,9 +76,11 @@ describe('a real day of headlines', () => {
     const outlets = [...new Set(day.map(({ outlet }) => outlet))];
     const news = await relayOn('2026-08-20 00:00', Object.fromEntries(outlets.map((o) => [o, feedOf(o)])), 1038);
 
-    const issues = toStories(news).filter((story) => story.outlets.length >= 2);
+    const issues = [...groupBy(news, ({ clusterId }) => clusterId).values()].filter(
+      (cluster) => countOutlets(cluster) >= 2,
+    );
     expect(issues.length).toBeGreaterThanOrEqual(30);
-    const sizes = issues.map(({ lead }) => news.filter(({ clusterId }) => clusterId === lead.clusterId).length);
+    const sizes = issues.map(({ length }) => length);
     expect(Math.max(...sizes)).toBeLessThan(15);
   });
 
@@ -100,4 +102,14 @@ describe('a real day of headlines', () => {
     expect(marked.length).toBeGreaterThan(2);
     for (const codes of marked) expect(codes).toContain('035420');
   });
+});
+
+it('finds each preferred share’s company by its code, and gives no other stock one', () => {
+  const listing = new Map(capturedListing().map(({ code, name }) => [code, name]));
+  const preferred = [...listing].filter(([code]) => companyCode(code) !== code);
+  expect(preferred.length).toBeGreaterThan(100);
+  for (const [code, name] of preferred) {
+    expect(name).toContain('우');
+    expect(name.slice(0, 2)).toBe(listing.get(companyCode(code))?.slice(0, 2));
+  }
 });

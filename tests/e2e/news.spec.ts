@@ -44,7 +44,7 @@ test('of 2,000 headlines few are drawn, and "My stocks" finds the last', async (
   data.news = Array.from({ length: 2000 }, (_, place) => ({
     ...data.news[3],
     id: `n${place}`,
-    clusterId: `n${place}`,
+    storyId: `n${place}`,
     codes: place === 1999 ? ['005930'] : [],
   }));
   await watch(context, '005930');

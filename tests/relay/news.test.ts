@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import type { Headline } from '@/domain/contract';
+import { applyChanges } from '@/domain/news';
 import { HOUR, MINUTE } from '@/domain/time';
 import { feedSourceName } from '@/server/src/news/archive';
 
@@ -57,6 +58,8 @@ describe('/news', () => {
       link: 'https://news.example/4',
       publishedAt: '2026-09-15T09:00:00+09:00',
       clusterId: north.id,
+      storyId: north.id,
+      filler: false,
       codes: ['005930', '035420'],
     });
     expect(north.clusterId).toBe(north.id);
@@ -153,5 +156,73 @@ describe('/news', () => {
   it('is empty when the operator lists no feed', async () => {
     const { relay } = await setUp({});
     expect(await relay.get('/news')).toMatchObject({ status: 200, body: [] });
+  });
+});
+
+describe('parts of /news', () => {
+  const FIRST = item(1, '삼성전자, 새 공장 착공', '07:00');
+  const day = () => ({
+    north: rss([FIRST, item(2, '[인사] 삼성전자', '09:40'), item(3, '네이버, 검색 개편')]),
+    south: rss([item(4, '삼성전자 새 공장 착공…내년 가동', '09:30')]),
+  });
+  async function setUpDay(replies: Record<string, unknown> = day()) {
+    const parts = await setUp(replies);
+    await eventually(async () => expect(await news(parts.relay)).toHaveLength(4));
+    return parts;
+  }
+  const changes = async (relay: TestRelay, since = '0') => (await relay.get(`/news?since=${since}`)).body;
+
+  it('are given by stock, a preferred share’s being its company’s, and the latest is never filler', async () => {
+    const { relay } = await setUpDay();
+    const links = async (query: string) =>
+      (await relay.get(`/news?${query}`)).body.map(({ link }) => link.at(-1)).join('');
+    expect(await links('codes=005935,005930')).toBe('241');
+    expect(await links('codes=035420,005935,000660&latest=1')).toBe('43');
+    expect(await links('codes=999999')).toBe('');
+    for (const query of ['codes=5930', 'latest=1', 'codes=005930&since=0']) {
+      expect((await relay.get(`/news?${query}`)).status).toBe(400);
+    }
+  });
+
+  it('include the top issues', async () => {
+    const { relay } = await setUpDay();
+    expect((await relay.get('/top-issues')).body).toMatchObject({
+      issues: [{ outlets: 2, lead: { codes: ['005930'] } }],
+      fetchedAt: '2026-09-15T10:00:00+09:00',
+    });
+  });
+
+  it('carry only what is new, edited or gone, and a story keeps its id without its first headline', async () => {
+    const replies = day();
+    const { relay, after, start } = await setUpDay(replies);
+    const held = await changes(relay);
+    const first = held.headlines.at(-1);
+    expect(await changes(relay, held.edition)).toMatchObject({ whole: false, headlines: [], removed: [] });
+
+    replies.north = rss([item(3, '네이버, 검색 개편 연기'), item(5, '유가 하락', '09:50')]);
+    await after(21.5 * HOUR);
+    const next = await changes(relay, held.edition);
+    expect(next).toMatchObject({
+      headlines: [{ title: '유가 하락' }, { title: '네이버, 검색 개편 연기' }],
+      removed: [first.id],
+    });
+    const list = await news(relay);
+    expect(applyChanges(held.headlines, next)).toEqual(list);
+    expect(list.find(({ outlet }) => outlet === 'south')).toMatchObject({ storyId: first.id, clusterId: first.id });
+
+    await relay.close();
+    const restarted = await start(relay.dataDir);
+    expect(await changes(restarted, next.edition)).toMatchObject({ whole: false, headlines: [] });
+    expect(await changes(restarted, held.edition)).toMatchObject({ whole: true, headlines: list });
+  });
+
+  it('say when any feed was last read, even once nothing is held', async () => {
+    const replies: Record<string, unknown> = day();
+    const { relay, after } = await setUpDay(replies);
+    replies.north = status(403);
+    await after(HOUR);
+    replies.south = status(403);
+    await after(25 * HOUR);
+    expect(await changes(relay)).toMatchObject({ headlines: [], fetchedAt: '2026-09-15T11:00:00+09:00' });
   });
 });

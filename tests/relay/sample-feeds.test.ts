@@ -2,7 +2,7 @@ import Fastify from 'fastify';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import type { Headline } from '@/domain/contract';
-import { toStories } from '@/domain/news';
+import { toSections } from '@/domain/news';
 import { sampleFeeds, serveSampleFeeds } from '@/server/sample/feeds';
 import { ISSUES } from '@/server/sample/news/issues';
 
@@ -24,16 +24,19 @@ async function sampleNews(headlines: number): Promise<Headline[]> {
 
 describe('the sample outlets', () => {
   it.each([100, 2000])('publish %i headlines a day, most of them on issues of their own', async (count) => {
-    expect(toStories(await sampleNews(count)).length).toBeGreaterThan(count * 0.6);
+    expect(Object.values(toSections(await sampleNews(count))).flat().length).toBeGreaterThan(count * 0.6);
   });
 
-  it('word each written issue so that it becomes one cluster', async () => {
+  it('word each written issue so that it becomes one story of its own, many of several clusters', async () => {
     const news = await sampleNews(120);
+    let reworded = 0;
     for (const titles of ISSUES) {
       const members = news.filter(({ title }) => titles.includes(title));
-      expect(new Set(members.map(({ outlet }) => outlet)).size, titles[0]).toBe(titles.length);
-      expect(new Set(members.map(({ clusterId }) => clusterId)).size, titles[0]).toBe(1);
+      expect(members).toHaveLength(titles.length);
+      expect(news.filter(({ storyId }) => storyId === members[0].storyId)).toEqual(members);
+      if (members.some(({ clusterId }) => clusterId !== members[0].clusterId)) reworded++;
     }
+    expect(reworded).toBeGreaterThanOrEqual(5);
   });
 
   it('link to a page that says it is a sample', async () => {

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { decodeHTML } from 'entities';
 
 import type { Stock } from '@/domain/contract';
+import { DAY } from '@/domain/time';
 
 import { capturePath } from './captures';
 
@@ -25,4 +26,12 @@ export function capturedDay(): { outlet: string; title: string; link: string; ti
   return linesOf('news/headlines-2026-08-19.jsonl')
     .map((line) => JSON.parse(line))
     .map((headline) => ({ ...headline, title: decodeHTML(headline.title) }));
+}
+
+/** The captured day as a relay holds it at `now` on that day. What is still to come stands in for the day before. */
+export function capturedArticles(now: number) {
+  return capturedDay().map(({ time, ...article }) => {
+    const at = Date.parse(time);
+    return at <= now ? { ...article, at } : { ...article, link: `${article.link}0`, at: at - DAY };
+  });
 }

@@ -15,6 +15,7 @@ const THINGS = '연구소 물류센터 합작법인 데이터센터 체험관 �
 const ACTIONS = '신설 확대 검토 추진 개편 본격화 재정비 공개'.split(' ');
 const AIMS = '성장동력 인재 고객 기술 점유율 경쟁력 수익원 파트너 브랜드 공급망'.split(' ');
 const ENDINGS = ['확보', '키운다', '잡는다', '강화', '노린다', '넓힌다', '승부수', '다진다'];
+const SYLLABLES = [...'가나다라마바사아자카타파하노도로모보소오코토포루누무비시미니리티피레네메베세온린솔빛람'];
 
 /** How many outlets cover each company story, in turn. */
 const COVERAGE = [1, 1, 1, 2, 1, 1, 1, 1, 3, 1];
@@ -26,16 +27,24 @@ export function sampleDay(size: number): SampleHeadline[] {
   const day: SampleHeadline[] = [];
   for (let story = 0, issue = 0; day.length < size; story++) {
     const written = issue / ISSUES.length <= day.length / size ? ISSUES[issue++] : undefined;
-    const titles = written ?? companyStory(story);
+    const titles = written ?? companyStory(story, subjectOf(story, size));
     day.push(...titles.map((title, take) => ({ outlet: (story + take) % OUTLETS.length, title })));
   }
   return day.slice(0, size);
 }
 
-function companyStory(story: number): string[] {
+/** On a large day most are made-up firms, since one company's many stories in these few words would read as one. */
+function subjectOf(story: number, size: number): string {
+  const listed = COMPANIES[story / Math.ceil(size / COMPANIES.length / 1.5)];
+  return (
+    listed ??
+    [0, 1, 2, 3, 4].map((place) => SYLLABLES[Math.floor(trait(`${place}firm${story}`, 0, SYLLABLES.length))]).join('')
+  );
+}
+
+function companyStory(story: number, company: string): string[] {
   const pick = (words: string[], step = 0) =>
     words[Math.floor(trait(`${story}${words[0]}`, 0, words.length) + step) % words.length];
-  const company = pick(COMPANIES);
   const event = [WHENS, PLACES, KINDS, THINGS, ACTIONS].map((words) => pick(words)).join(' ');
   return Array.from({ length: COVERAGE[story % COVERAGE.length] ?? 1 }, (_, take) => {
     const aim = `${pick(AIMS)} ${pick(ENDINGS, take)}`;

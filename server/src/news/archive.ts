@@ -1,18 +1,17 @@
 import { createHash } from 'node:crypto';
 
-import { NEWS_WINDOW } from '@/domain/news';
-import { MINUTE } from '@/domain/time';
+import { FEED_INTERVAL, NEWS_WINDOW } from '@/domain/news';
+import * as z from 'zod/mini';
 
 import type { LastGood } from '../cache/lastGood';
 import { type Feed, type FeedItem, readFeed } from '../providers/feeds';
 import type { Runtime } from '../runtime';
 
-export const POLL_INTERVAL = 2 * MINUTE;
-
 /** Several times the busiest feed's day. */
 const MAX_ARTICLES = 3000;
 
-export type Article = { title: string; link: string; at: number };
+const articleSchema = z.object({ title: z.string(), link: z.string(), at: z.number() });
+export type Article = z.infer<typeof articleSchema>;
 
 /** What one feed has carried in the last 24 hours, newest first. */
 export type Archive = { outlet: string; articles: LastGood<Article[]> };
@@ -26,7 +25,7 @@ export function feedSourceName(url: string): string {
   return `feed-${new URL(url).hostname.replace(/\W+/g, '-')}-${shortHash(url, 6)}`;
 }
 
-const turnAt = (now: number): number => Math.floor(now / POLL_INTERVAL);
+const turnAt = (now: number): number => Math.floor(now / FEED_INTERVAL);
 
 /** A feed is asked once a turn, whether it answers or not, however many relays share the store. */
 export function createArchive({ cache, clock, download, store }: Runtime, { outlet, url }: Feed): Archive {
@@ -35,11 +34,12 @@ export function createArchive({ cache, clock, download, store }: Runtime, { outl
 
   const articles = cache<Article[]>({
     name,
+    schema: z.array(articleSchema),
     max: 1,
     fresh: ({ fetchedAt }, now) => turnAt(fetchedAt) === turnAt(now),
     async admit() {
       const turn = turnAt(clock.now());
-      const taken = turn === lastTurn || !(await store.peers.claim(`${name}:turn-${turn}`, POLL_INTERVAL));
+      const taken = turn === lastTurn || !(await store.peers.claim(`${name}:turn-${turn}`, FEED_INTERVAL));
       lastTurn = turn;
       if (taken) throw new Error('already asked in this turn');
     },

@@ -1,83 +1,84 @@
-import type { Headline } from '@/domain/contract';
-import { STARTER_LISTING } from '@/domain/listing';
-import { indexNames } from '@/domain/news';
+import { NO_EDITION, type Headline, type NewsChanges, type TopIssues } from '@/domain/contract';
+import { FEED_INTERVAL } from '@/domain/news';
+import { kstIso } from '@/domain/time';
+import { LRUCache } from 'lru-cache';
 
 import { WAIT_WITH_NOTHING } from '../cache/lastGood';
 import { within } from '../cache/within';
-import type { RelayContext } from '../context';
 import { HttpError } from '../errors';
-import { createArchive, POLL_INTERVAL } from './archive';
-import { compileEdition, type Edition } from './edition';
+import { createArchive } from './archive';
+import { createCompiler } from './compiler';
+import { changesSince, knows, stockHeadlines, type Edition } from './edition';
 import type { Feed } from '../providers/feeds';
+import type { Runtime } from '../runtime';
+import type { Listing } from '../stocks/listing';
 
 /** How long the very first reply waits for the other feeds, once one has answered. */
 const WAIT_FOR_THE_REST = 300;
 
+/** A reply waits for the outlets only when there is nothing to give. The lists are the same objects while nothing changes. */
 export interface NewsService {
-  /** Starts the polls that are due, and compiles what has arrived, so that no request has to. */
-  keepUp(): Promise<unknown>;
-  /** The same array for as long as nothing changes. Waits for the outlets only when it has nothing to give. */
+  /** Starts the reads that are due. */
+  readFeeds(): unknown;
+  update(): Promise<unknown>;
   headlines(): Promise<Headline[]>;
+  /** A JSON array. */
+  ofStocks(codes: string[], latestOnly: boolean): Promise<string>;
+  changes(since: string): Promise<NewsChanges>;
+  topIssues(): Promise<TopIssues>;
 }
 
-export function createNewsService(context: RelayContext, feeds: Feed[]): NewsService {
-  const { clock, listing } = context;
-  const archives = feeds.map((feed) => createArchive(context, feed));
-  let names = { stocks: STARTER_LISTING, index: indexNames(STARTER_LISTING) };
-  let latest: { inputs: unknown[]; edition: Edition } | undefined;
-  let compiling: Promise<Edition> | undefined;
+export function createNewsService(runtime: Runtime, listing: Listing, feeds: Feed[]): NewsService {
+  const archives = feeds.map((feed) => createArchive(runtime, feed));
+  const compile = createCompiler(runtime, listing, archives);
+  const replies = new LRUCache<string, NewsChanges>({ max: 16 });
+  let repliesAreOf = '';
   let starting: Promise<void> | undefined;
 
-  const inputs = () => [listing.peek()?.value, ...archives.map(({ articles }) => articles.peek()?.value)];
-  const poll = () => archives.map(({ articles }) => articles.refresh());
-  const isHeard = () =>
-    archives.some(({ articles }) => clock.now() - (articles.peek()?.fetchedAt ?? -Infinity) < 2 * POLL_INTERVAL);
-
-  async function compile(): Promise<Edition> {
-    const used = inputs();
-    const stocks = listing.peek()?.value ?? STARTER_LISTING;
-    if (stocks !== names.stocks) names = { stocks, index: indexNames(stocks) };
-    const credited = archives.flatMap(
-      ({ outlet, articles }) => articles.peek()?.value.map((article) => ({ ...article, outlet })) ?? [],
-    );
-    latest = { inputs: used, edition: await compileEdition(credited, names.index, clock.now()) };
-    return latest.edition;
-  }
-
-  async function edition(): Promise<Edition> {
-    // One under way began with older inputs.
-    if (compiling) await compiling;
-    const unchanged = inputs().every((input, place) => input === latest?.inputs[place]);
-    if (latest && unchanged && clock.now() < latest.edition.expiresAt) return latest.edition;
-    return (compiling ??= compile().finally(() => (compiling = undefined)));
-  }
+  const readFeeds = (): Promise<void>[] => archives.map(({ articles }) => articles.refresh());
+  const lastRead = (): number => Math.max(0, ...archives.map(({ articles }) => articles.peek()?.fetchedAt ?? 0));
+  const fetchedAt = (): string | null => (lastRead() ? kstIso(lastRead()) : null);
+  const isAnswering = (): boolean => runtime.clock.now() - lastRead() < 2 * FEED_INTERVAL;
 
   /** Ends when every feed has answered or failed, or soon after the first answer. */
-  async function hearFirstAnswers(): Promise<void> {
-    const polls = poll();
-    const all = Promise.all(polls);
-    const first = new Promise((resolve) => polls.forEach((done) => done.then(() => isHeard() && resolve(true))));
+  async function awaitFirstAnswers(): Promise<void> {
+    const reads = readFeeds();
+    const all = Promise.all(reads);
+    const first = new Promise((resolve) => reads.forEach((done) => done.then(() => isAnswering() && resolve(true))));
     await within(WAIT_WITH_NOTHING, Promise.race([first, all]));
-    if (isHeard()) await within(WAIT_FOR_THE_REST, all);
+    if (isAnswering()) await within(WAIT_FOR_THE_REST, all);
   }
 
   async function update(): Promise<Edition> {
-    if (!isHeard() && (await edition()).headlines.length === 0) {
-      starting ??= hearFirstAnswers().finally(() => (starting = undefined));
+    if (!isAnswering() && (await compile()).headlines.length === 0) {
+      starting ??= awaitFirstAnswers().finally(() => (starting = undefined));
     }
     await starting;
-    return edition();
+    return compile();
+  }
+
+  /** An empty list would pass for a quiet day, unless the reply can say since when nothing has been read. */
+  async function edition({ dated = false } = {}): Promise<Edition> {
+    const current = await update();
+    if (current.headlines.length > 0 || isAnswering() || feeds.length === 0 || (dated && lastRead())) return current;
+    throw new HttpError(503, 'No news feed answers, and no headline of the last 24 hours is held. See /health.');
   }
 
   return {
-    keepUp() {
-      poll();
-      return update();
-    },
-    async headlines() {
-      const { headlines } = await update();
-      if (headlines.length > 0 || isHeard() || feeds.length === 0) return headlines;
-      throw new HttpError(503, 'No news feed answers, and no headline of the last 24 hours is held. See /health.');
+    readFeeds,
+    update,
+    headlines: async () => (await edition()).headlines,
+    ofStocks: async (codes, latestOnly) => stockHeadlines(await edition(), codes, latestOnly),
+    topIssues: async () => ({ issues: (await edition({ dated: true })).issues, fetchedAt: fetchedAt() }),
+    async changes(asked) {
+      const current = await edition({ dated: true });
+      const state = `${current.id} ${lastRead()}`;
+      if (state !== repliesAreOf) replies.clear();
+      repliesAreOf = state;
+      // Every unknown edition gets the one whole list, which is encoded once.
+      const since = knows(current, asked) ? asked : NO_EDITION;
+      if (!replies.has(since)) replies.set(since, { ...changesSince(current, since), fetchedAt: fetchedAt() });
+      return replies.get(since)!;
     },
   };
 }

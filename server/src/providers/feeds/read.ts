@@ -9,5 +9,5 @@ const HEADERS = { 'user-agent': 'stock-quote-widget-relay (RSS reader)' };
 /** A feed's current items. Throws an error that names the cause. */
 export async function readFeed(download: Download, url: string): Promise<FeedItem[]> {
   const { body, headers } = await download(url, { headers: HEADERS, timeoutMs: 10 * SECOND });
-  return parseItems(body, /charset="?([\w-]+)/i.exec(headers.get('content-type') ?? '')?.[1]);
+  return parseItems(body, /charset="?([\w-]+)/i.exec(headers.get('content-type') ?? '')?.[1], url);
 }

@@ -1,0 +1,2 @@
+/** Long work that can be paused at each `yield`, so that the relay serves quotes meanwhile. */
+export type Steps<Result> = Generator<void, Result, void>;
