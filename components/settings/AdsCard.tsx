@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
+import { Hint } from '@/components/overview/Hint';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Hint } from '@/components/ui/Hint';
 import { useMessages } from '@/contexts/language';
 import { useValue } from '@/hooks/useValue';
 import { settingsMessages } from '@/locales/settings';

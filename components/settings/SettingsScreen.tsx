@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 
 import { LiveCardSetting } from '@/components/liveCard/LiveCardSetting';
+import { PrivacyLink } from '@/components/privacy/PrivacyLink';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
+import { WidgetSetting } from '@/components/widgets/WidgetSetting';
 import { useMessages } from '@/contexts/language';
 import { settingsMessages } from '@/locales/settings';
 
@@ -26,6 +28,7 @@ export function SettingsScreen(): ReactNode {
         <ScreenScroll>
           <CycleCard />
           <LiveCardSetting />
+          <WidgetSetting />
           <AlertsCard />
           <LanguageCard />
           <AdsCard />
@@ -38,6 +41,7 @@ export function SettingsScreen(): ReactNode {
               ))}
             </Card>
           ))}
+          <PrivacyLink />
           {VERSION !== undefined && (
             <AppText variant="caption" tone="secondary" style={styles.version}>
               {t.version(VERSION)}

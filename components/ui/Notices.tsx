@@ -34,8 +34,8 @@ function Passing({ notice }: { notice: PassingNotice }): ReactNode {
 interface NoticesProps {
   /** The height of what it floats above. */
   bottom: number;
-  onHeight: (height: number) => void;
-  children: ReactNode;
+  onHeight?: (height: number) => void;
+  children?: ReactNode;
 }
 
 /** Every notice of a screen. They float at its foot, above the keyboard, so that none moves what is under a finger. */
@@ -46,7 +46,7 @@ export function Notices({ bottom, onHeight, children }: NoticesProps): ReactNode
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
       <View
         style={[styles.stack, { marginBottom: bottom + space.small }]}
-        onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}
       >
         {visible && passing.reverse().map((notice) => <Passing key={notice.subject} notice={notice} />)}
         <StorageNotices />
