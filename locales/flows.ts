@@ -1,6 +1,6 @@
 import { defineMessages } from './define';
 
-const listInEnglish = (names: string[]): string => `${names.join(', ').replace(/, (?=[^,]+$)/, ' and ')} investors`;
+const listInEnglish = (names: string[]): string => names.join(', ').replace(/, (?=[^,]+$)/, ' and ');
 
 /** Each investor's name ends in a consonant, so the particles are always 과, 이 and 은. */
 const listInKorean = (names: string[]): string => names.join(names.length > 2 ? ', ' : '과 ');
@@ -49,6 +49,7 @@ export const flowsMessages = defineMessages(
     mine: {
       title: '내 종목 수급',
       days: '최근 5일 합계',
+      unit: '주',
       scale: '막대 눈금은 종목마다 다릅니다.',
       showAll: (stocks: number) => `${stocks}종목 모두 보기`,
       showFewer: '접기',
@@ -67,7 +68,7 @@ export const flowsMessages = defineMessages(
     through: (day) => `to ${day}`,
     net: {
       title: (market) => `${market} net buying`,
-      who: { foreignNet: 'foreign', instNet: 'institutional', indivNet: 'individual' },
+      who: { foreignNet: 'foreigners', instNet: 'institutions', indivNet: 'individuals' },
       sentence: (buyers, sellers) =>
         `On balance, ${[
           ...(buyers.length > 0 ? [`${listInEnglish(buyers)} bought`] : []),
@@ -95,7 +96,8 @@ export const flowsMessages = defineMessages(
     },
     mine: {
       title: 'My stocks’ flows',
-      days: '5-day total',
+      days: 'Shares, 5-day total',
+      unit: '',
       scale: 'Each stock’s bars have their own scale.',
       showAll: (stocks) => `Show all ${stocks}`,
       showFewer: 'Show fewer',

@@ -76,7 +76,8 @@ export const todayMessages = defineMessages(
       best: '등락률 최고',
       worst: '등락률 최저',
       startsAt: (time: string | null) => `${time ? `${time} ` : ''}정규장이 열리면 비교를 시작합니다.`,
-      leftOut: (stocks: number) => `오늘 시세가 없는 ${stocks}종목은 제외했습니다.`,
+      leftOut: (stocks: number, atClose: boolean) =>
+        `${atClose ? '종가를 받지 못한' : '오늘 시세가 없는'} ${stocks}종목은 제외했습니다.`,
     },
     issues: { title: '주요 이슈', all: '뉴스 더 보기', outlets: (count: number) => `${count}개 언론사` },
   },
@@ -136,8 +137,8 @@ export const todayMessages = defineMessages(
       best: 'Best',
       worst: 'Worst',
       startsAt: (time) => `The comparison starts when the market opens${time ? ` at ${time} KST` : ''}.`,
-      leftOut: (stocks) =>
-        `${stocks === 1 ? '1 stock is' : `${stocks} stocks are`} left out, with no quote for this session.`,
+      leftOut: (stocks, atClose) =>
+        `${stocks === 1 ? '1 stock is' : `${stocks} stocks are`} left out, with no ${atClose ? 'close' : 'quote'} for this session.`,
     },
     issues: { title: 'Top issues', all: 'More in News', outlets: (count) => `${count} outlets` },
   },

@@ -82,12 +82,17 @@ export function isClose(market: MarketName, date: IsoDate, { readAt }: Age): boo
   return readAt !== null && hoursFrom(market, readAt).date > date;
 }
 
-/** `9/30 close`, or `As of 10:15` for a read from within the Korean session. */
-export function sessionNote(date: IsoDate | null, age: Age, { now, language }: Reader): string {
+/** `9/30 close`, or `As of 10:15` for a read from within the session. */
+export function sessionNote(
+  date: IsoDate | null,
+  age: Age,
+  { now, language }: Reader,
+  market: MarketName = 'korea',
+): string {
   const t = overviewMessages[language];
   if (date === null) return '';
   if (age.readAt === null) return formatDay(date);
-  return isClose('korea', date, age) ? t.atClose(formatDay(date)) : t.asOf(formatStamp(age.readAt, now));
+  return isClose(market, date, age) ? t.atClose(formatDay(date)) : t.asOf(formatStamp(age.readAt, now));
 }
 
 export interface ScreenTimes {

@@ -88,7 +88,7 @@ function StockRow({ stock }: { stock: StockFlowText }): ReactNode {
             return <View key={label} style={[styles.bar, { height, marginTop, backgroundColor: colors[tone] }]} />;
           })}
         </View>
-        <View style={[styles.total, { minWidth: 96 * Math.min(textScale(), 1.5) }]}>
+        <View style={[styles.total, { minWidth: 92 * Math.min(textScale(), 1.5) }]}>
           <FigureValue figure={stock} />
         </View>
       </View>

@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText, Figure } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { size, space, type TextVariant } from '@/constants/theme';
+import { colors, size, space, type TextVariant } from '@/constants/theme';
 import type { FigureText } from '@/presenters/overview';
 
 import { FigureMark } from './FiguresCard';
@@ -66,6 +66,18 @@ export function FigureRow({ figure, variant, children }: FigureProps & { variant
   );
 }
 
+/** Rows of figures; with `ruled`, set apart from what is above. */
+export function FigureRows({ figures, ruled }: { figures: FigureText[]; ruled?: boolean }): ReactNode {
+  if (figures.length === 0) return null;
+  return (
+    <View style={[figureStyles.rows, ruled && figureStyles.ruled]}>
+      {figures.map((figure, index) => (
+        <FigureRow key={index} figure={figure} />
+      ))}
+    </View>
+  );
+}
+
 /** A few figures side by side, each under its name. */
 export function FigureTiles({ figures }: { figures: FigureText[] }): ReactNode {
   return (
@@ -85,6 +97,7 @@ export function FigureTiles({ figures }: { figures: FigureText[] }): ReactNode {
 export const figureStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.small, minHeight: size.target },
   rows: { gap: space.tight },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.border, paddingTop: space.small },
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   apart: {
     flexDirection: 'row',
@@ -101,6 +114,6 @@ const styles = StyleSheet.create({
   shrinks: { flexShrink: 1 },
   end: { alignItems: 'flex-end' },
   value: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap },
-  tile: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.gap },
+  tile: { flexShrink: 1, alignItems: 'flex-start' },
 });

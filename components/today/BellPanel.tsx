@@ -19,6 +19,7 @@ export function BellPanel({ label, text }: { label: string; text: string }): Rea
 
 const styles = StyleSheet.create({
   panel: {
+    justifyContent: 'center',
     backgroundColor: colors.accentWash,
     borderRadius: radius.card,
     paddingHorizontal: space.card,

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureBox, FigureName, FigureRow, figureStyles, FigureValue } from '@/components/overview/FigureRow';
+import { FigureBox, FigureName, FigureRows, figureStyles, FigureValue } from '@/components/overview/FigureRow';
 import { FiguresCard } from '@/components/overview/FiguresCard';
 import { Figure } from '@/components/ui/AppText';
-import { colors, space } from '@/constants/theme';
 import type { CardText, FigureText } from '@/presenters/overview';
 
 interface MarketCardProps {
@@ -16,7 +15,6 @@ interface MarketCardProps {
 
 export function MarketCard({ card, signal, featured }: MarketCardProps): ReactNode {
   const [{ hint: change, ...kospi }, ...others] = card.figures as [FigureText, ...FigureText[]];
-  const rows = signal ? [...others, signal] : others;
   return (
     <FiguresCard card={card} featured={featured}>
       <FigureBox figure={kospi}>
@@ -37,18 +35,9 @@ export function MarketCard({ card, signal, featured }: MarketCardProps): ReactNo
           )}
         </View>
       </FigureBox>
-      {rows.length > 0 && (
-        <View style={[figureStyles.rows, styles.ruled]}>
-          {rows.map((figure) => (
-            <FigureRow key={figure.label} figure={figure} />
-          ))}
-        </View>
-      )}
+      <FigureRows ruled figures={signal ? [...others, signal] : others} />
     </FiguresCard>
   );
 }
 
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row' },
-  ruled: { borderTopWidth: 1, borderTopColor: colors.border, paddingTop: space.small },
-});
+const styles = StyleSheet.create({ line: { flexDirection: 'row' } });

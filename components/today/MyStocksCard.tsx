@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { FigureRow } from '@/components/overview/FigureRow';
+import { FigureRow, FigureRows } from '@/components/overview/FigureRow';
 import { FiguresCard } from '@/components/overview/FiguresCard';
 import { Hint } from '@/components/overview/Hint';
 import { SkeletonBar } from '@/components/ui/Placeholder';
@@ -11,14 +10,10 @@ export function MyStocksCard({ card, loading }: { card: MyStocksText; loading: b
   const figures = loading ? [] : card.figures;
   return (
     <FiguresCard card={{ ...card, figures }}>
-      {card.figures.length > 0 && (
-        <View>
-          {loading && <SkeletonBar width="100%" height={132} />}
-          {figures.map((figure, index) => (
-            <FigureRow key={index} figure={figure} variant={index === 0 ? 'title' : undefined} />
-          ))}
-        </View>
-      )}
+      {figures.length < card.figures.length && <SkeletonBar width="100%" height={146} />}
+      {figures[0] && <FigureRow figure={figures[0]} variant="title" />}
+      <FigureRows figures={figures.slice(1, 3)} />
+      <FigureRows ruled figures={figures.slice(3)} />
       <Hint text={card.footnote} />
     </FiguresCard>
   );

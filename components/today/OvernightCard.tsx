@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { FigureRow, figureStyles } from '@/components/overview/FigureRow';
+import { FigureRows } from '@/components/overview/FigureRow';
 import { FiguresCard } from '@/components/overview/FiguresCard';
 import { Button } from '@/components/ui/Button';
 import { useMessages } from '@/contexts/language';
@@ -13,11 +12,7 @@ export function OvernightCard({ card }: { card: CardText }): ReactNode {
   const t = useMessages(todayMessages).overnight;
   return (
     <FiguresCard card={card}>
-      <View style={figureStyles.rows}>
-        {card.figures.map((figure, index) => (
-          <FigureRow key={index} figure={figure} />
-        ))}
-      </View>
+      <FigureRows figures={card.figures} />
       <Button kind="outline" label={t.alertSettings} onPress={() => router.navigate('/settings')} />
     </FiguresCard>
   );

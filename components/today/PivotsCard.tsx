@@ -28,36 +28,37 @@ export function PivotsCard({ card }: { card: PivotsText }): ReactNode {
           <FigureRow figure={place.kospi} />
         </View>
       )}
-      <View style={styles.ladder}>
-        <View aria-hidden style={styles.rail}>
-          {place && (
-            <>
-              <View
-                style={[
-                  styles.zone,
-                  {
-                    backgroundColor: colors[tone],
-                    bottom: percent(shareOf(place.zone - 1)),
-                    top: percent(100 - shareOf(place.zone)),
-                  },
-                ]}
-              />
-              <View
-                testID="kospi-marker"
-                style={[
-                  styles.marker,
-                  { backgroundColor: colors[place.kospi.tone], bottom: percent(shareOf(place.height)) },
-                ]}
-              />
-            </>
-          )}
-        </View>
+      <View style={place && styles.ladder}>
+        {place && (
+          <View aria-hidden style={styles.rail}>
+            <View
+              style={[
+                styles.zone,
+                {
+                  backgroundColor: colors[tone],
+                  bottom: percent(shareOf(place.zone - 1)),
+                  top: percent(100 - shareOf(place.zone)),
+                },
+              ]}
+            />
+            <View
+              testID="kospi-marker"
+              style={[
+                styles.marker,
+                { backgroundColor: colors[place.kospi.tone], bottom: percent(shareOf(place.height)) },
+              ]}
+            />
+          </View>
+        )}
         {figures
           .map(({ label, hint, text, tone: levelTone }, rung) => {
             const isEdge = !place || rung === place.zone || rung === place.zone - 1;
             return (
               <View key={label} accessible style={styles.rung}>
-                <AppText tone={isEdge ? 'text' : 'secondary'} style={styles.name}>{`${label}  ${hint}`}</AppText>
+                <Figure tone={isEdge ? 'text' : 'secondary'}>{label}</Figure>
+                <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.name}>
+                  {hint}
+                </AppText>
                 <View style={styles.line} />
                 <Figure tone={isEdge ? levelTone : 'secondary'}>{text}</Figure>
               </View>
@@ -91,7 +92,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.card,
   },
-  rung: { flexDirection: 'row', alignItems: 'center', gap: space.gap, paddingVertical: 6 },
+  rung: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 6 },
   name: { flexShrink: 1 },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
 });

@@ -48,20 +48,20 @@ function InputRow({ input: { hint: weight, points, ...input } }: { input: InputT
       <View style={styles.line}>
         <FigureName figure={input} />
         <FigureValue figure={input} />
-        {points && (
-          <View style={[styles.points, { width: 52 * Math.min(textScale(), 1.5) }]}>
-            <FigureValue figure={points} />
-          </View>
-        )}
       </View>
       <View style={styles.line}>
         <View style={styles.weight}>
           <Hint text={weight} />
         </View>
         {points && (
-          <View style={styles.bar}>
-            <Meter value={points.value} min={-FULL_BAR} max={FULL_BAR} tone={points.tone} />
-          </View>
+          <>
+            <View style={styles.bar}>
+              <Meter value={points.value} min={-FULL_BAR} max={FULL_BAR} tone={points.tone} />
+            </View>
+            <View style={[styles.points, { width: 42 * Math.min(textScale(), 1.6) }]}>
+              <FigureValue figure={points} variant="label" />
+            </View>
+          </>
         )}
       </View>
     </FigureBox>
@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.small, minHeight: 22 },
   points: { alignItems: 'flex-end' },
   weight: { flex: 1 },
-  bar: { width: 122 },
+  bar: { width: '26%' },
 });

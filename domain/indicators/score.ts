@@ -45,12 +45,6 @@ export function contributions(inputs: ScoreInputs): Points | null {
   return { ...points, [taker]: points[taker] + missing };
 }
 
-/** What a sentence on the score names: its largest part, then the largest that pulls against it, or else the next. */
-export function mainInputs(points: Points): [ScoreInput, ScoreInput] {
-  const [first, ...rest] = [...SCORE_INPUTS].sort((a, b) => Math.abs(points[b]) - Math.abs(points[a]));
-  return [first!, rest.find((input) => points[input] * points[first!] < 0) ?? rest[0]!];
-}
-
 export function directionOf(score: number | null): TodayBrief['direction'] {
   if (score === null) return null;
   return score >= DIRECTION_FROM ? 'UP' : score <= -DIRECTION_FROM ? 'DOWN' : 'FLAT';

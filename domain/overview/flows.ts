@@ -43,7 +43,7 @@ export function spreadIn(flows: Flows, name: SpreadName, now: number): AgedSprea
   const latest = name === 'rateGap' ? flows.latestRateGap : flows.latestCreditSpread;
   if (latest) return { ...latest, age: ageOf('yields', latest.fetchedAt, now) };
   const { [name]: value, indicatorDate: date } = flows;
-  if (value === null || date === null) {
+  if (value === null || date === null || flows.gone[name]) {
     return { value: null, change: null, date: null, age: gone(flows.gone[name] ?? 'NO_DATA') };
   }
   // An older relay gives no read of the yields. That of the flows stands in, unless their date shows it wrong.

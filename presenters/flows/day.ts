@@ -40,7 +40,12 @@ export function presentNetBuying(flows: Flows, age: Age, reader: Reader): NetBuy
   };
   const figures = INVESTORS.map((investor) =>
     presentFigure(
-      { ...shared, label: t.investors[investor], hint: runText(flows, investor, reader), value: flows[investor] },
+      {
+        ...shared,
+        label: t.investors[investor],
+        hint: age.state === 'GONE' ? undefined : runText(flows, investor, reader),
+        value: flows[investor],
+      },
       reader,
     ),
   );

@@ -3,7 +3,7 @@ import type { Language, StockFlows } from '@/domain/contract';
 import { INVESTORS, runOf, totalOf, type Investor } from '@/domain/overview';
 import { flowsMessages } from '@/locales/flows';
 
-import { formatDay, formatShares } from '../format';
+import { formatDay, formatVolume } from '../format';
 import { dotted, presentFigure, timesOf, type CardText, type FigureText, type ScreenTimes } from '../overview';
 
 export interface StockWithFlows {
@@ -30,7 +30,7 @@ export function presentStockFlows(
 ): StockFlowsText {
   const t = flowsMessages[language];
   const reader = { now, language };
-  const format = (shares: number): string => formatShares(shares, language, true);
+  const format = (shares: number): string => (shares > 0 ? '+' : '') + formatVolume(shares, language);
   const ages = stocks.map(({ flows }) => ageOf('stockFlows', flows?.fetchedAt ?? null, now));
   const latest = stocks
     .flatMap(({ flows }) => flows?.days.at(-1)?.date ?? [])
@@ -42,7 +42,7 @@ export function presentStockFlows(
     const days = all.map((day) => ({ date: day.date, value: day[investor] }));
     const [run, last] = [runOf(days), days.at(-1)?.date];
     const hint = dotted(run && t.run[run.side](run.days), last && last !== latest && t.through(formatDay(last)));
-    const total = { value: totalOf(days), reason: last ? ('GAP' as const) : null };
+    const total = { unit: t.mine.unit, value: totalOf(days), reason: last ? ('GAP' as const) : null };
     return {
       ...presentFigure({ ...total, label: name, hint, age, format, path: `/stand?code=${code}` }, reader),
       days: days.map(({ date, value }) => presentFigure({ label: formatDay(date), value, age, format }, reader)),

@@ -4,12 +4,11 @@ import { dayPartAt, isOvernight } from '@/domain/overview';
 import { kstDate, type IsoDate } from '@/domain/time';
 import { alertMessages } from '@/locales/alerts';
 import { chartMessages } from '@/locales/chart';
-import { overviewMessages } from '@/locales/overview';
 import { todayMessages } from '@/locales/today';
 
 import { formatChange, formatDay, formatNumber, formatStamp } from '../format';
 import { indexAge } from '../indices';
-import { dotted, isClose, presentFigure, sessionNote, type CardText, type FigureText, type Reader } from '../overview';
+import { isClose, presentFigure, sessionNote, type CardText, type FigureText, type Reader } from '../overview';
 import type { BriefView } from './view';
 
 const levelOf = (value: number | null | undefined): string | undefined => (value ? formatNumber(value, 2) : undefined);
@@ -80,8 +79,7 @@ export function presentOvernight(view: BriefView, indices: IndexQuote[] | undefi
   const { name, settled } = alertMessages[language];
   const running = (source: 'oil' | 'fx', names: Pick<FigureText, 'label' | 'path'>): FigureText => {
     const [value, age] = [brief[`${source}Pct`], ages[source]];
-    const isLive = value !== null && age.state === 'CURRENT';
-    const hint = dotted(isLive && overviewMessages[language].asOf(formatStamp(age.readAt!, now)));
+    const hint = sessionNote(brief[`${source}Date`], age, view, source);
     const level = levelOf(brief[`${source}Close`]);
     return presentFigure({ ...names, hint, value, level, age, reason: brief.gone[`${source}Pct`] }, view);
   };

@@ -1,5 +1,5 @@
 import type { Quote } from '@/domain/contract';
-import { compareWithKospi, type StockChange } from '@/domain/overview';
+import { compareWithKospi, dayPartAt, type StockChange } from '@/domain/overview';
 import { overviewMessages } from '@/locales/overview';
 import { todayMessages } from '@/locales/today';
 
@@ -47,6 +47,6 @@ export function presentMyStocks(view: BriefView, stocks: MyStock[]): MyStocksTex
       presentKospi(view),
       ...(counted.length > 1 ? [named(t.best, counted[0]!), named(t.worst, counted.at(-1)!)] : []),
     ],
-    footnote: counted.length > 0 && leftOut > 0 ? t.leftOut(leftOut) : null,
+    footnote: counted.length > 0 && leftOut > 0 ? t.leftOut(leftOut, dayPartAt(now) !== 'TRADING') : null,
   };
 }

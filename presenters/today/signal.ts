@@ -3,7 +3,6 @@ import {
   contributions,
   directionOf as directionOfScore,
   kospiScore,
-  mainInputs,
   SCORE_INPUTS,
   type Points,
   type ScoreInput,
@@ -69,15 +68,15 @@ function signalIn(view: BriefView): {
   return { inputs, us: ages.us, fx: ages.fx, note, timing: timingOfLive(view), hasScore: brief.kospiScore !== null };
 }
 
+/** It names the two inputs that gave the most points, either way. */
 function sentenceOf(inputs: ScoreInputs, points: Points, { language }: BriefView): string {
   const t = todayMessages[language].signal;
   const clauseOf = (input: ScoreInput): Clause => {
     const pct = inputs[`${input}Pct`]!;
     return { input, way: Math.abs(pct) < BARELY ? 'flat' : directionOf(pct), size: formatPercent(Math.abs(pct)) };
   };
-  const [first, second] = mainInputs(points);
-  const isQuiet = SCORE_INPUTS.every((input) => clauseOf(input).way === 'flat');
-  return isQuiet ? t.quiet : t.sentence(clauseOf(first), clauseOf(second));
+  const clauses = [...SCORE_INPUTS].sort((a, b) => Math.abs(points[b]) - Math.abs(points[a])).map(clauseOf);
+  return clauses.every(({ way }) => way === 'flat') ? t.quiet : t.sentence(clauses[0]!, clauses[1]!);
 }
 
 /** The score is worked out from the inputs that are shown, so the two cannot disagree. */

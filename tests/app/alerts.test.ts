@@ -175,8 +175,19 @@ describe('without permission', () => {
     expect(titles()).toEqual([]);
   });
 
-  test('the banner ends with the day', async () => {
+  test('an unseen alert outlasts midnight, and marks the Today tab until it is closed', async () => {
     jest.setSystemTime(kstInstant('2026-09-30', '23:59:30'));
+    const app = await launch();
+    await wait(2 * MINUTE, 5000);
+    await app.press(/new alert/, 'tab');
+    expect(app.getByText('1,382.75 won per dollar · 9/30 23:59 KST')).toBeTruthy();
+    await app.press(`Close alert: ${FX_UP}`);
+    expect(app.queryByRole('tab', { name: /new alert/ })).toBeNull();
+  });
+
+  test('it ends a day after it fired', async () => {
+    await checkInBackground();
+    jest.setSystemTime(kstInstant('2026-10-01', '10:14'));
     const app = await launch('/today');
     expect(app.getByText(FX_UP)).toBeTruthy();
     await wait(2 * MINUTE, 5000);

@@ -23,7 +23,7 @@ test('check 1: with no stocks Today hides "My stocks vs KOSPI", and with one it 
   context,
 }) => {
   await page.goto('/today');
-  await expect(page.getByText('▲ Up')).toBeVisible();
+  await expect(page.getByText('▲ Up', { exact: true })).toBeVisible();
   await expect(page.getByText('My stocks vs KOSPI')).toHaveCount(0);
   await watch(context, '005930');
   await page.reload();
@@ -76,7 +76,7 @@ test('check 10: FX +1.3% alerts once, across a restart and across midnight', asy
   async function restartAt(date: string, time: string) {
     app.setTime(kstInstant(date, time));
     await page.reload();
-    await expect(page.getByText(`As of ${time}`, { exact: true })).toBeVisible();
+    await expect(page.getByText(`As of ${time}`, { exact: true }).first()).toBeVisible();
   }
 
   app.relay.switches.fxJump = true;

@@ -79,13 +79,45 @@ describe('when an alert fires', () => {
   });
 });
 
+describe('oil’s settled move', () => {
+  const settled = { oilSettledPct: -3.1, oilSettledClose: 87.21, oilSettledBase: 90, oilSettledDate: '2026-09-29' };
+  const running = { oilPct: 2.5, oilClose: 89.39, oilBase: 87.21 };
+  const firedFrom = (base: number, at: number) => withFired({}, [{ ...fx(3, base), kind: 'OIL' }], at);
+  const due = (at: number, fields: object, history = {}) =>
+    dueMoves(movesIn(briefOf({ ...settled, fetchedAt: kstIso(at), ...fields }), at), DEFAULTS, history, at).map(
+      ({ pct }) => pct,
+    );
+
+  test('it fires from the reset until 15:30, unless its own read is late', () => {
+    const times = ['07:10', '15:29', '15:30'].map((time) => kstInstant('2026-09-30', time));
+    expect(times.map((at) => due(at, { oilPct: 0 }))).toEqual([[-3.1], [-3.1], []]);
+    expect(due(NOW, { oilSettledFetchedAt: kstIso(NOW - 2 * DAY) })).toEqual([]);
+  });
+
+  test('it comes before the next session’s move, and not at all if it fired while it ran', () => {
+    expect(due(NOW, running)).toEqual([-3.1]);
+    expect(due(NOW, running, firedFrom(90, kstInstant('2026-09-29', '22:00')))).toEqual([2.5]);
+  });
+
+  test('it waits through a long weekend, and a later alert does not let it fire twice', () => {
+    const [friday, tuesday] = [{ oilSettledDate: '2026-10-02' }, kstInstant('2026-10-06', '01:00')];
+    expect(due(tuesday, friday)).toEqual([-3.1]);
+    expect(due(tuesday, friday, firedFrom(87.21, kstInstant('2026-10-05', '15:00')))).toEqual([]);
+  });
+});
+
 test('an alert names the move, its price and its time, and a sample one says so', () => {
   const alert = { kind: 'OIL', pct: -2.4, price: 85.77, firedAt: kstIso(NOW + MINUTE), sample: false } as const;
-  expect(presentAlert(alert, 'ko')).toMatchObject({ title: '유가 급락 −2.40%', body: '배럴당 85.77달러 · 10:16 기준' });
-  expect(presentAlert({ ...alert, price: null, sample: true }, 'en')).toMatchObject({
+  expect(presentAlert(alert, NOW, 'ko')).toMatchObject({
+    title: '유가 급락 −2.40%',
+    body: '배럴당 85.77달러 · 10:16 기준',
+  });
+  expect(presentAlert({ ...alert, price: null, sample: true }, NOW, 'en')).toMatchObject({
     title: '[Sample data] Oil is down −2.40%',
     body: '10:16 KST',
   });
+  expect(presentAlert(alert, NOW + 20 * HOUR, 'en').body).toBe('$85.77 a barrel · 9/30 10:16 KST');
+  expect(presentAlert({ ...alert, settledOn: '2026-09-29' }, NOW, 'en').body).toBe('$85.77 a barrel · Settled 9/29');
 });
 
 describe('a typed threshold', () => {
