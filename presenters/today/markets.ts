@@ -6,7 +6,7 @@ import { alertMessages } from '@/locales/alerts';
 import { chartMessages } from '@/locales/chart';
 import { todayMessages } from '@/locales/today';
 
-import { formatChange, formatDay, formatNumber, formatStamp } from '../format';
+import { formatChange, formatDay, formatNumber } from '../format';
 import { indexAge } from '../indices';
 import { isClose, presentFigure, sessionNote, type CardText, type FigureText, type Reader } from '../overview';
 import type { BriefView } from './view';

@@ -24,7 +24,7 @@ describe('Today follows the clock', () => {
     [at('10:15'), undefined, 'market', 'The market now', 'Past signal'],
     [at('21:00'), undefined, 'market', 'How the day ended', 'Past signal'],
     [at('11:00', '2026-10-03'), '10/6 (Tue) 09:00', 'market', 'Korean market', 'Next session'],
-  ])('%#: the bell in %s, %s first, and nothing marked', async (now, bell, first, title, timing) => {
+  ])('at %d the bell is %s, %s leads, and nothing is marked', async (now, bell, first, title, timing) => {
     const text = await today(now);
     expect([presentDay(now, 'en').bell?.text, text.order[0], text.market.title, text.signal.timing]).toEqual([
       bell,
@@ -74,10 +74,7 @@ describe('each figure has its own age', () => {
 
   test('a dash has its own reason', async () => {
     const text = await today(at('08:30'), { crowding: null, overheat: null, gone: { crowding: 'BEFORE_OPEN' } });
-    expect(marked(text)).toEqual([
-      'Overheating — (Its source gave no figure)',
-      'Crowding — (Counted once the market opens)',
-    ]);
+    expect(marked(text)).toEqual(['Overheating — (Its source gave no figure)', 'Crowding — (Counted from the open)']);
   });
 
   test('a copy opened days later has nothing current or coloured, and its signal is past', async () => {
