@@ -16,14 +16,27 @@ const firstPureLayer = layers.findIndex((row) => row.includes('presenters'));
 const appFolders = layers.flat();
 const phoneFolders = layers.slice(0, firstPureLayer).flat();
 
-const layerZones = layers.slice(1).map((row, index) => ({
-  target: row.map((folder) => `./${folder}`),
-  from: layers
-    .slice(0, index + 1)
-    .flat()
-    .map((folder) => `./${folder}`),
-  message: 'A folder imports only from those below it (docs/architecture.md).',
-}));
+/** The same, inside server/src. */
+const relayLayers = [
+  ['relay.ts'],
+  ['areas'],
+  ['http', 'jobs'],
+  ['context.ts'],
+  ['quotes', 'stocks', 'indices', 'news'],
+  ['runtime.ts'],
+  ['cache'],
+  ['providers', 'store'],
+  ['clock.ts', 'errors.ts', 'health.ts', 'heap.ts', 'settings.ts', 'timers.ts'],
+];
+
+function layerZones(root, rows) {
+  const paths = (names) => names.map((name) => `${root}/${name}`);
+  return rows.slice(1).map((row, index) => ({
+    target: paths(row),
+    from: paths(rows.slice(0, index + 1).flat()),
+    message: 'A folder imports only from those below it (docs/architecture.md).',
+  }));
+}
 
 const throughIndex = { regex: '^@/domain/[^/]+/', message: 'Import a domain area through its index.' };
 const noReactNative = {
@@ -57,7 +70,8 @@ module.exports = defineConfig([
         'error',
         {
           zones: [
-            ...layerZones,
+            ...layerZones('.', layers),
+            ...layerZones('./server/src', relayLayers),
             { target: appFolders.map((folder) => `./${folder}`), from: './server' },
             { target: './server', from: phoneFolders.map((folder) => `./${folder}`) },
             {

@@ -3,12 +3,12 @@ import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import { createLastGood, type CacheOptions, type LastGood } from './cache/lastGood';
 import { systemClock, type Clock } from './clock';
 import { createHealth, type Health } from './health';
-import { createTimers, type Every } from './jobs/timers';
 import { createDownload, type Download } from './providers/download';
 import { createPortal, type Portal } from './providers/portal/client';
 import type { Settings } from './settings';
 import { openStore } from './store';
 import type { Store } from './store/types';
+import { createTimers, type Every } from './timers';
 
 /** Each part left out is made from the settings. */
 export interface RelayOptions {

@@ -1,7 +1,13 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import { onTestFinished } from 'vitest';
+
+import { startSampleMarket } from '@/server/sample';
+
+import { tempDir } from '../relay/support';
 
 export interface Place {
   cwd?: string;
@@ -14,6 +20,15 @@ function shell(env: Place['env']) {
     ([name]) => !/^(npm_(package|lifecycle|config_local)|RELAY_|VITEST|NODE_(ENV|PATH)$|HOST$|PORT$)/.test(name),
   );
   return { ...Object.fromEntries(inherited), ...env } as NodeJS.ProcessEnv;
+}
+
+/** A sample market at the real time, and the settings that put it in place of the real sources. */
+export async function localSources(options = {}) {
+  const market = await startSampleMarket({ now: Date.now, ...options });
+  onTestFinished(market.close);
+  const feedsFile = join(tempDir(), 'feeds.json');
+  writeFileSync(feedsFile, JSON.stringify(market.feeds));
+  return { market, env: { RELAY_PORTAL_URL: market.url, RELAY_FEEDS_FILE: feedsFile, RELAY_DATA_DIR: tempDir() } };
 }
 
 export function runToEnd([program, ...args]: string[], { cwd, env }: Place = {}) {

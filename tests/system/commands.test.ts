@@ -1,12 +1,12 @@
 import { once } from 'node:events';
-import { existsSync, readdirSync, readFileSync, statSync, utimesSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync, utimesSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 
-import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { listingTableSchema } from '@/domain/listing';
-import { fullListing, startSampleMarket } from '@/server/sample';
+import { fullListing } from '@/server/sample';
 
 import { tempDir } from '../relay/support';
 import { runToEnd, startCommand } from '../support/commands';
@@ -14,15 +14,6 @@ import { runToEnd, startCommand } from '../support/commands';
 const BUILT = 'dist/server/cli.mjs';
 const cli = (...args) => [process.execPath, BUILT, ...args];
 const script = (name, ...args) => [process.execPath, '--import', 'tsx', `scripts/${name}.ts`, ...args];
-
-/** A sample market at the real time, and the settings that put it in place of the real sources. */
-async function standInSources(options = {}) {
-  const market = await startSampleMarket({ now: Date.now, ...options });
-  onTestFinished(market.close);
-  const feedsFile = join(tempDir(), 'feeds.json');
-  writeFileSync(feedsFile, JSON.stringify(market.feeds));
-  return { market, env: { RELAY_PORTAL_URL: market.url, RELAY_FEEDS_FILE: feedsFile, RELAY_DATA_DIR: tempDir() } };
-}
 
 beforeAll(async () => {
   const { status, stderr } = await runToEnd(script('build'));
@@ -39,7 +30,7 @@ describe('stock-quote-widget', () => {
   });
 
   it('with --live, serves the app on the configured sources, not marked as a sample', async () => {
-    const { market, env } = await standInSources();
+    const { market, env } = await localSources();
     const { url } = await startCommand(cli('--live'), { env });
     const reply = await fetch(`${url}/quote?codes=005930`);
     expect([reply.status, reply.headers.get('x-sample-data')]).toEqual([200, null]);
@@ -48,7 +39,7 @@ describe('stock-quote-widget', () => {
   });
 
   it('as the relay, has no web app and never falls back to sample data', async () => {
-    const { market, env } = await standInSources();
+    const { market, env } = await localSources();
     market.fail('', { status: 500 });
     const { url } = await startCommand(cli('relay'), { env });
     const page = await fetch(url, { headers: { accept: 'text/html' } });
@@ -57,7 +48,7 @@ describe('stock-quote-widget', () => {
   });
 
   it('on SIGTERM, even sent twice, finishes the request under way and writes what it holds', async () => {
-    const { market, env } = await standInSources();
+    const { market, env } = await localSources();
     market.fail('/trend/daily', { delay: 1500 });
     const { url, stop } = await startCommand(cli('relay'), { env });
     const underWay = fetch(`${url}/flows`);
@@ -83,7 +74,7 @@ describe('stock-quote-widget', () => {
     ['has sent nothing', ''],
     ['stopped halfway through its request', 'GET /health HT'],
   ])('on SIGTERM, saves and exits 0 though a connection %s', async (_name, sent) => {
-    const { env } = await standInSources();
+    const { env } = await localSources();
     const { url, stop } = await startCommand(cli('relay'), { env });
     const silent = connect(Number(new URL(url).port), '127.0.0.1');
     await once(silent, 'connect');
@@ -94,7 +85,7 @@ describe('stock-quote-widget', () => {
   });
 
   it('says in a line or two what is wrong with a port, a setting or an option', async () => {
-    const { env } = await standInSources();
+    const { env } = await localSources();
     const { port } = new URL(env.RELAY_PORTAL_URL);
     const cases = [
       [['--port', port], {}, 1, `Port ${port} is already in use`],
@@ -119,7 +110,7 @@ describe('stock-quote-widget', () => {
 });
 
 it('relay:check passes on sound sources, and fails when one is off', async () => {
-  const { market, env } = await standInSources();
+  const { market, env } = await localSources();
   const check = () => runToEnd(cli('check'), { env });
   expect(await check()).toMatchObject({ status: 0, stdout: expect.stringMatching(/All \d+ sources were read/) });
   market.fail('/energy/', { body: 'html' });
@@ -128,7 +119,7 @@ it('relay:check passes on sound sources, and fails when one is off', async () =>
 
 describe('npm run listing', () => {
   it('writes the portal’s full table', async () => {
-    const [{ env }, file] = [await standInSources({ listing: fullListing() }), join(tempDir(), 'table.json')];
+    const [{ env }, file] = [await localSources({ listing: fullListing() }), join(tempDir(), 'table.json')];
     expect((await runToEnd(script('listing', file), { env })).status).toBe(0);
     const { complete, stocks } = listingTableSchema.parse(JSON.parse(readFileSync(file, 'utf8')));
     expect([complete, stocks.length]).toEqual([true, 3_900]);
@@ -141,7 +132,7 @@ describe('npm run listing', () => {
     ['a page fails', fullListing(), 'HTTP 500'],
     ['the table is far too short', fullListing(150), 'only 150 stocks'],
   ])('writes nothing when %s', async (_name, listing, cause) => {
-    const [{ market, env }, file] = [await standInSources({ listing }), join(tempDir(), 'table.json')];
+    const [{ market, env }, file] = [await localSources({ listing }), join(tempDir(), 'table.json')];
     market.fail('page=7&', { status: 500 });
     const result = await runToEnd(script('listing', file), { env });
     expect([result.status, result.stderr, existsSync(file)]).toEqual([1, expect.stringContaining(cause), false]);

@@ -7,7 +7,8 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { version } from '@/package.json';
 
-import { runToEnd, startCommand } from '../support/commands';
+import { tempDir } from '../relay/support';
+import { localSources, runToEnd, startCommand } from '../support/commands';
 
 const NPX = ['npx', '--no', '--', 'stock-quote-widget'];
 const STRAY_RELAY = 'http://127.0.0.1:9/stray-relay';
@@ -26,6 +27,39 @@ async function packed(folder) {
 /** Installs the last commit, not the working tree. */
 const gitUrl = async () => `git+${pathToFileURL(process.cwd())}`;
 
+async function install(cwd, source, env = {}) {
+  writeFileSync(join(cwd, 'package.json'), '{}');
+  await succeed(['npm', 'install', '--prefer-offline', '--no-audit', source], { cwd, env });
+}
+
+const appLibrariesIn = (cwd) => readdirSync(join(cwd, 'node_modules')).filter((name) => /^(expo|react)/.test(name));
+
+async function expectRelay(command, cwd, env = {}) {
+  const sources = await localSources();
+  const { url } = await startCommand(command, { cwd, env: { ...sources.env, ...env } });
+  expect(await (await fetch(`${url}/quote?codes=005930`)).json()).toMatchObject([{ name: '삼성전자' }]);
+}
+
+it('the relay’s own package runs without the app’s libraries', async () => {
+  const cwd = tempDir();
+  await succeed(['npm', 'pack', '--workspace', 'server', '--pack-destination', cwd]);
+  await install(cwd, `./stock-quote-relay-${version}.tgz`);
+  await expectRelay([...NPX, 'relay'], cwd);
+  expect(appLibrariesIn(cwd)).toEqual([]);
+});
+
+it('npm run relay on a fresh clone, in production, installs the relay’s libraries alone and changes no file', async () => {
+  const cwd = tempDir();
+  await succeed(['git', 'clone', '--quiet', '.', cwd]);
+  await expectRelay(['npm', 'run', 'relay'], cwd, { NODE_ENV: 'production' });
+  expect(appLibrariesIn(cwd)).toEqual([]);
+  expect(await succeed(['git', 'status', '--porcelain'], { cwd })).toBe('');
+});
+
+it('the lockfile names no registry', () => {
+  expect(readFileSync('package-lock.json', 'utf8')).not.toMatch(/"resolved": "https?:/);
+});
+
 describe.each([
   ['npm pack', packed],
   ['a git URL', gitUrl],
@@ -34,14 +68,12 @@ describe.each([
 
   beforeAll(async () => {
     cwd = mkdtempSync(join(tmpdir(), 'install-test-'));
-    writeFileSync(join(cwd, 'package.json'), '{}');
-    const env = { EXPO_PUBLIC_RELAY_URL: STRAY_RELAY };
-    await succeed(['npm', 'install', '--prefer-offline', '--no-audit', await source(cwd)], { cwd, env });
+    await install(cwd, await source(cwd), { EXPO_PUBLIC_RELAY_URL: STRAY_RELAY });
   });
   afterAll(() => rmSync(cwd, { recursive: true, force: true }));
 
-  it('brings built files only, and no Expo', () => {
-    expect(readdirSync(join(cwd, 'node_modules')).filter((name) => /expo|react|^tsx$/.test(name))).toEqual([]);
+  it('brings built files only, and no build or test tools', () => {
+    expect(readdirSync(join(cwd, 'node_modules')).filter((name) => /^(tsx|esbuild|vitest)$/.test(name))).toEqual([]);
     const folder = join(cwd, 'node_modules/stock-quote-widget');
     expect(['dist', 'server', 'app'].filter((name) => existsSync(join(folder, name)))).toEqual(['dist']);
   });

@@ -2,7 +2,6 @@ import { once } from 'node:events';
 
 import { DAY, SECOND } from '@/domain/time';
 
-import { within } from '../cache/within';
 import type { Clock } from '../clock';
 import { messageOf } from '../errors';
 import type { SourceHealth } from '../health';
@@ -36,7 +35,8 @@ export async function redisStore(url: string, clock: Clock, health: SourceHealth
   });
   redis.on('error', (error: NodeJS.ErrnoException) => health.failed(`Redis: ${error.code ?? error.message}`));
   redis.on('ready', () => health.succeeded());
-  await within(2 * SECOND, once(redis, 'ready'));
+  // A Redis that is away does not hold up the start.
+  await once(redis, 'ready', { signal: AbortSignal.timeout(2 * SECOND) }).catch(() => undefined);
 
   async function attempt<T>(command: () => Promise<T>, whenAway: T): Promise<T> {
     if (redis.status !== 'ready') return whenAway;
