@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 
 import { startSampleMarket } from '@/server/sample';
 
@@ -37,6 +37,12 @@ export function runToEnd([program, ...args]: string[], { cwd, env }: Place = {})
       resolve({ status: error ? (error.code ?? error.signal) : 0, stdout, stderr }),
     );
   });
+}
+
+export async function succeed(command: string[], place: Place = {}) {
+  const { status, stdout, stderr } = await runToEnd(command, place);
+  expect(status, stderr).toBe(0);
+  return stdout;
 }
 
 /** Starts a server as a terminal would, in a process group of its own, and waits for the address that it prints. */

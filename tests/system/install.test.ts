@@ -8,16 +8,10 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { version } from '@/package.json';
 
 import { tempDir } from '../relay/support';
-import { localSources, runToEnd, startCommand } from '../support/commands';
+import { localSources, startCommand, succeed } from '../support/commands';
 
 const NPX = ['npx', '--no', '--', 'stock-quote-widget'];
 const STRAY_RELAY = 'http://127.0.0.1:9/stray-relay';
-
-async function succeed(command, place = {}) {
-  const { status, stdout, stderr } = await runToEnd(command, place);
-  expect(status, stderr).toBe(0);
-  return stdout;
-}
 
 async function packed(folder) {
   await succeed(['npm', 'pack', '--pack-destination', folder]);

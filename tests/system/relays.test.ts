@@ -10,7 +10,7 @@ import { defaultListing, startSampleMarket } from '@/server/sample';
 import { clockFrom } from '@/server/src/clock';
 
 import { eventually, kst, PER_STOCK_CALLS, QUOTE_CALLS, tempDir } from '../relay/support';
-import { freePort, startRedis } from '../support/redis';
+import { startRedis } from '../support/redis';
 import { buildServer, startBuiltRelay, stopProcess, type Started } from '../support/relayProcess';
 
 const CODES = defaultListing().map(({ code }) => code);
@@ -29,10 +29,9 @@ async function startWorld() {
 }
 
 async function startCluster(env: Record<string, string> = {}) {
-  const port = await freePort();
-  const redis = await startRedis(port);
+  const { redis, port, url } = await startRedis();
   const world = await startWorld();
-  const join = () => world.addRelay({ RELAY_REDIS_URL: `redis://127.0.0.1:${port}`, ...env });
+  const join = () => world.addRelay({ RELAY_REDIS_URL: url, ...env });
   const relays = await Promise.all([join(), join(), join()]);
   for (const relay of relays) await eventually(() => storeState(relay)).toBe('ok');
   return { ...world, port, redis, relays, join };

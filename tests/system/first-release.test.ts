@@ -1,0 +1,3 @@
+import { beforeAll, it } from 'vitest';
+import { buildBothReleases } from '../support/firstRelease';
+beforeAll(buildBothReleases); it('x',()=>{});
