@@ -29,10 +29,12 @@ export async function startServerProcess(args: string[], env: Record<string, str
   let printed = '';
   const url = await new Promise<string>((resolve, reject) => {
     child.on('exit', () => reject(new Error(`The server ended before it listened:\n${printed}`)));
-    for (const stream of [child.stdout, child.stderr]) {stream.on('data', (chunk) => {
-      const address = /http:\/\/127\.0\.0\.1:\d+(?=\D)/.exec((printed += chunk));
-      if (address) resolve(address[0]);
-    });}
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', (chunk) => {
+        const address = /http:\/\/127\.0\.0\.1:\d+(?=\D)/.exec((printed += chunk));
+        if (address) resolve(address[0]);
+      });
+    }
   });
   return { url, pid: child.pid!, stop: (signal) => stopProcess(child, signal) };
 }
