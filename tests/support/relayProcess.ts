@@ -13,6 +13,8 @@ export interface Started {
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
+export const BUILT_RELAY = 'server/dist/cli.mjs';
+
 export function buildServer(): void {
   execFileSync('npm', ['run', '--silent', '--workspace', 'server', 'build'], { stdio: 'inherit' });
 }
@@ -69,7 +71,7 @@ export interface BuiltRelayOptions {
 
 /** The operator's relay from server/dist. It has no setting for the time, so its process is started with `Date.now` shifted. */
 export function startBuiltRelay(options: BuiltRelayOptions): Promise<Started> {
-  const { market, clock, dataDir, env, command = ['server/dist/cli.mjs', 'relay'] } = options;
+  const { market, clock, dataDir, env, command = [BUILT_RELAY, 'relay'] } = options;
   const feedsFile = join(dataDir, 'feeds.json');
   writeFileSync(feedsFile, JSON.stringify(market.feeds));
   const shift = `const real = Date.now; Date.now = () => real() + ${clock.now() - Date.now()};`;

@@ -79,7 +79,8 @@ describe('three relays on one Redis', () => {
 
     // One relay asks every 1.8 s, and three by themselves would ask three times as often.
     expect(market.callsTo(QUOTE_CALLS).length).toBeLessThanOrEqual(3 + seconds / 1.8);
-    expect(market.callsTo(PER_STOCK_CALLS)).toHaveLength(11);
+    // Each stock's fundamentals and ladder, once.
+    await eventually(() => market.callsTo(PER_STOCK_CALLS)).toHaveLength(20);
     expect(market.callsTo('/marketValue/KOSPI?page=1&')).toHaveLength(1);
     for (const relay of relays) {
       await eventually(async () => (await quotesOf(relay, CODES.slice(0, 10))).every(({ high52 }) => high52)).toBe(

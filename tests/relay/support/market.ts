@@ -6,7 +6,8 @@ import { startSampleMarket, type SampleOptions } from '@/server/sample';
 import { testClock } from './clock';
 import { startRelay, type TestRelayOptions } from './relay';
 
-export * from '../../support/portalCalls';
+export const QUOTE_CALLS = '/domestic/stock/';
+export const PER_STOCK_CALLS = /\/api\/stock\/\w+\/integration|\/minute\?/;
 
 type Options = Omit<SampleOptions, 'now'> & Pick<TestRelayOptions, 'env' | 'sample'>;
 
