@@ -1,4 +1,4 @@
-import { tradingWindows } from '@/domain/market';
+import { regularWindow, tradingWindows } from '@/domain/market';
 import { kstDate, MINUTE, SECOND } from '@/domain/time';
 
 import type { QuotedRange } from './bars';
@@ -36,4 +36,10 @@ export function mustHaveTraded({ krx, nxt }: Venues, since: number, now: number)
     const quiet = Math.min(now, isRegular ? end - CLOSING_AUCTION : end) - Math.max(since, from);
     return quiet > (isRegular ? FROZEN_AFTER : LONGEST_QUIET);
   });
+}
+
+/** Whether today's regular session, by the calendar, has got under way between `since` and `now`. */
+export function missedTheOpen(since: number, now: number): boolean {
+  const start = regularWindow(kstDate(now))?.start;
+  return start !== undefined && since < start && now > start + SLOW_START + FROZEN_AFTER;
 }

@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import type { LastGood } from './cache/lastGood';
+import { createIndexBars } from './indices/indexBars';
 import type { DailyBar } from './providers/portal/dailyBars';
 import type { StockSources } from './quotes/perStock';
 import { createQuoteService, type QuoteService } from './quotes/service';
@@ -10,7 +11,6 @@ import { createWatches } from './quotes/watches';
 import type { Runtime } from './runtime';
 import { createCallBudget } from './stocks/callBudget';
 import { createFundamentals } from './stocks/fundamentals';
-import { createKospiBars } from './stocks/kospiBars';
 import { createListing, type Listing } from './stocks/listing';
 import { createRegularSessions } from './stocks/regularSessions';
 
@@ -27,7 +27,8 @@ export type RelayPlugin = FastifyPluginAsyncZod<{ context: RelayContext }>;
 
 export function createContext(runtime: Runtime): RelayContext {
   const listing = createListing(runtime);
-  const quoteSource = createQuoteSource(runtime, listing);
+  const kospiBars = createIndexBars(runtime, 'KOSPI');
+  const quoteSource = createQuoteSource(runtime, listing, kospiBars);
   const sources = {
     ...runtime,
     watches: createWatches(runtime, quoteSource),
@@ -35,5 +36,5 @@ export function createContext(runtime: Runtime): RelayContext {
     fundamentals: createFundamentals(runtime),
     sessions: createRegularSessions(runtime, (code, date) => quotedDay(quoteSource.table.get(code)?.value, date)),
   };
-  return { ...sources, listing, quoteSource, kospiBars: createKospiBars(runtime), quotes: createQuoteService(sources) };
+  return { ...sources, listing, quoteSource, kospiBars, quotes: createQuoteService(sources) };
 }

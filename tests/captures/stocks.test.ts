@@ -93,11 +93,94 @@ test.each([
     { per: 238.26, estPer: 1238.37, pbr: 5.8, foreignExhaustPct: 14.86, high52: 255_907, low52: 86_910 },
   ],
   ['035420', 'm_stock_integration_035420_20230826.json', { per: 47.51, high52: 246_500, low52: 155_000 }],
-  ['069500', 'm_stock_integration_069500_etf_20230826.json', { per: null, pbr: null, high52: 35_210, low52: 27_419 }],
+  [
+    '069500',
+    'm_stock_integration_069500_etf_20230826.json',
+    { kind: 'ETF', per: null, pbr: null, high52: 35_210, low52: 27_419 },
+  ],
+  [
+    '406820',
+    'm_stock_integration_406820_lossmaker_adjusted_20261109.cut.json',
+    { kind: 'SHARE', per: null, estPer: null, pbr: 0.83, high52: 8900, low52: 1490 },
+  ],
   ['293490', 'doc-samples/m_stock_integration_293490_lossmaker.HANDMADE.json', { per: null, estPer: -9.82 }],
 ])('the fundamentals of %s are read, with the 52 weeks by their labels', async (code, file, expected) => {
   const relay = await replay('2026-10-16 10:00', { ...quoteFor(code), '/integration': file });
   expect(await relay.body(`/quote?codes=${code}`)).toMatchObject([expected]);
+});
+
+describe('rows from 08:40', () => {
+  const lines = capture('polling_domestic_stock_premarket_rows_20261118-28.jsonl').toString().trim().split('\n');
+
+  test.each([
+    ['an ETF', 0, { session: 'CLOSED', venue: 'KRX', price: 77_780, onNxt: false }],
+    ['a falling stock', 1, { session: 'PRE', venue: 'NXT', price: 21_350, changePct: -1.39 }],
+    ['a rising stock', 2, { session: 'PRE', venue: 'NXT', price: 197_800, changePct: 3.94 }],
+    [
+      'an NXT block with no trades, on a late open',
+      3,
+      { session: 'CLOSED', venue: 'KRX', price: 22_300, open: null, onNxt: true },
+    ],
+    ['an ETF on a late open', 4, { session: 'CLOSED', venue: 'KRX', price: 79_400 }],
+    ['an ETF on a Saturday', 5, { session: 'CLOSED', price: 76_705, asOf: '2026-11-27T15:30:00+09:00' }],
+    ['a stock on a Saturday', 6, { session: 'CLOSED', venue: 'NXT', price: 118_300, changePct: -0.76 }],
+  ])('%s', async (_name, line, expected) => {
+    const { run, asset, raw } = JSON.parse(lines[line]!);
+    const relay = await replay(`${run} 08:40:50`, { '/domestic/stock/': { datas: [raw] } });
+    expect(await relay.body(`/quote?codes=${asset}`)).toMatchObject([
+      { ...expected, fetchedAt: `${run}T08:40:50+09:00` },
+    ]);
+    // Their author trimmed the top level, and left the NXT block whole.
+    expect((await relay.source('quotes')).lastProblem.message).not.toMatch(/overMarketPriceInfo/);
+  });
+});
+
+test("a stock that NXT does not trade ends the evening on KRX's price", async () => {
+  const relay = await replay('2026-11-09 23:49:40', {
+    '/domestic/stock/': 'polling_domestic_stock_406820_20261109_2349_noNxt.json',
+  });
+  expect(await relay.body('/quote?codes=406820')).toMatchObject([
+    { session: 'CLOSED', venue: 'KRX', onNxt: false, price: 1584, prevClose: 1600 },
+  ]);
+  expect((await relay.source('quotes')).state).toBe('ok');
+});
+
+test.each([
+  [
+    '035420',
+    'm_stock_integration_035420_20230826.json',
+    { foreignNet: -557_317, instNet: -254_581, indivNet: 797_454 },
+  ],
+  ['069500', 'm_stock_integration_069500_etf_20230826.json', { foreignNet: 1230, instNet: -86_242, indivNet: 83_449 }],
+])('five days of net buying in %s come with its fundamentals', async (code, file, last) => {
+  const relay = await replay('2026-10-16 10:00', { ...quoteFor(code), '/integration': file });
+  const [{ days }] = await relay.body(`/stock-flows?codes=${code}`);
+  expect([days.length, days.at(-1)]).toEqual([5, { date: '2023-08-25', ...last }]);
+  expect((await relay.source('fundamentals')).state).toBe('ok');
+});
+
+test("the pre-market's line comes from NXT's bars", async () => {
+  const overMarketPriceInfo = {
+    tradingSessionType: 'PRE_MARKET',
+    overMarketStatus: 'OPEN',
+    overPrice: '191,100',
+    accumulatedTradingVolumeRaw: '347911',
+  };
+  const relay = await replay('2026-11-17 08:02:59', {
+    '/domestic/stock/': {
+      datas: [{ itemCode: '005930', closePriceRaw: '196800', marketStatus: 'PREOPEN', overMarketPriceInfo }],
+    },
+    '/NXT/item/005930/minute': 'chart_domestic_NXT_item_005930_minute_20261117.cut.json',
+  });
+  expect(await relay.body('/intraday?codes=005930')).toMatchObject([
+    {
+      date: '2026-11-17',
+      points: [
+        { time: '08:00', price: 191_000 },
+        { time: '08:02', price: 191_100 },
+      ],
+    },
+  ]);
 });
 
 describe('pivots', () => {
@@ -111,8 +194,8 @@ describe('pivots', () => {
       basisDate: '2026-09-29',
       reason: null,
     });
-    expect(relay.portal.callsTo('/005930/')).toEqual([
-      '/chart/domestic/item/005930/minute?startDateTime=20260929090000&endDateTime=20260929153900',
+    expect(relay.portal.callsTo('/item/005930/')).toEqual([
+      '/chart/domestic/item/005930/minute?startDateTime=20260929080000&endDateTime=20260929200000',
     ]);
   });
 

@@ -37,6 +37,12 @@ describe('levels', () => {
     expect((await pivot(A)).body).toEqual({ code: A, ...levels, basisDate: '2026-11-19', reason: null });
   });
 
+  test('at or below zero are null', async () => {
+    const { market, pivot } = await startOnSample(`${DAY} 21:00`);
+    market.fail('/minute', bars(bar('0900', 40_000, 12_000, 14_000), bar('1530', 13_000, 13_000, 13_000)));
+    expect((await pivot(A)).body).toMatchObject({ p: 21_667, s1: 3333, s2: null, reason: null });
+  });
+
   test('a bad minute bar costs that bar, and is asked for again', async () => {
     const { clock, market, pivot, relay } = await startOnSample(`${DAY} 21:00`);
     const day = (high: unknown) => bars(bar('0900', 100, 90, 96), bar('1000', high, 95, 96), bar('1530', 95, 95, 95));
@@ -129,13 +135,52 @@ describe('a failed look-up', () => {
   });
 });
 
+describe('minute bars that stop early', () => {
+  test.each([
+    [`${DAY} 15:45`, A],
+    [`${DAY} 17:00`, A],
+    [`${DAY} 17:00`, SAMPLE_STOCKS.etf.code],
+    ['2026-10-15 10:00', A],
+  ])('give no close and no ladder until the rest arrives: from %s, %s', async (at, code) => {
+    const { clock, market, pivot, quote, relay } = await startOnSample(at);
+    const lift = market.fail('/minute', { rewrite: (all: object[]) => all.slice(0, 120) });
+    expect((await quote(code)).regularClose).toBeNull();
+    await eventually(async () => (await relay.source('minute-bars')).state).toBe('degraded');
+    clock.set('2026-10-15 10:00');
+    expect(await pivot(code)).toMatchObject({ status: 503, body: { message: expect.stringMatching(/only part/) } });
+    lift();
+    clock.advance(MINUTE);
+    expect((await pivot(code)).body).toMatchObject({ basisDate: DAY, reason: null });
+  });
+
+  test('are whole for a thin stock whose quote agrees', async () => {
+    const { code } = SAMPLE_STOCKS.etf;
+    const { market, pivot, portal } = await startOnSample(`${DAY} 21:00`);
+    const [row] = (await portal(`/api/realtime${QUOTE_CALLS}${code}`)).datas;
+    market.fail('/minute', bars(bar('1104', row.highPrice, row.lowPrice, row.closePrice)));
+    expect((await pivot(code)).body).toMatchObject({ basisDate: DAY, reason: null });
+  });
+});
+
+test('a list of ladders comes in the order asked, without unknown codes or those that failed', async () => {
+  const { market, pivot, relay } = await startOnSample(`${DAY} 10:00`);
+  market.fail('/000660/minute', { status: 500 });
+  const { body } = await relay.get(`/pivots?codes=069500,zzzzzz,000660,${A}`);
+  expect(body).toEqual([(await pivot('069500')).body, (await pivot(A)).body]);
+  expect(await relay.get('/pivots?codes=zzzzzz')).toMatchObject({ status: 200, body: [] });
+  expect(await relay.get('/pivots?codes=000660')).toMatchObject({
+    status: 503,
+    body: { message: expect.stringMatching(/HTTP 500/) },
+  });
+});
+
 test('an unknown stock is a 404, and costs no per-stock call', async () => {
   const { market, pivot } = await startOnSample(`${DAY} 10:00`);
   expect(await pivot('zzzzzz')).toMatchObject({ status: 404, body: { message: 'No stock has the code ZZZZZZ.' } });
   expect(market.callsTo(PER_STOCK_CALLS)).toEqual([]);
 });
 
-test('a full watchlist gets its ladders although its quotes have just spent the burst', async () => {
+test('a full watchlist gets its ladders one request at a time, for one call each', async () => {
   const { market, pivot, quotes } = await startOnSample(`${DAY} 10:00`);
   const codes = defaultListing()
     .slice(0, 30)

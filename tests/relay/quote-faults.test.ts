@@ -71,10 +71,14 @@ describe('a bad reply never replaces good data', () => {
 });
 
 describe('damage stays where it is', () => {
-  test('a bad row costs that row', async () => {
+  test.each([
+    ['no price', { closePrice: '0', closePriceRaw: 'soon' }],
+    ['a price far above its high', { closePriceRaw: '182000000' }],
+    ['a price far below its low', { closePriceRaw: '182' }],
+  ])('a row with %s costs that row', async (_name, fields) => {
     const { clock, market, quotes, relay } = await startOnSample(AT);
     const [good] = await quotes(A, B);
-    market.fail(QUOTE_CALLS, editing({ closePrice: '0', closePriceRaw: 'soon' }));
+    market.fail(QUOTE_CALLS, editing(fields));
     clock.advance(5 * SECOND);
     expect(await quotes(A, B)).toMatchObject([good!, { fetchedAt: '2026-10-14T10:15:05+09:00' }]);
     expect((await relay.source('quotes')).state).toBe('degraded');
@@ -130,6 +134,19 @@ describe('an outage', () => {
     ]);
     expect([held, nothing.status, pivot.status]).toEqual([good, 503, 503]);
     await eventually(async () => (await relay.source('quotes')).lastProblem?.message).toBe('no answer in 3 s');
+  });
+
+  test('ends on time although the clock was set back during it', async () => {
+    const { clock, market, quote, relay } = await startOnSample(AT);
+    await quote(A);
+    const lift = market.fail(QUOTE_CALLS, { status: 500 });
+    clock.advance(5 * SECOND);
+    await quote(A);
+    await eventually(async () => (await relay.source('quotes')).state).toBe('failing');
+    clock.set('2026-10-14 09:15');
+    lift();
+    clock.advance(5 * SECOND);
+    expect((await quote(A)).fetchedAt).toBe('2026-10-14T09:15:05+09:00');
   });
 
   async function secondsOfCalls(fault: Fault, seconds: number) {

@@ -1,9 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
+import type { Quote } from '@/domain/contract';
 import { MINUTE, SECOND } from '@/domain/time';
 import { SAMPLE_STOCKS } from '@/server/sample';
 
-import { eventually, QUOTE_CALLS, startOnSample } from './support';
+import { eventually, QUOTE_CALLS, startOnSample, startRelay, startSource, testClock } from './support';
 
 const { nxt, krxOnly, etf, lettered, lossMaker } = SAMPLE_STOCKS;
 const DAY = '2026-10-14';
@@ -42,6 +43,62 @@ describe('kinds of stock', () => {
     expect([up!.status, Math.round(up!.changePct!)]).toEqual(['LIMIT_UP', 30]);
     expect([down!.status, Math.round(down!.changePct!)]).toEqual(['LIMIT_DOWN', -30]);
     expect(halted).toMatchObject({ status: 'HALTED', change: 0, open: null, high: null, low: null, volume: null });
+  });
+
+  test('a pause keeps the session, and is no halt', async () => {
+    const { quote } = await startOnSample(`${DAY} 11:10`, { scenarios: { [nxt.code]: { kind: 'paused', on: DAY } } });
+    expect(await quote(nxt.code)).toMatchObject({ status: 'PAUSED', session: 'REGULAR' });
+  });
+
+  test("KRX's pause leaves NXT's live price, and is not shown while Closed", async () => {
+    const { clock, market, quotes } = await startOnSample(`${DAY} 17:00`);
+    market.fail(
+      QUOTE_CALLS,
+      eachRow((row) => Object.assign(row, { tradableStatus: 'stop', tradeStopType: { name: 'HALTED' } })),
+    );
+    const states = async () =>
+      (await quotes(nxt.code, krxOnly.code)).map(({ session, venue, status }) => `${session} ${venue} ${status}`);
+    expect(await states()).toEqual(['AFTER NXT NORMAL', 'AFTER KRX PAUSED']);
+    clock.set('2026-10-15 08:20');
+    expect(await states()).toEqual(['PRE NXT NORMAL', 'CLOSED KRX NORMAL']);
+  });
+
+  test('an NXT block with no trades is not a trade at 0.00%', async () => {
+    const { market, portal, quote } = await startOnSample(`${DAY} 17:00`);
+    const [krx] = (await portal(`/api/realtime${QUOTE_CALLS}${nxt.code}`)).datas;
+    const base = krx.closePriceRaw - krx.compareToPreviousClosePriceRaw;
+    const untraded = {
+      ...{ overPrice: base, openPrice: base, highPrice: base, lowPrice: base },
+      ...{ compareToPreviousClosePrice: '0', fluctuationsRatio: '0.00' },
+      ...{ accumulatedTradingVolume: '-', accumulatedTradingVolumeRaw: '' },
+    };
+    market.fail(
+      QUOTE_CALLS,
+      eachRow((row) => Object.assign(row.overMarketPriceInfo!, untraded)),
+    );
+    expect(await quote(nxt.code)).toMatchObject({
+      venue: 'KRX',
+      session: 'AFTER',
+      changePct: Number(krx.fluctuationsRatioRaw),
+    });
+  });
+
+  test('a stock that has left the listing and the portal is unknown, not delayed for ever', async () => {
+    const { clock, market, pivot, quotes, relay } = await startOnSample('2026-10-13 19:00');
+    await quotes(lettered.code);
+    const without = (list: string) => ({
+      rewrite: (json: Record<string, { itemCode: string }[]>) => ({
+        ...json,
+        [list]: json[list]!.filter(({ itemCode }) => itemCode !== lettered.code),
+      }),
+    });
+    market.fail(QUOTE_CALLS, without('datas'));
+    clock.advance(MINUTE);
+    expect(await quotes(lettered.code)).toMatchObject([{ fetchedAt: '2026-10-13T19:00:00+09:00' }]);
+    market.fail('/marketValue/', without('stocks'));
+    clock.set(`${DAY} 10:00`);
+    await eventually(async () => JSON.stringify((await relay.get('/listing')).body)).not.toContain(lettered.code);
+    expect([await quotes(lettered.code), (await pivot(lettered.code)).status]).toEqual([[], 404]);
   });
 
   test('a stock that lists today is quoted although the table lacks it', async () => {
@@ -86,14 +143,44 @@ describe('the calendar', () => {
 
   test.each([
     ['2026-11-19', { '08:30': 'CLOSED', '09:30': 'CLOSED', '10:00': 'REGULAR', '16:00': 'REGULAR', '16:45': 'AFTER' }],
+    ['2028-11-16', { '08:30': 'CLOSED', '09:30': 'CLOSED', '16:00': 'REGULAR', '16:45': 'AFTER' }],
     ['2027-01-04', { '08:30': 'CLOSED', '09:59': 'CLOSED', '10:00': 'REGULAR', '15:35': 'CLOSED', '15:45': 'AFTER' }],
   ])('%s opens late', async (day, sessions) => {
-    const { clock, quote } = await startOnSample(`${day} 07:00`);
+    const { clock, quote, relay } = await startOnSample(`${day} 07:00`);
     for (const [time, session] of Object.entries(sessions)) {
       clock.set(`${day} ${time}:10`);
       const served = await quote(nxt.code);
       expect(served.session, time).toBe(session);
       expect(served.regularClose !== null, time).toBe(time > '15:30' && session !== 'REGULAR');
+    }
+    expect((await relay.source('quotes')).lastProblem).toBeNull();
+  });
+
+  test('a late open that the table lacks follows the portal, to its close and its ladder', async () => {
+    const exam = await startOnSample('2026-11-19 07:00', { scenarios: { [etf.code]: { kind: 'thin', on: DAY } } });
+    // The exam day's replies, dated a week earlier.
+    const portal = await startSource(async ({ pathname, search }) => {
+      const reply = await fetch(exam.market.url + pathname + search.replaceAll('20261112', '20261119'));
+      return Buffer.from((await reply.text()).replace(/(2026-?11-?)19/g, '$112'));
+    });
+    const clock = testClock('2026-11-12 07:00');
+    const relay = await startRelay({ clock, portalUrl: portal.url });
+    const essentials = ({ session, venue, price, regularClose }: Quote) => ({ session, venue, price, regularClose });
+
+    for (const time of ['08:30', '09:30', '11:00', '15:35', '16:10', '16:45', '20:00']) {
+      exam.clock.set(`2026-11-19 ${time}`);
+      clock.set(`2026-11-12 ${time}`);
+      for (const { code } of [nxt, etf]) {
+        const served = async () => essentials((await relay.get(`/quote?codes=${code}`)).body[0]);
+        await eventually(async () => (await exam.quote(code)).regularClose !== null).toBe(time > '16:30');
+        await eventually(served).toEqual(essentials(await exam.quote(code)));
+      }
+    }
+    for (const { code } of [nxt, etf]) {
+      expect((await relay.get(`/pivot?code=${code}`)).body).toEqual({
+        ...(await exam.pivot(code)).body,
+        basisDate: '2026-11-12',
+      });
     }
   });
 });

@@ -2,7 +2,7 @@ import { investorTrend, marketOverview } from './flows';
 import { dailyBars, domesticIndices, energyQuotes, exchangeRate, ratePrices, usIndexPrices, usQuotes } from './indices';
 import { stockQuotes } from './quotes';
 import { byMarketValue, byTurnover } from './rankings';
-import { fundamentals, minuteBars } from './stock-details';
+import { fundamentals, minuteBars, nxtMinuteBars } from './stock-details';
 import { stockDailyBars } from './stock-history';
 import { found, type Call, type World } from './wire';
 
@@ -23,6 +23,7 @@ const ENDPOINTS: [path: RegExp, reply: (call: Call) => unknown][] = [
   [/^\/marketindex\/exchange\/(FX_USDKRW)$/, exchangeRate],
   [/^\/index\/(\.[A-Z]+)\/price$/, usIndexPrices],
   [/^\/chart\/domestic\/item\/([^/]+)\/minute$/, minuteBars],
+  [/^\/chart\/domestic\/NXT\/item\/([^/]+)\/minute$/, nxtMinuteBars],
   [/^\/chart\/domestic\/index\/(KOSPI|KOSDAQ)\/day$/, dailyBars],
   [/^\/chart\/domestic\/item\/([^/]+)\/day$/, stockDailyBars],
   [/^\/chart\/foreign\/(?:index|item)\/([A-Z.]+)\/day$/, dailyBars],

@@ -1,14 +1,19 @@
 import { phaseAt } from '@/domain/market';
-import { FROZEN_AFTER, mustHaveTraded } from '@/domain/quotes';
+import { FROZEN_AFTER, missedTheOpen, mustHaveTraded } from '@/domain/quotes';
+import { kstDate, SECOND } from '@/domain/time';
 import * as z from 'zod/mini';
 
 import type { StoredQuote } from './storedQuote';
+import type { LastGood } from '../cache/lastGood';
+import type { DailyBar } from '../providers/portal/dailyBars';
 import type { QuoteReply, QuoteRow } from '../providers/portal/quotes';
 import type { Runtime } from '../runtime';
 import type { Table } from '../store/types';
 
 /** Samsung Electronics and SK hynix. Every call asks for them too: thin stocks alone could not show a freeze. */
 export const BUSIEST_STOCKS = ['005930', '000660'];
+
+const WAIT_FOR_KOSPI = SECOND / 2;
 
 const lastMoveSchema = z.object({ figures: z.string(), at: z.number() });
 
@@ -23,6 +28,7 @@ function stampedAt({ builtAt }: QuoteReply, calledAt: number): number {
 export function createFreezeCheck(
   { clock, store }: Runtime,
   quotes: Table<StoredQuote>,
+  kospiBars: LastGood<DailyBar[]>,
 ): (reply: QuoteReply, calledAt: number) => Promise<number> {
   const lastMove = store.table('last-move.v1', 1, lastMoveSchema);
 
@@ -31,6 +37,12 @@ export function createFreezeCheck(
     if (!held || held.fetchedAt < since) return false;
     const figures = held.value.venue === 'NXT' ? nxt : krx;
     return figures?.price !== held.value.price || figures.volume !== held.value.volume;
+  }
+
+  /** Rows that stand still through the open are a holiday's or a late open's, unless the index has moved today. */
+  async function hasKospiMoved(now: number): Promise<boolean> {
+    const bar = (await kospiBars.get('', WAIT_FOR_KOSPI))?.value.at(-1);
+    return bar?.date === kstDate(now) && bar.high !== bar.low;
   }
 
   return async (reply, calledAt) => {
@@ -47,6 +59,9 @@ export function createFreezeCheck(
     const newestStamp = Math.max(...venues.map(({ tradedAt }) => tradedAt ?? Infinity));
     const at = Math.min(isStill ? last.at : clock.now(), newestStamp);
     if (!isStill) await lastMove.put([['', { value: { figures, at }, fetchedAt: calledAt }]]);
-    return busiest.some((row) => mustHaveTraded(row, at, readAt)) ? at : readAt;
+    const isFrozen =
+      busiest.some((row) => mustHaveTraded(row, at, readAt)) ||
+      (missedTheOpen(at, readAt) && (await hasKospiMoved(readAt)));
+    return isFrozen ? at : readAt;
   };
 }

@@ -3,7 +3,7 @@ import { SECOND, type IsoDate } from '@/domain/time';
 import type { Watch, Watches } from './watches';
 import type { LastGood } from '../cache/lastGood';
 import type { Clock } from '../clock';
-import type { HttpError } from '../errors';
+import { HttpError } from '../errors';
 import type { CallBudget, StockCall } from '../stocks/callBudget';
 import type { StoredFundamentals } from '../stocks/fundamentals';
 import { sessionKey, type RegularSessions } from '../stocks/regularSessions';
@@ -27,6 +27,8 @@ export interface StockRows<Row> {
   calls(watch: Watch): StockCall[];
   /** Undefined while it is not ready. */
   row(watch: Watch): Row | undefined;
+  /** What is wrong with a reply that came and made no row. */
+  flaw?(watch: Watch): string | false;
 }
 
 export interface RowsRequest {
@@ -49,7 +51,8 @@ export function sessionCall({ sessions }: StockSources, watch: Watch, date: IsoD
 export function serveRows<Row>({ clock, watches, budget }: StockSources, rows: StockRows<Row>): GetRows<Row> {
   /** Undefined for a stock that is only waiting for its turn. */
   function failureOf(watch: Watch): HttpError | undefined {
-    const calls = rows.calls(watch);
+    const [flaw, calls] = [rows.flaw?.(watch), rows.calls(watch)];
+    if (flaw) return new HttpError(503, `The source ${flaw} for ${watch.code}.`);
     if (calls.length === 0) return watches.unavailable(watch);
     const failed = calls.find(({ cache, key }) => !cache.isDue(key));
     return failed?.cache.unavailable(failed.key);

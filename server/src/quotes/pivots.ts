@@ -83,6 +83,12 @@ export function createPivots(sources: StockSources & { listing: Listing; kospiBa
         .filter((date) => !closedSession(watch.code, date) || sessions.isDue(sessionKey(watch.code, date)))
         .map((date) => sessionCall(sources, watch, date)),
     row,
+    flaw(watch) {
+      const isShort = (date: IsoDate): boolean =>
+        sessions.peek(sessionKey(watch.code, date))?.value.coverage === 'SHORT';
+      if (pivots.days(watch).some(isShort)) return 'gives only part of the minute bars';
+      return watch.held?.value.basePrice === null && 'gives no base price';
+    },
     async require(code, address) {
       const [pivot] = await serveRows(sources, pivots)({ codes: [code], address, waitMs: ANSWER_WITHIN });
       if (pivot) return pivot;

@@ -1,11 +1,13 @@
 import { FROZEN_AFTER } from '@/domain/quotes';
 import { kstDate, SECOND } from '@/domain/time';
 
+import { BUSIEST_STOCKS, createFreezeCheck } from './frozen';
 import { backOff, isWaiting, type Backoff } from '../cache/backoff';
+import type { LastGood } from '../cache/lastGood';
 import { isRefusalOfKey, messageOf, SourceError } from '../errors';
+import type { DailyBar } from '../providers/portal/dailyBars';
 import { fetchQuoteRows, MOST_CODES_A_CALL, type QuoteReply } from '../providers/portal/quotes';
 import type { Runtime } from '../runtime';
-import { BUSIEST_STOCKS, createFreezeCheck } from './frozen';
 import { storedQuoteSchema, toStoredQuote, type StoredQuote } from './storedQuote';
 import { MOST_STOCKS, type Listing } from '../stocks/listing';
 import type { Entry, Table } from '../store/types';
@@ -33,10 +35,10 @@ const LEFT_OUT = new SourceError('the reply leaves the stock out');
 const UNREADABLE = new SourceError('its row could not be read');
 const OUTDATED = new SourceError('the reply is older than the last one');
 
-export function createQuoteSource(runtime: Runtime, listing: Listing): QuoteSource {
+export function createQuoteSource(runtime: Runtime, listing: Listing, kospiBars: LastGood<DailyBar[]>): QuoteSource {
   const { clock, health, portal, store } = runtime;
   const table = store.table('quotes.v1', MOST_STOCKS, storedQuoteSchema);
-  const currentAt = createFreezeCheck(runtime, table);
+  const currentAt = createFreezeCheck(runtime, table, kospiBars);
   const source = health.source('quotes');
   let outage: Backoff | undefined;
 
@@ -60,6 +62,7 @@ export function createQuoteSource(runtime: Runtime, listing: Listing): QuoteSour
       const held = table.get(code)?.value;
       if (!row) {
         const unreadable = reply.unreadable.includes(code);
+        // The listing also lacks a stock on its first day, so one that was quoted today still counts.
         const isDelisted =
           rows.size > 0 && listing.peek() !== undefined && !listing.find(code) && held?.day !== kstDate(calledAt);
         misses.set(code, {

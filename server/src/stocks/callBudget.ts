@@ -7,7 +7,7 @@ import type { Runtime } from '../runtime';
 
 /** With more requests waiting than this, an address is asking for more than phones do. */
 const MOST_WAITING_REQUESTS = 4;
-/** Each further request of that address queues only its first call, in this place. */
+/** Each request of that address then queues only its first call, in this place. */
 const GREEDY_PLACE = 7;
 /** Fetching ahead takes every third place, so it yields to phones and a greedy address cannot stop it. */
 const AHEAD_STRIDE = 3;
@@ -44,10 +44,16 @@ interface Turn {
   done: Promise<void>;
 }
 
+/** One asker's calls. Those that are still due take the given places in the queue, in order. */
+interface List {
+  moveTo(places: number[]): void;
+  waitAt(places: number[], waitMs: number): Promise<void>;
+}
+
 export function createCallBudget({ settings: { stockCallRate }, store }: Runtime): CallBudget {
   const queue = new PQueue({ interval: SECOND, intervalCap: stockCallRate });
   const turns = new Map<string, Turn>();
-  const waitingRequests = new Map<string, number>();
+  const waitingLists = new Map<string, Set<List>>();
   let lists = 1;
 
   const idOf = ({ cache, key }: StockCall): string => `${cache.name}:${key}`;
@@ -87,30 +93,45 @@ export function createCallBudget({ settings: { stockCallRate }, store }: Runtime
     return due.filter(({ cache, key, changed }) => cache.isDue(key) || changed?.());
   }
 
-  async function waitInLine(calls: StockCall[], placeOf: (index: number) => number, waitMs: number): Promise<void> {
+  function listOf(calls: StockCall[]): List {
     // Within a place the newest list goes first, so a phone never stands behind a flood that came before it.
     const age = 1 / ++lists;
-    const places = calls.map((call, index) => ({ turn: turnOf(call), priority: -(placeOf(index) + age) }));
-    for (const { turn, priority } of places) reorder(turn, 'add', priority);
-    await within(waitMs, Promise.all(places.map(({ turn }) => turn.done)));
-    for (const { turn, priority } of places) reorder(turn, 'delete', priority);
+    let held: { turn: Turn; priority: number }[] = [];
+
+    function moveTo(places: number[]): void {
+      for (const { turn, priority } of held) reorder(turn, 'delete', priority);
+      const due = calls.filter(({ cache, key }) => cache.isDue(key)).slice(0, places.length);
+      held = due.map((call, index) => ({ turn: turnOf(call), priority: -(places[index]! + age) }));
+      for (const { turn, priority } of held) reorder(turn, 'add', priority);
+    }
+
+    async function waitAt(places: number[], waitMs: number): Promise<void> {
+      moveTo(places);
+      await within(waitMs, Promise.all(held.map(({ turn }) => turn.done)));
+      moveTo([]);
+    }
+
+    return { moveTo, waitAt };
   }
 
   return {
     async load(calls, address, waitMs) {
       const due = await stillDue(calls);
       if (due.length === 0) return;
-      const waiting = (waitingRequests.get(address) ?? 0) + 1;
-      waitingRequests.set(address, waiting);
-      if (waiting > MOST_WAITING_REQUESTS) await waitInLine(due.slice(0, 1), () => GREEDY_PLACE, waitMs);
-      else await waitInLine(due, (index) => index, waitMs);
-      const left = waitingRequests.get(address)! - 1;
-      if (left > 0) waitingRequests.set(address, left);
-      else waitingRequests.delete(address);
+      const [list, waiting] = [listOf(due), waitingLists.get(address) ?? new Set<List>()];
+      const isGreedy = waiting.size >= MOST_WAITING_REQUESTS;
+      if (waiting.size === MOST_WAITING_REQUESTS) waiting.forEach((earlier) => earlier.moveTo([GREEDY_PLACE]));
+      waitingLists.set(address, waiting.add(list));
+      await list.waitAt(isGreedy ? [GREEDY_PLACE] : [...due.keys()], waitMs);
+      waiting.delete(list);
+      if (waiting.size === 0) waitingLists.delete(address);
     },
     async loadAhead(calls, waitMs) {
       const due = (await stillDue(calls)).slice(0, Math.ceil((stockCallRate * waitMs) / SECOND));
-      await waitInLine(due, (index) => 1 + index * AHEAD_STRIDE, waitMs);
+      await listOf(due).waitAt(
+        due.map((_call, index) => 1 + index * AHEAD_STRIDE),
+        waitMs,
+      );
     },
     loadIfIdle(call) {
       const turn = queue.size === 0 && call.cache.isDue(call.key) ? turnOf(call) : turns.get(idOf(call));

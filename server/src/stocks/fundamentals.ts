@@ -24,7 +24,8 @@ const fundamentalsSchema = z.extend(
     pbr: true,
     foreignExhaustPct: true,
   }),
-  { flows: z.optional(stockFlowsSchema) },
+  // Null when the portal gave none that could be read. A value stored without the field is due at once.
+  { flows: z.optional(z.nullable(stockFlowsSchema)) },
 );
 export type StoredFundamentals = z.infer<typeof fundamentalsSchema>;
 
@@ -34,12 +35,13 @@ export function createFundamentals({ cache, clock, portal }: Runtime): LastGood<
     name: 'fundamentals',
     schema: fundamentalsSchema,
     max: MOST_STOCKS,
-    fresh: ({ fetchedAt }, now) =>
+    fresh: ({ value, fetchedAt }, now) =>
+      value.flows !== undefined &&
       now - fetchedAt < (phaseAt(now).session === 'CLOSED' ? RENEW_WHILE_CLOSED : RENEW_WHILE_TRADING),
     async load(code, { previous, warn }) {
       const fetchedAt = kstIso(clock.now());
       const { netBuying, ...figures } = await fetchFundamentals(portal, code, warn);
-      return { ...figures, flows: netBuying ? { code, days: netBuying, fetchedAt } : previous?.value.flows };
+      return { ...figures, flows: netBuying ? { code, days: netBuying, fetchedAt } : (previous?.value.flows ?? null) };
     },
   });
 }

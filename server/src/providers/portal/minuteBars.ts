@@ -1,5 +1,5 @@
 import type { Venue } from '@/domain/contract';
-import { rangeOf, regularHours, settledAt, type MinuteBar } from '@/domain/quotes';
+import type { MinuteBar } from '@/domain/quotes';
 import { kstDate, type IsoDate } from '@/domain/time';
 
 import type { Portal } from './client';
@@ -37,17 +37,4 @@ export async function fetchMinuteBars(
   const bars = read.filter(({ at }) => !date || kstDate(at) === date).sort((a, b) => a.at - b.at);
   if (bars.length === 0 && read.length > 0) throw new SourceError('the minute bars are of another day');
   return { bars, lost };
-}
-
-export async function fetchRegularSession(
-  portal: Portal,
-  code: string,
-  date: IsoDate,
-  warn: Warn,
-): Promise<(Omit<MinuteBar, 'at'> & { hasClosingAuction: boolean }) | null> {
-  const bars = (await fetchMinuteBars(portal, { code, venue: 'KRX', date }, warn)).bars.filter(
-    ({ at }) => at < settledAt(date),
-  );
-  const range = rangeOf(bars);
-  return range && { ...range, hasClosingAuction: bars.at(-1)!.at >= regularHours(date).end };
 }
