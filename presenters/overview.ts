@@ -1,4 +1,4 @@
-import { gone, hoursFrom, type Age, type GoneReason, type MarketName } from '@/domain/age';
+import { gone, isFinal, type Age, type FigureKind, type GoneReason } from '@/domain/age';
 import type { Language } from '@/domain/contract';
 import type { IsoDate } from '@/domain/time';
 import { overviewMessages } from '@/locales/overview';
@@ -78,8 +78,8 @@ export function dotted(...parts: (string | null | undefined | false)[]): string 
 }
 
 /** Whether a figure was read after its session had ended. */
-export function isClose(market: MarketName, date: IsoDate, { readAt }: Age): boolean {
-  return readAt !== null && hoursFrom(market, readAt).date > date;
+export function isClose(kind: FigureKind, date: IsoDate, { readAt }: Age): boolean {
+  return readAt !== null && isFinal(kind, date, readAt);
 }
 
 /** `9/30 close`, or `As of 10:15` for a read from within the session. */
@@ -87,12 +87,12 @@ export function sessionNote(
   date: IsoDate | null,
   age: Age,
   { now, language }: Reader,
-  market: MarketName = 'korea',
+  kind: FigureKind = 'koreanIndex',
 ): string {
   const t = overviewMessages[language];
   if (date === null) return '';
   if (age.readAt === null) return formatDay(date);
-  return isClose(market, date, age) ? t.atClose(formatDay(date)) : t.asOf(formatStamp(age.readAt, now));
+  return isClose(kind, date, age) ? t.atClose(formatDay(date)) : t.asOf(formatStamp(age.readAt, now));
 }
 
 export interface ScreenTimes {

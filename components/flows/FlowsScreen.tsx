@@ -11,6 +11,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { space } from '@/constants/theme';
 import { useMessages } from '@/contexts/language';
 import { stockSchema } from '@/domain/contract';
+import { checkedSessions } from '@/domain/overview';
 import { usePresented } from '@/hooks/usePresented';
 import { useResource } from '@/hooks/useResource';
 import { useValue } from '@/hooks/useValue';
@@ -63,7 +64,9 @@ export function FlowsScreen(): ReactNode {
             </Card>
           )}
           {cards && <NetBuyingCard featured card={cards.net} scale={cards.scale} sentence={cards.net.sentence} />}
-          {showsStocks && <StockFlowsCard stocks={stocks} state={stockFlows} />}
+          {showsStocks && (
+            <StockFlowsCard stocks={stocks} state={stockFlows} sessions={flows ? checkedSessions(flows) : []} />
+          )}
           {cards && <ForeignFlowCard card={cards.foreign} />}
           {cards && <NetBuyingCard card={cards.program} scale={cards.scale} />}
           {cards && <BreadthCard card={cards.breadth} />}

@@ -11,6 +11,7 @@ import { colors, size, space } from '@/constants/theme';
 import { useMessages } from '@/contexts/language';
 import type { StockFlows } from '@/domain/contract';
 import { INVESTORS } from '@/domain/overview';
+import type { IsoDate } from '@/domain/time';
 import type { WatchItem } from '@/domain/watchlist';
 import { usePresented } from '@/hooks/usePresented';
 import type { ResourceState } from '@/hooks/useResource';
@@ -25,20 +26,20 @@ import type { ByCode } from '@/services/quotes/stockResource';
 const FOLDED = 6;
 const TALLEST_BAR = 16;
 
-export function StockFlowsCard({
-  stocks,
-  state,
-}: {
+interface StockFlowsCardProps {
   stocks: WatchItem[];
   state: ResourceState<ByCode<StockFlows>>;
-}): ReactNode {
+  sessions: IsoDate[];
+}
+
+export function StockFlowsCard({ stocks, state, sessions }: StockFlowsCardProps): ReactNode {
   const t = useMessages(flowsMessages);
   const { investor } = useValue(flowsChoice);
   const [folded, setFolded] = useState(true);
   const shown = folded ? stocks.slice(0, FOLDED) : stocks;
   const byCode = state.reply?.data;
   const rows = byCode ? shown.map(({ code, name }) => ({ code, name, flows: byCode[code] })) : [];
-  const card = usePresented((now, language) => presentStockFlows(rows, investor, now, language));
+  const card = usePresented((now, language) => presentStockFlows({ stocks: rows, investor, sessions }, now, language));
   return (
     <FiguresCard card={card}>
       <Segmented

@@ -1,4 +1,4 @@
-import { ageOf, gone, hoursFrom, type Age } from '@/domain/age';
+import { ageOf, gone, isFinal, type Age } from '@/domain/age';
 import type { Flows, SeriesPoint } from '@/domain/contract';
 import { previousTradingDay } from '@/domain/market';
 import type { IsoDate } from '@/domain/time';
@@ -17,7 +17,12 @@ export function flowsAges(flows: Flows, now: number): Record<'net' | 'breadth', 
 /** Whether the day's net buying was still adding up when it was read. */
 export function isPartDay({ date, netFetchedAt, fetchedAt }: Flows): boolean {
   const read = netFetchedAt ?? fetchedAt;
-  return read === null || hoursFrom('netBuying', Date.parse(read)).date === date;
+  return !date || !read || !isFinal('flows', date, Date.parse(read));
+}
+
+/** Dates that the relay has checked to be whole trading days in a row. An older relay checks none. */
+export function checkedSessions({ netFetchedAt, foreign20Dates }: Flows): IsoDate[] {
+  return netFetchedAt ? foreign20Dates : [];
 }
 
 /** An investor's days. The last is the day's net itself, so the screen never has two figures for it. */
@@ -29,8 +34,8 @@ export function netSeries(flows: Flows, investor: Investor): SeriesPoint[] {
   return [...days.filter((day) => day.date < date), { date, value }];
 }
 
-export const SPREADS = ['creditSpread', 'rateGap'] as const;
-export type SpreadName = (typeof SPREADS)[number];
+export const SPREAD_NAMES = ['creditSpread', 'rateGap'] as const;
+export type SpreadName = (typeof SPREAD_NAMES)[number];
 
 export interface AgedSpread {
   value: number | null;

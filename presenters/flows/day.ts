@@ -1,6 +1,6 @@
 import type { Age } from '@/domain/age';
 import type { Flows } from '@/domain/contract';
-import { INVESTORS, isPartDay, netSeries, runOf, type Investor } from '@/domain/overview';
+import { checkedSessions, INVESTORS, isPartDay, netSeries, runOf, type Investor } from '@/domain/overview';
 import { flowsMessages } from '@/locales/flows';
 
 import { formatAmount, formatDay, formatNumber, formatStamp } from '../format';
@@ -14,18 +14,19 @@ export interface NetBuyingText extends CardText {
 /** Amounts are provisional until the evening's trading has ended too. */
 function amountsNote({ date }: Flows, age: Age, reader: Reader): string {
   const t = flowsMessages[reader.language];
-  const isProvisional = date !== null && age.readAt !== null && !isClose('netBuying', date, age);
+  const isProvisional = date !== null && age.readAt !== null && !isClose('flows', date, age);
   return dotted(
     isProvisional ? t.provisional(formatStamp(age.readAt!, reader.now)) : sessionNote(date, age, reader),
     t.unit,
   );
 }
 
-/** Over whole days only: one that is still trading can yet change sides. */
+/** Only over days known to be whole: one that is still trading can yet change sides. */
 function runText(flows: Flows, investor: Investor, { language }: Reader): string | undefined {
   const t = flowsMessages[language];
   const days = netSeries(flows, investor).slice(0, isPartDay(flows) ? -1 : undefined);
-  const run = runOf(days);
+  const sessions = checkedSessions(flows);
+  const run = sessions.length > 0 && runOf(days, sessions);
   return run
     ? dotted(t.run[run.side](run.days), isPartDay(flows) && t.through(formatDay(days.at(-1)!.date)))
     : undefined;

@@ -1,6 +1,6 @@
 import type { Age } from '@/domain/age';
 import type { Flows, SeriesPoint } from '@/domain/contract';
-import { isPartDay, netSeries, totalOf } from '@/domain/overview';
+import { checkedSessions, isPartDay, netSeries, totalOf } from '@/domain/overview';
 import { flowsMessages } from '@/locales/flows';
 
 import { formatAmount, formatDay } from '../format';
@@ -17,7 +17,7 @@ export interface ForeignFlowText extends CardText<[FigureText]> {
 export function presentForeignFlow(flows: Flows, age: Age, reader: Reader): ForeignFlowText {
   const { foreign: t, unit } = flowsMessages[reader.language];
   const days = netSeries(flows, 'foreignNet');
-  const sum = totalOf(days);
+  const sum = totalOf(days, checkedSessions(flows));
   const reason = days.length > 0 ? 'GAP' : (flows.gone.foreign20 ?? flows.gone.foreignNet);
   const format = (value: number): string => formatAmount(value, reader.language);
   const total = presentFigure({ label: t.total(days.length || DAYS), value: sum, age, reason, format }, reader);

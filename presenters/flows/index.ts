@@ -1,5 +1,5 @@
 import type { Flows, Language, Market } from '@/domain/contract';
-import { flowsAges, spreadIn, SPREADS } from '@/domain/overview';
+import { flowsAges, spreadIn, SPREAD_NAMES } from '@/domain/overview';
 
 import { presentBreadth, presentNetBuying, presentProgram, type NetBuyingText } from './day';
 import { presentForeignFlow, type ForeignFlowText } from './foreign';
@@ -33,6 +33,6 @@ export function presentFlows(flows: Flows, market: Market, now: number, language
   return {
     market: flows.market === market ? { net, program, scale, breadth, foreign } : null,
     leading: presentLeading(flows, reader),
-    ...timesOf([...Object.values(ages), ...SPREADS.map((name) => spreadIn(flows, name, now).age)]),
+    ...timesOf([...Object.values(ages), ...SPREAD_NAMES.map((name) => spreadIn(flows, name, now).age)]),
   };
 }

@@ -1,5 +1,5 @@
 import type { Flows } from '@/domain/contract';
-import { spreadIn, SPREADS } from '@/domain/overview';
+import { spreadIn, SPREAD_NAMES } from '@/domain/overview';
 import { flowsMessages } from '@/locales/flows';
 import { overviewMessages } from '@/locales/overview';
 
@@ -17,7 +17,7 @@ export type LeadingText = CardText<SpreadText[]>;
 export function presentLeading(flows: Flows, reader: Reader): LeadingText {
   const t = flowsMessages[reader.language].leading;
   const { points: unit, asOf } = overviewMessages[reader.language];
-  const figures = SPREADS.map((name) => {
+  const figures = SPREAD_NAMES.map((name) => {
     const { value, change, date, age } = spreadIn(flows, name, reader.now);
     const names = { label: t[name].name, hint: date ? asOf(formatDay(date)) : undefined };
     const move = { label: t.change, value: change, age, format: (points: number) => formatChange(points, 3) };

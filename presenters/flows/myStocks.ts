@@ -1,15 +1,17 @@
 import { ageOf } from '@/domain/age';
 import type { Language, StockFlows } from '@/domain/contract';
 import { INVESTORS, runOf, totalOf, type Investor } from '@/domain/overview';
+import type { IsoDate } from '@/domain/time';
 import { flowsMessages } from '@/locales/flows';
 
 import { formatDay, formatVolume } from '../format';
 import { dotted, presentFigure, timesOf, type CardText, type FigureText, type ScreenTimes } from '../overview';
 
-export interface StockWithFlows {
-  code: string;
-  name: string;
-  flows: StockFlows | undefined;
+export interface StockFlowSources {
+  stocks: { code: string; name: string; flows: StockFlows | undefined }[];
+  investor: Investor;
+  /** The market's latest trading days, which know of a holiday that the calendar lacks. */
+  sessions: IsoDate[];
 }
 
 /** A stock's total. */
@@ -23,8 +25,7 @@ export interface StockFlowText extends FigureText {
 export type StockFlowsText = CardText<StockFlowText[]> & ScreenTimes;
 
 export function presentStockFlows(
-  stocks: StockWithFlows[],
-  investor: Investor,
+  { stocks, investor, sessions }: StockFlowSources,
   now: number,
   language: Language,
 ): StockFlowsText {
@@ -40,9 +41,9 @@ export function presentStockFlows(
   const figures = stocks.map(({ code, name, flows }, index) => {
     const [all, age] = [flows?.days ?? [], ages[index]!];
     const days = all.map((day) => ({ date: day.date, value: day[investor] }));
-    const [run, last] = [runOf(days), days.at(-1)?.date];
+    const [run, last] = [runOf(days, sessions), days.at(-1)?.date];
     const hint = dotted(run && t.run[run.side](run.days), last && last !== latest && t.through(formatDay(last)));
-    const total = { unit: t.mine.unit, value: totalOf(days), reason: last ? ('GAP' as const) : null };
+    const total = { unit: t.mine.unit, value: totalOf(days, sessions), reason: last ? ('GAP' as const) : null };
     return {
       ...presentFigure({ ...total, label: name, hint, age, format, path: `/stand?code=${code}` }, reader),
       days: days.map(({ date, value }) => presentFigure({ label: formatDay(date), value, age, format }, reader)),

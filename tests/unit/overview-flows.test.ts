@@ -54,6 +54,12 @@ test('days later, a copy saved in the evening is late, and one saved mid-session
   expect([net.sentence, net.figures[0]!.hint, foreign.days.at(-1)!.date]).toEqual([null, undefined, '2026-09-29']);
 });
 
+test('a holiday that only the relay knows of is no gap', async () => {
+  const days = { foreign20: [1, 2, 3418], foreign20Dates: ['2026-09-23', '2026-09-28', '2026-09-30'] };
+  const { net, foreign } = await flows(at('21:00'), days);
+  expect([net.figures[0]!.hint, ...linesOf(foreign)]).toEqual(['Bought 3 days running', '3-day total +3,421']);
+});
+
 test('a spread whose yields are of different times says so, and costs nothing else', async () => {
   const { leading } = await flows(at('10:15'), { latestRateGap: null, gone: { rateGap: 'MIXED_TIMES' } });
   expect(linesOf(leading)).toEqual(['Credit spread 0.580', '10Y–2Y rate gap — (Its inputs are from different times)']);
@@ -100,7 +106,7 @@ test('a stock’s total and run stop at a gap, and one that ends early says when
     stock('early', ['09-21', '09-22', '09-23', '09-28', '09-29']),
     { code: '000660', name: 'none', flows: undefined },
   ];
-  const card = presentStockFlows(stocks, 'foreignNet', now, 'ko');
+  const card = presentStockFlows({ stocks, investor: 'foreignNet', sessions: [] }, now, 'ko');
   expect(linesOf(card)).toEqual([
     'whole −251만',
     'gap — (빠진 거래일 있음)',

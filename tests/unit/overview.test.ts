@@ -114,8 +114,10 @@ test('a run and a total never reach across a missing day or figure', () => {
         .map(({ value, isLost }) => (isLost ? '_' : value === null ? '?' : '-0+'[Math.sign(value) + 1]))
         .join('');
       const run = /(\+\++|--+)$/.exec(marks)?.[0];
-      expect(runOf(sent)).toEqual(run ? { days: run.length, side: last > 0 ? 'BUYING' : 'SELLING' } : null);
-      expect(totalOf(sent)).toBe(/^_*[-0+]+$/.test(marks) ? sent.reduce((sum, { value }) => sum + value!, 0) : null);
+      expect(runOf(sent, [])).toEqual(run ? { days: run.length, side: last > 0 ? 'BUYING' : 'SELLING' } : null);
+      expect(totalOf(sent, [])).toBe(
+        /^_*[-0+]+$/.test(marks) ? sent.reduce((sum, { value }) => sum + value!, 0) : null,
+      );
     }),
     { seed: 1, numRuns: 300 },
   );
