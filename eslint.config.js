@@ -16,6 +16,19 @@ const firstPureLayer = layers.findIndex((row) => row.includes('presenters'));
 const appFolders = layers.flat();
 const phoneFolders = layers.slice(0, firstPureLayer).flat();
 
+/** The same, inside server/src. */
+const relayLayers = [
+  ['relay.ts'],
+  ['areas'],
+  ['http', 'jobs'],
+  ['context.ts'],
+  ['quotes', 'stocks', 'indices', 'news'],
+  ['runtime.ts'],
+  ['cache'],
+  ['providers', 'store'],
+  ['clock.ts', 'errors.ts', 'health.ts', 'heap.ts', 'settings.ts', 'timers.ts'],
+];
+
 function layerZones(root, rows) {
   const paths = (names) => names.map((name) => `${root}/${name}`);
   return rows.slice(1).map((row, index) => ({
@@ -58,6 +71,7 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones('.', layers),
+            ...layerZones('./server/src', relayLayers),
             { target: appFolders.map((folder) => `./${folder}`), from: './server' },
             { target: './server', from: phoneFolders.map((folder) => `./${folder}`) },
             {

@@ -5,6 +5,7 @@ import { SECOND } from '@/domain/time';
 
 import { market } from './areas/market';
 import { news } from './areas/news';
+import { pages } from './areas/pages';
 import { stocks } from './areas/stocks';
 import { createContext } from './context';
 import { keepHeapSmall } from './heap';
@@ -16,7 +17,7 @@ import { addRateLimit } from './http/rateLimit';
 import { widgetRoute } from './http/widget';
 import { createRuntime, type RelayOptions } from './runtime';
 
-const FEATURES = [stocks, market, news, widgetRoute, healthRoute];
+const FEATURES = [stocks, market, news, widgetRoute, healthRoute, pages];
 
 /**
  * The relay, not yet listening: the caller can still add hooks, routes and a not-found handler.

@@ -1,3 +1,6 @@
+import { startDemo } from '@/server/cli/demo';
+import { systemClock } from '@/server/src/clock';
+
 import { expect, test, watch } from './support';
 
 test('no screen needs anything that the content policy forbids', async ({ context, page }) => {
@@ -15,6 +18,18 @@ test('no screen needs anything that the content policy forbids', async ({ contex
 
   await expect(page.addScriptTag({ content: 'document.title = "ran"' })).rejects.toThrow(/Content Security Policy/);
   await expect.poll(() => refused).toEqual(['script-src-elem inline']);
+});
+
+test('the privacy page is shown under the same policy, in place of the app', async ({ page }) => {
+  const demo = await startDemo({ clock: systemClock, webDir: 'dist/web' });
+  try {
+    const reply = await page.goto(`${demo.url}/privacy?lang=en`);
+    expect(reply?.headers()['content-security-policy']).toContain("frame-ancestors 'none'");
+    await expect(page.getByRole('heading', { name: /privacy/i })).toBeVisible();
+    await expect(page.getByRole('main')).not.toHaveCSS('max-width', 'none');
+  } finally {
+    await demo.close();
+  }
 });
 
 test('the app cannot be framed', async ({ page }) => {

@@ -27,7 +27,7 @@ export interface CacheOptions<T> {
   name: string;
   /** Raise it when `T` changes shape. */
   version?: number;
-  schema?: StoredSchema<T>;
+  schema: StoredSchema<T>;
   /** The most keys kept; 16 unless set. */
   max?: number;
   /** Milliseconds, or a rule. */

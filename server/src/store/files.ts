@@ -68,7 +68,7 @@ export function fileStore(dir: string, clock: Clock, health: SourceHealth): Stor
   }, WRITE_EVERY);
 
   return {
-    table<T>(name: string, max: number, schema?: StoredSchema<T>): Table<T> {
+    table<T>(name: string, max: number, schema: StoredSchema<T>): Table<T> {
       const file = `${name}.json`;
       const memory = memoryTable<T>(clock, max);
       const refused = memory.merge(read(file), schema);

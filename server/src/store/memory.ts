@@ -18,7 +18,7 @@ const entrySchema = z.tuple([z.string(), z.object({ value: z.unknown(), fetchedA
 
 export interface MemoryTable<T> extends Table<T> {
   /** Keeps, of entries from elsewhere, those that are newer than its own. Returns how many were of the wrong shape. */
-  merge(entries: unknown[], schema?: StoredSchema<T>): number;
+  merge(entries: unknown[], schema: StoredSchema<T>): number;
   /** Least recently used first. */
   entries(): Entry<T>[];
 }
@@ -48,7 +48,7 @@ export function memoryTable<T>(clock: Clock, max: number): MemoryTable<T> {
       for (const [key, held] of entries) values.set(key, held);
     },
     async pull() {},
-    merge: (entries, schema = z.any()) => entries.filter((entry) => !mergeEntry(entry, schema)).length,
+    merge: (entries, schema) => entries.filter((entry) => !mergeEntry(entry, schema)).length,
     entries: () => [...values.rentries()] as Entry<T>[],
   };
 }

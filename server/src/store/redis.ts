@@ -60,7 +60,7 @@ export async function redisStore(url: string, clock: Clock, health: SourceHealth
 
   return {
     redis,
-    table<T>(name: string, max: number, schema?: StoredSchema<T>): Table<T> {
+    table<T>(name: string, max: number, schema: StoredSchema<T>): Table<T> {
       const memory = memoryTable<T>(clock, max);
       return {
         get: memory.get,

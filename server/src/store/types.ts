@@ -33,7 +33,7 @@ export interface Peers {
 }
 
 export interface Store {
-  table<T>(name: string, max: number, schema?: StoredSchema<T>): Table<T>;
+  table<T>(name: string, max: number, schema: StoredSchema<T>): Table<T>;
   peers: Peers;
   /** Present when relays share the store. */
   redis?: Redis;
