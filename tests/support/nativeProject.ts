@@ -1,24 +1,6 @@
-import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, symlinkSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
-
 import { EXPO_CLI, QUIET_EXPO } from '@/scripts/expo';
 
 import { runToEnd, type Place } from './commands';
-
-export function checkoutFiles() {
-  const files = execFileSync('git', ['ls-files', '-z', '--cached', '--others', '--exclude-standard']).toString();
-  return files.split('\0').filter(existsSync).sort();
-}
-
-/** A copy of the checkout in which native folders can be generated. The caller removes it. */
-export function scratchCopy() {
-  const dir = mkdtempSync(join(tmpdir(), 'native-project-'));
-  for (const file of checkoutFiles()) cpSync(file, join(dir, file));
-  symlinkSync(resolve('node_modules'), join(dir, 'node_modules'));
-  return dir;
-}
 
 export async function expo(command: string, { cwd, env }: Place = {}) {
   const { status, stdout, stderr } = await runToEnd([process.execPath, EXPO_CLI, ...command.split(' ')], {

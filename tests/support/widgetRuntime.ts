@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { createContext, runInContext } from 'node:vm';
 
 const LIBRARY = 'node_modules/expo-widgets';
+export const WIDGET_RUNTIME = `${LIBRARY}/bundle/build/ExpoWidgets.bundle`;
 
 export interface ViewNode {
   type: string;
@@ -14,7 +15,7 @@ let runtime: Record<string, unknown> | undefined;
 export function renderLayout(layout: string, props: object, environment: object) {
   if (!runtime) {
     runtime = createContext({});
-    runInContext(readFileSync(`${LIBRARY}/bundle/build/ExpoWidgets.bundle`, 'utf8'), runtime);
+    runInContext(readFileSync(WIDGET_RUNTIME, 'utf8'), runtime);
   }
   const call = `__expoWidgetRender(${JSON.stringify(props)}, ${JSON.stringify(environment)})`;
   return JSON.parse(runInContext(`__expoWidgetLayout = (${layout}); JSON.stringify(${call})`, runtime));

@@ -11,7 +11,8 @@ import { checkStoreBuild } from '@/plugins/storeGuard';
 import { installProvider } from '@/plugins/widgetRefresh';
 
 import { tempDir } from '../relay/support';
-import { checkoutFiles, expo, scratchCopy } from '../support/nativeProject';
+import { checkoutFiles, scratchCopy } from '../support/checkout';
+import { expo } from '../support/nativeProject';
 
 const LIBRARY = 'node_modules/expo-widgets';
 const APP = 'ios/StockQuoteWidget';

@@ -4,7 +4,8 @@ import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { tempDir } from '../relay/support';
-import { expo, scratchCopy } from '../support/nativeProject';
+import { scratchCopy } from '../support/checkout';
+import { expo } from '../support/nativeProject';
 
 describe('the bundling step of a store build', () => {
   it('stops until it has a public relay, the full listing and an identity', async () => {

@@ -1,10 +1,11 @@
+import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { QUIET_EXPO } from '../../../scripts/expo';
-import { runToEnd } from '../../support/commands';
-import { checkoutFiles, expo, scratchCopy } from '../../support/nativeProject';
+import { EXPO_CLI, QUIET_EXPO } from '../../../scripts/expo';
+import { checkoutFiles, scratchCopy } from '../../support/checkout';
+import { WIDGET_RUNTIME } from '../../support/widgetRuntime';
 
 const EXPORT = '.expo/native';
 const STAMP = join(EXPORT, 'sources.sha');
@@ -23,13 +24,14 @@ export function exportedFile(os: string, ending: '.js' | '.map') {
   );
 }
 
-async function succeed(command: Promise<{ status: number | null }>) {
-  const result = await command;
-  if (result.status !== 0) throw new Error(Object.values(result).join('\n'));
+function run(script: string, args: string[], cwd?: string) {
+  const settings = { NODE_ENV: 'production', CI: '1', EXPO_PUBLIC_RELAY_URL: RELAY, APP_ID: 'kr.stockquote.app' };
+  execFileSync(process.execPath, [script, ...args], { cwd, env: { ...process.env, ...QUIET_EXPO, ...settings }, stdio: 'pipe' });
 }
 
 /** Exports both bundles, the widgets' runtime and Android's activity, unless no source has changed since. */
-export async function setup() {
+export function setup() {
+  if (!existsSync(WIDGET_RUNTIME)) run('node_modules/expo-widgets/scripts/build-bundle.mjs', []);
   const hash = createHash('sha256');
   for (const file of checkoutFiles().filter((name) => !NOT_BUNDLED.test(name))) {
     hash.update(file).update(readFileSync(file));
@@ -37,11 +39,9 @@ export async function setup() {
   const stamp = hash.digest('hex');
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === stamp) return;
 
-  const env = { NODE_ENV: 'production', EXPO_PUBLIC_RELAY_URL: RELAY };
-  await succeed(expo(`export -p ios -p android --no-bytecode --source-maps --output-dir ${EXPORT}`, { env }));
-  await succeed(runToEnd(['npm', 'run', 'pretest:app'], { env: QUIET_EXPO }));
-  const cwd = scratchCopy();
-  await succeed(expo('prebuild --no-install -p android', { cwd, env: { APP_ID: 'kr.stockquote.app' } }));
+  run(EXPO_CLI, `export -p ios -p android --no-bytecode --source-maps --output-dir ${EXPORT}`.split(' '));
+    const cwd = scratchCopy();
+  run(EXPO_CLI, ['prebuild', '--no-install', '-p', 'android'], cwd);
   cpSync(join(cwd, 'android/app/src/main/java/kr/stockquote/app/MainActivity.kt'), MAIN_ACTIVITY);
   rmSync(cwd, { recursive: true });
   writeFileSync(STAMP, stamp);
