@@ -33,6 +33,8 @@ export function QuoteWidget(props: Partial<IosWidgetProps>, environment: WidgetE
         ui.monospacedDigit(),
         ui.foregroundStyle(color && !onLockScreen ? color : { type: 'hierarchical', style: 'primary' }),
         ui.lineLimit(1),
+        // A stamp ends with its time, and a fund's name with what sets it apart.
+        ui.truncationMode('middle'),
         ui.minimumScaleFactor(scale),
       ]}
     >
@@ -51,7 +53,7 @@ export function QuoteWidget(props: Partial<IosWidgetProps>, environment: WidgetE
     >
       <HStack spacing={4}>
         {text(shown.name, onLockScreen ? 13 : 15)}
-        {onLockScreen && sample ? text(sample, 11) : []}
+        {onLockScreen && sample ? <HStack modifiers={[ui.layoutPriority(1)]}>{text(sample, 11)}</HStack> : []}
       </HStack>
       {onLockScreen ? (
         text(`${shown.price}  ${shown.changePct}`, 17)

@@ -20,6 +20,7 @@ import type { WidgetContent } from './types';
 const PADDING = { paddingHorizontal: space.gap, paddingVertical: 6 };
 const ROW_HEIGHT = { least: 33, most: 52 };
 const FOOT_HEIGHT = 15;
+const CHANGE_WIDTH = 60;
 
 function text(content: string, fontSize: number, color: string): JSX.Element {
   return (
@@ -60,14 +61,16 @@ function line({ code, url, sample, looks }: SnapshotRow, { colors }: Snapshot, h
     <FlexWidget
       key={code}
       {...opens(url, shown.spoken, sample)}
-      style={{ height, width: 'match_parent', flexDirection: 'row', alignItems: 'center' }}
+      style={{ height, width: 'match_parent', justifyContent: 'center' }}
     >
-      <FlexWidget style={{ flex: 1, width: 0 }}>
-        {text(shown.name, 13, colors.text)}
-        {text(`${shown.label} ${shown.time}`, 10, shown.labelColor)}
+      <FlexWidget style={{ width: 'match_parent', flexDirection: 'row', alignItems: 'center', flexGap: 6 }}>
+        <FlexWidget style={{ flex: 1, width: 0 }}>{text(shown.name, 13, colors.text)}</FlexWidget>
+        {text(shown.price, height < 38 ? 15 : 17, shown.color)}
+        <FlexWidget style={{ width: CHANGE_WIDTH, alignItems: 'flex-end' }}>
+          {text(shown.changePct, fitSize(shown.changePct, CHANGE_WIDTH, 13), shown.color)}
+        </FlexWidget>
       </FlexWidget>
-      {text(shown.price, 16, shown.color)}
-      <FlexWidget style={{ width: 62, alignItems: 'flex-end' }}>{text(shown.changePct, 13, shown.color)}</FlexWidget>
+      {text(`${shown.label} ${shown.time}`, 10, shown.labelColor)}
     </FlexWidget>
   );
 }

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { HOUR, MINUTE, SECOND } from '@/domain/time';
 
 import { AndroidPhone, HYNIX, link, PHONES, SAMSUNG, setPrice, standAt, stockOnStand } from './support';
+import { RELAY } from './support/export';
 
 describe.each(PHONES)('the app on %s', (_, Phone) => {
   it('starts cold with nothing saved, and adds a stock', async () => {
@@ -25,7 +26,7 @@ describe.each(PHONES)('the app on %s', (_, Phone) => {
       flows: '3,418',
       news: '환율 사흘째 하락',
       'compare?cluster=cluster-a': '다솜뉴스',
-      'search?q=naver': '035420',
+      search: '005380',
       settings: 'Restore purchase',
       stand: '281,500',
     };
@@ -88,6 +89,12 @@ describe.each(PHONES)('the app on %s', (_, Phone) => {
       expect(phone.requestsTo(route).length, route).toBeGreaterThan(before);
       expect(spinner().props.refreshing).toBe(false);
     }
+  });
+
+  it('opens the privacy policy from Settings, in the app’s language', async () => {
+    const phone = await Object.assign(new Phone(), { language: 'ko' }).open(link('settings'));
+    await phone.press('개인정보 처리방침');
+    expect(phone.pagesOpened).toEqual([`${RELAY}/privacy?lang=ko`]);
   });
 
   it('asks for nothing once it is out of sight', async () => {

@@ -21,15 +21,15 @@ it.each([
 
 describe('a fake module', () => {
   it('cannot have a method that the real one lacks on that system', () => {
-    const fake = () => ({ warmUpAsync() {} });
-    expect(() => strictly('Browser', expoSpec.android('ExpoWebBrowser'), fake(), [])).not.toThrow();
-    expect(() => strictly('Browser', expoSpec.ios('ExpoWebBrowser'), fake(), [])).toThrow('has no warmUpAsync');
+    const fake = () => ({ dismissAuthSession() {} });
+    expect(() => strictly('Browser', expoSpec.ios('ExpoWebBrowser'), fake(), [])).not.toThrow();
+    expect(() => strictly('Browser', expoSpec.android('ExpoWebBrowser'), fake(), [])).toThrow('has no dismissAuthSession');
     expect(() => turboSpec.android('AndroidGadget')).toThrow('No installed library');
   });
 
   it('reports an unknown call, and arguments or a result of the wrong shape', async () => {
     const problems = [];
-    const widget = strictly('Widget', turboSpec.android('AndroidWidget'), { getWidgetInfo: () => [{}] }, problems);
+    const widget = strictly('Widget', turboSpec.android('AndroidWidget'), { requestPinWidget: () => 1 }, problems);
     const awake = strictly('Awake', expoSpec.ios('ExpoKeepAwake'), {}, problems);
     widget.drawWidgetById({}, 'SmallQuotes', 1);
     await awake.activate('stand');
@@ -37,12 +37,12 @@ describe('a fake module', () => {
 
     widget.redraw?.();
     widget.drawWidgetById({}, 'SmallQuotes', '1');
-    await widget.getWidgetInfo('SmallQuotes');
+    await widget.requestPinWidget('SmallQuotes');
     await awake.activate();
     expect(problems).toEqual([
       'Widget has no redraw',
       "Widget.drawWidgetById cannot take [ {}, 'SmallQuotes', '1' ]",
-      'Widget.getWidgetInfo cannot give [ {} ]',
+      'Widget.requestPinWidget cannot give 1',
       'Awake.activate cannot take []',
     ]);
   });

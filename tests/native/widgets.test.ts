@@ -16,9 +16,10 @@ describe.each(PHONES)('widgets on %s', (_, Phone) => {
   it('check 11: the medium one shows both stocks, and one after the other is deleted', async () => {
     const phone = await new Phone(SAMSUNG, HYNIX).open();
     const widget = await phone.addWidget('Medium');
-    const stamp = expect.stringMatching(/^Regular (9\/30 )?10:15$/);
-    const second = ['SK하이닉스', stamp, '1,652,000', '−0.54%'];
-    expect(widget.texts).toEqual(['삼성전자', stamp, '278,500', '+2.20%', ...second]);
+    const row = (name, ...figures) =>
+      phone.os === 'ios' ? [name, 'Regular 10:15', ...figures] : [name, ...figures, 'Regular 9/30 10:15'];
+    const second = row('SK하이닉스', '1,652,000', '−0.54%');
+    expect(widget.texts).toEqual([...row('삼성전자', '278,500', '+2.20%'), ...second]);
 
     await phone.press('Delete 삼성전자');
     expect(widget.texts).toEqual(second);
@@ -46,7 +47,7 @@ describe('widgets on Android', () => {
   it('fetch in a process with no screen, and keep the last price, marked, when that fails', async () => {
     const phone = new AndroidPhone(SAMSUNG);
     const widget = await phone.addWidget('Medium');
-    expect(widget.texts).toEqual(['삼성전자', 'Regular 9/30 10:15', '278,500', '+2.20%']);
+    expect(widget.texts).toEqual(['삼성전자', '278,500', '+2.20%', 'Regular 9/30 10:15']);
 
     setPrice(phone, SAMSUNG, 279_000);
     for (const [offline, stamp, price] of [
@@ -57,7 +58,7 @@ describe('widgets on Android', () => {
       await phone.setFlightMode(offline);
       await phone.wait(HOUR);
       await phone.tellWidget(widget, 'WIDGET_UPDATE');
-      expect(widget.texts.slice(1, 3)).toEqual([stamp, price]);
+      expect(widget.texts).toEqual(['삼성전자', price, '+2.20%', stamp]);
     }
   });
 
