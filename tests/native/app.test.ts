@@ -4,6 +4,7 @@ import { HOUR, MINUTE, SECOND } from '@/domain/time';
 
 import { AndroidPhone, HYNIX, link, PHONES, SAMSUNG, setPrice, standAt, stockOnStand } from './support';
 import { RELAY } from './support/export';
+import { textsIn } from './support/views';
 
 describe.each(PHONES)('the app on %s', (_, Phone) => {
   it('starts cold with nothing saved, and adds a stock', async () => {
@@ -91,6 +92,21 @@ describe.each(PHONES)('the app on %s', (_, Phone) => {
     }
   });
 
+  it('follows the system’s text size, also when that changes under Stand mode', async () => {
+    const phone = await new Phone(SAMSUNG).open();
+    const propsOf = (text: string) =>
+      phone.views.find((view) => view.type === 'RCTText' && textsIn(view)[0] === text)!.props;
+    for (const text of ['삼성전자', '278,500']) {
+      expect(propsOf(text).allowFontScaling).toBe(true);
+      expect(propsOf(text).maxFontSizeMultiplier).toBeGreaterThan(1);
+    }
+
+    await phone.open(standAt(SAMSUNG));
+    const { fontSize } = propsOf('PER');
+    await phone.setTextSize(1.5);
+    expect(propsOf('PER').fontSize).toBeGreaterThan(fontSize);
+  });
+
   it('opens the privacy policy from Settings, in the app’s language', async () => {
     const phone = await Object.assign(new Phone(), { language: 'ko' }).open(link('settings'));
     await phone.press('개인정보 처리방침');
@@ -101,6 +117,7 @@ describe.each(PHONES)('the app on %s', (_, Phone) => {
     const phone = await new Phone(SAMSUNG).open();
     await phone.leave();
     phone.relay.requests.length = 0;
+    // In short waits, through which the process is not yet suspended.
     for (let second = 0; second < 20; second++) await phone.wait(SECOND);
     expect(phone.relay.requests).toEqual([]);
   });

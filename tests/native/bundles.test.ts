@@ -23,7 +23,9 @@ describe('a fake module', () => {
   it('cannot have a method that the real one lacks on that system', () => {
     const fake = () => ({ dismissAuthSession() {} });
     expect(() => strictly('Browser', expoSpec.ios('ExpoWebBrowser'), fake(), [])).not.toThrow();
-    expect(() => strictly('Browser', expoSpec.android('ExpoWebBrowser'), fake(), [])).toThrow('has no dismissAuthSession');
+    expect(() => strictly('Browser', expoSpec.android('ExpoWebBrowser'), fake(), [])).toThrow(
+      'has no dismissAuthSession',
+    );
     expect(() => turboSpec.android('AndroidGadget')).toThrow('No installed library');
   });
 

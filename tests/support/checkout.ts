@@ -15,4 +15,3 @@ export function scratchCopy() {
   symlinkSync(resolve('node_modules'), join(dir, 'node_modules'));
   return dir;
 }
-

@@ -26,7 +26,11 @@ export function exportedFile(os: string, ending: '.js' | '.map') {
 
 function run(script: string, args: string[], cwd?: string) {
   const settings = { NODE_ENV: 'production', CI: '1', EXPO_PUBLIC_RELAY_URL: RELAY, APP_ID: 'kr.stockquote.app' };
-  execFileSync(process.execPath, [script, ...args], { cwd, env: { ...process.env, ...QUIET_EXPO, ...settings }, stdio: 'pipe' });
+  execFileSync(process.execPath, [script, ...args], {
+    cwd,
+    env: { ...process.env, ...QUIET_EXPO, ...settings },
+    stdio: 'pipe',
+  });
 }
 
 /** Exports both bundles, the widgets' runtime and Android's activity, unless no source has changed since. */
@@ -40,7 +44,7 @@ export function setup() {
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === stamp) return;
 
   run(EXPO_CLI, `export -p ios -p android --no-bytecode --source-maps --output-dir ${EXPORT}`.split(' '));
-    const cwd = scratchCopy();
+  const cwd = scratchCopy();
   run(EXPO_CLI, ['prebuild', '--no-install', '-p', 'android'], cwd);
   cpSync(join(cwd, 'android/app/src/main/java/kr/stockquote/app/MainActivity.kt'), MAIN_ACTIVITY);
   rmSync(cwd, { recursive: true });
