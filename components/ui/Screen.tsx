@@ -11,7 +11,6 @@ import { commonMessages } from '@/locales/common';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { IconButton } from './Button';
-import { Notice } from './Notice';
 import { Notices } from './Notices';
 import { ColumnWidth, FloatingHeight } from './ScreenScroll';
 
@@ -53,13 +52,17 @@ export function Screen({ title, parent, actions, source, notices, wide, children
           </View>
           {actions}
         </View>
+        {connection !== null && (
+          <AppText role="alert" variant="caption" tone="caution" maxFontSizeMultiplier={1.2} style={styles.connection}>
+            {connection}
+          </AppText>
+        )}
       </View>
       <FloatingHeight value={floating + noticeRoom}>
         <ColumnWidth value={maxWidth}>{children}</ColumnWidth>
       </FloatingHeight>
       <Notices bottom={bottom + floating} onHeight={(height) => setNoticeRoom((room) => Math.max(room, height))}>
         {notices}
-        {connection !== null && <Notice icon="plug" text={connection} />}
       </Notices>
     </View>
   );
@@ -67,7 +70,17 @@ export function Screen({ title, parent, actions, source, notices, wide, children
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
-  rule: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  // It lies in the margins on both sides of the rule, so it moves nothing and covers nothing.
+  connection: {
+    position: 'absolute',
+    top: '100%',
+    marginTop: -7,
+    width: '100%',
+    textAlign: 'center',
+    backgroundColor: colors.cautionSurface,
+    pointerEvents: 'none',
+  },
+  rule: { zIndex: 1, borderBottomWidth: 1, borderBottomColor: colors.border },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.gutter },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: size.header, paddingRight: space.tight },
   back: { marginLeft: -12 },
