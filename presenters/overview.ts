@@ -82,7 +82,7 @@ export function isClose(kind: FigureKind, date: IsoDate, { readAt }: Age): boole
   return readAt !== null && isFinal(kind, date, readAt);
 }
 
-/** `9/30 close`, or `As of 10:15` for a read from within the session. */
+/** `9/30 close`, or `As of 10:15` for a read from within the session, unless "Delayed" gives that time. */
 export function sessionNote(
   date: IsoDate | null,
   age: Age,
@@ -92,7 +92,8 @@ export function sessionNote(
   const t = overviewMessages[language];
   if (date === null) return '';
   if (age.readAt === null) return formatDay(date);
-  return isClose(kind, date, age) ? t.atClose(formatDay(date)) : t.asOf(formatStamp(age.readAt, now));
+  if (isClose(kind, date, age)) return t.atClose(formatDay(date));
+  return age.state === 'CURRENT' ? t.asOf(formatStamp(age.readAt, now)) : '';
 }
 
 export interface ScreenTimes {

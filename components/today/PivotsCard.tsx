@@ -30,19 +30,19 @@ export function PivotsCard({ card }: { card: PivotsText }): ReactNode {
       )}
       <View style={place && styles.ladder}>
         {place && (
-          <View aria-hidden style={styles.rail}>
+          <View aria-hidden style={StyleSheet.absoluteFill}>
             <View
               style={[
                 styles.zone,
                 {
-                  backgroundColor: colors[tone],
+                  backgroundColor: tone === 'accent' ? colors.accentWash : colors.pressed,
                   bottom: percent(shareOf(place.zone - 1)),
                   top: percent(100 - shareOf(place.zone)),
                 },
               ]}
             />
+            <View style={styles.rail} />
             <View
-              testID="kospi-marker"
               style={[
                 styles.marker,
                 { backgroundColor: colors[place.kospi.tone], bottom: percent(shareOf(place.height)) },
@@ -71,20 +71,19 @@ export function PivotsCard({ card }: { card: PivotsText }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  ladder: { paddingLeft: MARKER + space.gap },
+  ladder: { paddingLeft: space.small + MARKER + space.gap, paddingRight: space.small },
   rail: {
     position: 'absolute',
-    left: MARKER / 2 - 2,
+    left: space.small + MARKER / 2 - 1,
     top: 0,
     bottom: 0,
-    width: 4,
-    borderRadius: 2,
-    backgroundColor: colors.border,
+    width: 2,
+    backgroundColor: colors.rule,
   },
-  zone: { position: 'absolute', left: 0, right: 0, borderRadius: 2 },
+  zone: { position: 'absolute', left: 0, right: 0, borderRadius: 4 },
   marker: {
     position: 'absolute',
-    left: 2 - MARKER / 2,
+    left: space.small,
     width: MARKER,
     height: MARKER,
     marginBottom: -MARKER / 2,

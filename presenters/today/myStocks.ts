@@ -44,7 +44,7 @@ export function presentMyStocks(view: BriefView, stocks: MyStock[]): MyStocksTex
     figures: [
       presentFigure({ ...inPoints, label: t.lead, value: lead.pct, age: lead.age }, view),
       presentFigure({ label: t.mean, hint, value: mean.pct, age: mean.age }, view),
-      presentKospi(view),
+      { ...presentKospi(view), level: undefined },
       ...(counted.length > 1 ? [named(t.best, counted[0]!), named(t.worst, counted.at(-1)!)] : []),
     ],
     footnote: counted.length > 0 && leftOut > 0 ? t.leftOut(leftOut, dayPartAt(now) !== 'TRADING') : null,

@@ -1,22 +1,19 @@
+import * as z from 'zod/mini';
+
 import { rowsOf, stockFlowsSchema } from '@/domain/contract';
-import { nextRefresh } from '@/domain/refresh';
-import { MINUTE, SECOND } from '@/domain/time';
-import { createStockResource } from '@/services/quotes/stockResource';
-import { wantedCodes } from '@/services/quotes/wantedCodes';
+import { MINUTE } from '@/domain/time';
 import { askRelay } from '@/services/relay/ask';
-import { TURN } from '@/services/relay/turn';
+import { createOnDemandResource } from '@/services/stand/onDemandResource';
 
-/** They change once a day, in the evening. */
-const PACE = { trading: 10 * MINUTE, closed: 10 * MINUTE };
-/** The relay leaves out a stock whose flows it is still reading. */
-const WHILE_INCOMPLETE = 15 * SECOND;
+/** They change once a day, at no fixed time of the evening. */
+const REFRESH = 10 * MINUTE;
 
-const rows = rowsOf(stockFlowsSchema);
-
-export const stockFlowsResource = createStockResource({
+export const stockFlowsResource = createOnDemandResource({
   name: 'stock-flows',
-  row: stockFlowsSchema,
-  ask: (codes) => askRelay(`/stock-flows?codes=${codes.join(',')}`, rows),
-  refreshAt: ({ data, askedAt }) =>
-    wantedCodes.get().every((code) => data[code]) ? nextRefresh(PACE, askedAt, TURN) : askedAt + WHILE_INCOMPLETE,
+  row: z.object({ ...stockFlowsSchema.shape, askedAt: z.number() }),
+  async ask(codes) {
+    const reply = await askRelay(`/stock-flows?codes=${codes.join(',')}`, rowsOf(stockFlowsSchema));
+    return { ...reply, data: reply.data.map((flows) => ({ ...flows, askedAt: reply.askedAt })) };
+  },
+  dueAt: ({ askedAt }) => askedAt + REFRESH,
 });

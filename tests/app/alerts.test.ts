@@ -66,7 +66,7 @@ describe('with permission', () => {
     store('alert-thresholds', { OIL: 0.5, FX: 1.5 });
     store('language', 'ko');
     await checkInBackground();
-    expect(titles()).toEqual(['유가 급등 +0.61%']);
+    expect(titles()).toEqual(['유가 급락 −1.12%']);
   });
 
   test('two checks at once fire once', async () => {
@@ -83,7 +83,7 @@ describe('with permission', () => {
     await checkInBackground();
 
     device.connected = true;
-    Object.assign(device.relay.data.today, { fetchedAt: kstIso(SESSION_TIMES.PRE) });
+    Object.assign(device.relay.data.today, { fxFetchedAt: kstIso(SESSION_TIMES.PRE) });
     await checkInBackground();
     expect(titles()).toEqual([]);
   });

@@ -148,7 +148,7 @@ describe.each([
     expect(app.getByText('Couldn’t load this')).toBeTruthy();
 
     device.relay.switches = {};
-    Object.assign(device.relay.data, { [fixture]: { foreign20: [] } });
+    Object.assign(device.relay.data, { [fixture]: { foreign20: [], semi: {} } });
     await app.press('Retry');
     expect(app.getByText('No figures yet')).toBeTruthy();
   });

@@ -67,7 +67,7 @@ describe('each figure has its own age', () => {
     const { market } = await today(at('21:00'), { kospiFetchedAt: kstIso(at('10:00')) });
     expect([market.title, market.note, linesOf(market)[0]]).toEqual([
       'Korean market',
-      'As of 10:00',
+      '',
       'KOSPI +0.74% (Delayed 10:00)',
     ]);
   });
