@@ -12,13 +12,14 @@ const WIDTHS: [RegExp, number][] = [
 /** Hangul, arrows and the dash. */
 const FULL_WIDTH = 1.05;
 
-function widthInEms(text: string): number {
-  return [...text].reduce((sum, letter) => sum + (WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? FULL_WIDTH), 0);
+export function textWidth(text: string, fontSize: number): number {
+  const ems = (letter: string): number => WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? FULL_WIDTH;
+  return [...text].reduce((sum, letter) => sum + ems(letter), 0) * fontSize;
 }
 
 /** The largest whole font size, up to `largest`, at which every text fits on one line of `width`. */
 export function fitSize(texts: string | string[], width: number, largest: number): number {
-  return Math.floor(Math.min(largest, ...[texts].flat().map((text) => width / widthInEms(text))));
+  return Math.floor(Math.min(largest, ...[texts].flat().map((text) => width / textWidth(text, 1))));
 }
 
 export function lineHeight(fontSize: number): number {

@@ -1,160 +1,85 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { colors, radius, space } from '@/constants/theme';
-import { clamp } from '@/domain/numbers';
-import { ladderHeight } from '@/domain/pivots';
+import { useLanguage } from '@/contexts/language';
+import type { ShownLine } from '@/presenters/intraday';
 import type { LadderText } from '@/presenters/ladder';
+import { presentLadderChart } from '@/presenters/ladderChart';
 import type { StandText } from '@/presenters/stand';
-import { LINE_HEIGHT, type StandLayout } from '@/presenters/standLayout';
-import { fitSize } from '@/presenters/textFit';
+import type { StockLayout } from '@/presenters/standLayout';
+import { fitSize, lineHeight, textWidth } from '@/presenters/textFit';
 
+import { Rungs } from './Rungs';
 import { Sized } from './Sized';
-import { glide, shared } from './styles';
-
-/** The open bands above R2 and below S2, as a share of one between two rungs. */
-const END_BAND = 0.7;
-const TOTAL = 4 + 2 * END_BAND;
-
-/** How far down the ladder a height (S2 is 0, R2 is 4, the ends are −1 and 5) lies. */
-function depthOf(height: number): number {
-  const rungs = clamp(height, 0, 4);
-  return ((4 + END_BAND - rungs - (height - rungs) * END_BAND) / TOTAL) * 100;
-}
+import { shared } from './styles';
 
 interface LadderProps {
   ladder: LadderText;
+  line: ShownLine | null;
   text: StandText;
-  layout: StandLayout;
+  font: StockLayout['font'];
+  width: number;
+  height: number;
 }
 
-function Rungs({ ladder: { rungs, place }, text, layout: { font } }: LadderProps): ReactNode {
-  const reducedMotion = useReducedMotion();
-  const line = Math.round(font.value * LINE_HEIGHT);
-  const valueWidth = Math.max(...rungs.map(({ value }) => value.length)) * font.value * 0.62;
-  const track = { left: font.value * 1.5 + space.small, right: valueWidth + space.small };
-  const lit = text.delayed ? colors.secondary : colors.accent;
-
-  return (
-    <View style={shared.fill}>
-      {place && (
-        <View
-          testID="zone-band"
-          style={[
-            styles.band,
-            track,
-            { top: `${depthOf(place.zone.index)}%`, bottom: `${100 - depthOf(place.zone.index - 1)}%` },
-            { backgroundColor: text.delayed ? colors.pressed : colors.accentWash },
-          ]}
-        />
-      )}
-      {rungs.map(({ label, value, edge }, index) => (
-        <View
-          key={label}
-          accessible
-          testID={`level-${label}`}
-          style={[styles.level, shared.row, shared.spread, { top: `${depthOf(4 - index)}%`, marginTop: -line / 2 }]}
-        >
-          <Sized figure size={font.value} tone={edge ? 'text' : 'secondary'}>
-            {label}
-          </Sized>
-          <View style={[styles.rule, track, { backgroundColor: edge ? lit : colors.rule }]} />
-          <Sized figure size={font.value} tone={edge ? 'text' : 'secondary'}>
-            {value}
-          </Sized>
-        </View>
-      ))}
-      {place && (
-        // Keyed, so that it glides with a price but not from one stock to the next.
-        <Animated.View
-          key={text.code}
-          aria-hidden
-          testID="zone-marker"
-          style={[
-            styles.marker,
-            track,
-            // Beyond the ends it keeps to the inner half of the band, where it still fits.
-            {
-              top: `${depthOf((ladderHeight(place.price, place.levels) + clamp(ladderHeight(place.price, place.levels), 0, 4)) / 2)}%`,
-            },
-            { marginTop: -Math.round(font.label * LINE_HEIGHT) / 2 - 1 },
-            glide('top', reducedMotion),
-          ]}
-        >
-          <View style={[styles.pill, { backgroundColor: lit }]}>
-            <Sized figure size={font.label} tone="onAccent">
-              {text.price}
-            </Sized>
-          </View>
-        </Animated.View>
-      )}
-    </View>
-  );
-}
-
-/** Rungs are evenly spaced whatever their prices, so that each zone can be read from afar. */
-export function Ladder(props: LadderProps): ReactNode {
-  const { ladder, text, layout } = props;
-  const { font, sideWidth } = layout;
+/** The zone and the way to its edges, over the levels and today's line. */
+export function Ladder({ ladder, line, text, font, width, height }: LadderProps): ReactNode {
+  const chart = presentLadderChart(ladder, line, useLanguage());
+  const { title, basis, reason } = ladder;
   const [toNext = '', toFloor = ''] = ladder.distances;
-  const headSize = fitSize(`${ladder.title} ${toNext}`, sideWidth - space.small, font.zone);
-  const roomForBoth = fitSize(ladder.basis + toFloor, sideWidth, font.label) === font.label;
+  const nextSize = fitSize(toNext, width - textWidth(title, font.zone) - space.small, font.value);
+  const [titleLine, labelLine] = [lineHeight(font.zone), lineHeight(font.label)];
+  // Words break unevenly, so a line holds less than its width.
+  const reasonHeight = reason ? Math.ceil(textWidth(reason, font.label) / (width * 0.95)) * labelLine : 0;
+  const chartHeight = height - titleLine - labelLine - reasonHeight;
+  const hasChart = !reason || (chart.line !== null && chartHeight >= 3 * labelLine);
+
   return (
-    <View style={shared.fill}>
-      <View style={[shared.row, shared.spread, { height: Math.round(font.zone * LINE_HEIGHT) }]}>
+    <View testID="ladder" style={{ width, height }}>
+      <View style={[shared.row, shared.spread, { height: titleLine }]}>
         <Sized
           testID="zone-name"
           variant="title"
-          size={headSize}
+          size={font.zone}
           tone={ladder.place && !text.delayed ? 'accent' : 'secondary'}
         >
-          {ladder.title}
+          {title}
         </Sized>
-        <Sized variant="label" size={Math.min(headSize, font.value)} style={styles.distance}>
-          {toNext}
-        </Sized>
+        {nextSize >= font.label - 1 && (
+          <Sized variant="label" size={nextSize} tone={text.delayed ? 'secondary' : 'text'} style={styles.distance}>
+            {toNext}
+          </Sized>
+        )}
       </View>
-      <View
-        style={[
-          shared.row,
-          shared.spread,
-          { height: Math.round(font.label * LINE_HEIGHT), marginBottom: layout.gap / 2 },
-        ]}
-      >
-        <Sized size={fitSize(ladder.basis, sideWidth, font.label)} tone="secondary">
-          {ladder.basis}
+      <View style={[shared.row, shared.spread, { height: labelLine }]}>
+        <Sized size={fitSize(basis, width, font.label)} tone="secondary">
+          {basis}
         </Sized>
-        {roomForBoth && (
+        {textWidth(basis + toFloor, font.label) < width - space.small && (
           <Sized size={font.label} tone="secondary" style={styles.distance}>
             {toFloor}
           </Sized>
         )}
       </View>
-      {ladder.reason === null ? (
-        <Rungs {...props} />
-      ) : (
-        <View style={[shared.fill, styles.reason]}>
-          <Sized size={font.value} numberOfLines={4} tone="secondary" style={styles.centred}>
-            {ladder.reason}
+      {reason && (
+        <View style={hasChart ? { height: reasonHeight } : [shared.fill, styles.reason]}>
+          <Sized size={font.label} numberOfLines={4} tone="secondary" style={!hasChart && styles.centred}>
+            {reason}
           </Sized>
         </View>
       )}
+      {hasChart && <Rungs chart={chart} text={text} font={font} width={width} height={chartHeight} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  band: { position: 'absolute' },
-  level: { position: 'absolute', left: 0, right: 0 },
-  rule: { position: 'absolute', top: '50%', height: 1 },
-  marker: { position: 'absolute', alignItems: 'center' },
-  pill: { paddingHorizontal: space.gap, paddingVertical: 1, borderRadius: radius.tabBar },
   distance: { fontVariant: ['tabular-nums'] },
   reason: {
     justifyContent: 'center',
     marginTop: space.tight,
-    paddingHorizontal: space.gutter,
+    paddingHorizontal: space.small,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.card,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
@@ -7,10 +7,10 @@ import type { Cycle } from '@/hooks/useCycle';
 
 const FILL = { from: { transform: [{ translateX: '-100%' }] }, to: { transform: [{ translateX: '0%' }] } } as const;
 
-/** One segment a stock. The current one fills as its time runs out, off the JavaScript thread. */
-export function ProgressStrip({ cycle }: { cycle: Cycle }): ReactNode {
+/** One segment a stock or page. The current one fills as its time runs out, off the JavaScript thread. */
+export const ProgressStrip = memo(function ProgressStrip({ cycle }: { cycle: Cycle }): ReactNode {
   const reducedMotion = useReducedMotion();
-  const { count, index, turn, durationMs, running, paused } = cycle;
+  const { count, index, stay, durationMs, running, paused } = cycle;
   const filling = {
     animationName: FILL,
     animationDuration: durationMs,
@@ -23,7 +23,7 @@ export function ProgressStrip({ cycle }: { cycle: Cycle }): ReactNode {
         <View key={segment} style={[styles.segment, segment <= index && styles.reached]}>
           {segment === index && (
             <Animated.View
-              key={turn}
+              key={stay}
               testID="cycle-progress"
               style={[styles.fill, paused && styles.paused, !reducedMotion && filling]}
             />
@@ -32,10 +32,10 @@ export function ProgressStrip({ cycle }: { cycle: Cycle }): ReactNode {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', height: 3 },
+  strip: { position: 'absolute', top: -2, left: 0, right: 0, flexDirection: 'row', height: 3 },
   segment: { flex: 1, borderRadius: 2, overflow: 'hidden', backgroundColor: colors.border },
   reached: { backgroundColor: colors.rule },
   fill: { flex: 1, backgroundColor: colors.accent },

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 
 import { AppText, Figure, type AppTextProps } from '@/components/ui/AppText';
-import { LINE_HEIGHT } from '@/presenters/standLayout';
+import { lineHeight } from '@/presenters/textFit';
 
 interface SizedProps extends AppTextProps {
   size: number;
+  /** The height of the line, where that must not follow the size. */
+  line?: number;
   figure?: boolean;
 }
 
 /** One line at a size that the layout chose, which already allows for the system's text size. */
-export function Sized({ size, figure, style, ...props }: SizedProps): ReactNode {
+export function Sized({ size, line = lineHeight(size), figure, style, ...props }: SizedProps): ReactNode {
   const Text = figure ? Figure : AppText;
   return (
     <Text
@@ -17,7 +19,7 @@ export function Sized({ size, figure, style, ...props }: SizedProps): ReactNode 
       allowFontScaling={false}
       numberOfLines={1}
       {...props}
-      style={[{ fontSize: size, lineHeight: Math.round(size * LINE_HEIGHT) }, style]}
+      style={[{ fontSize: size, lineHeight: line }, style]}
     />
   );
 }

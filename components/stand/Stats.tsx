@@ -4,57 +4,42 @@ import { StyleSheet, View } from 'react-native';
 import { colors, space } from '@/constants/theme';
 import { useMessages } from '@/contexts/language';
 import { standMessages } from '@/locales/stand';
-import type { StandText, Stat } from '@/presenters/stand';
-import { LINE_HEIGHT, type StandLayout } from '@/presenters/standLayout';
-import { fitSize } from '@/presenters/textFit';
+import type { StandText } from '@/presenters/stand';
+import type { StockLayout } from '@/presenters/standLayout';
+import { fitSize, lineHeight } from '@/presenters/textFit';
 
 import { Sized } from './Sized';
 import { shared } from './styles';
 
-interface StatsProps {
-  text: StandText;
-  layout: StandLayout;
-}
-
-/** The day's four figures, under the name of their venue, then the four ratios. Side by side in landscape. */
-export function Stats({ text: { stats, venue, delayed }, layout }: StatsProps): ReactNode {
+/** The day's four figures, under the name of their venue, then the ratios. On a small screen they are a list. */
+export function Stats({ text: { stats, venue, delayed }, layout }: { text: StandText; layout: StockLayout }): ReactNode {
   const t = useMessages(standMessages);
-  const { landscape, width, font, gap } = layout;
-  const cell = width / (landscape ? 8 : 4) - space.small;
-  const valueSize = fitSize(
-    stats.map(({ value }) => value),
-    cell,
-    font.value,
-  );
-  const labelSize = fitSize(
-    stats.map(({ label }) => label),
-    cell + space.small,
-    font.label,
-  );
+  const { font } = layout;
+  const { width, columns, rowHeight } = layout.stats;
+  const isList = columns === 1;
+  const cell = Math.floor(width / columns);
+  const fit = (part: 'label' | 'value'): number => {
+    const texts = stats.map((stat) => (isList ? stat.label + stat.value : stat[part]));
+    return fitSize(texts, cell - (isList || part === 'label' ? 0 : space.tight), font[part]);
+  };
+  const [labelSize, valueSize] = [fit('label'), fit('value')];
+  const cellStyle = isList ? styles.listRow : { width: cell, height: rowHeight };
 
-  const row = (cells: Stat[]): ReactNode => (
-    <View style={styles.row}>
-      {cells.map(({ label, value, spoken }) => (
-        <View key={label} accessible role="group" aria-label={spoken} style={shared.fill}>
-          <Sized size={labelSize} tone="secondary">
-            {label}
-          </Sized>
-          <Sized
-            figure
-            size={valueSize}
-            tone={delayed ? 'secondary' : 'text'}
-            style={{ lineHeight: Math.round(font.value * LINE_HEIGHT) }}
-          >
-            {value}
-          </Sized>
-        </View>
-      ))}
+  const cells = stats.map(({ label, value, spoken }) => (
+    <View key={label} accessible role="group" aria-label={spoken} style={cellStyle}>
+      <Sized size={labelSize} tone="secondary">
+        {label}
+      </Sized>
+      <Sized figure size={valueSize} tone={delayed ? 'secondary' : 'text'}>
+        {value}
+      </Sized>
     </View>
-  );
+  ));
+  if (isList) return <View style={{ width }}>{cells}</View>;
 
   return (
-    <View style={{ marginBottom: gap / 2, gap: gap / 4 }}>
-      <View style={[shared.row, { height: Math.round(font.label * LINE_HEIGHT) }]}>
+    <View style={[styles.grid, { width }]}>
+      <View style={[shared.row, { width, height: lineHeight(font.label) }]}>
         {venue && (
           <Sized variant="label" size={font.label}>
             {t.venueFigures(venue)}
@@ -62,19 +47,13 @@ export function Stats({ text: { stats, venue, delayed }, layout }: StatsProps): 
         )}
         <View style={styles.rule} />
       </View>
-      {landscape ? (
-        row(stats)
-      ) : (
-        <View style={{ gap }}>
-          {row(stats.slice(0, 4))}
-          {row(stats.slice(4))}
-        </View>
-      )}
+      {cells}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  listRow: { flex: 1, maxHeight: 28, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   rule: { flex: 1, height: 1, backgroundColor: colors.border },
 });

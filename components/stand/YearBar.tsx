@@ -1,64 +1,58 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { Badge, badgeHeight } from '@/components/ui/Badge';
-import { colors, space } from '@/constants/theme';
-import { useMessages } from '@/contexts/language';
-import { standMessages } from '@/locales/stand';
+import { colors, radius, space } from '@/constants/theme';
 import type { StandText } from '@/presenters/stand';
-import type { StandLayout } from '@/presenters/standLayout';
-import { fitSize } from '@/presenters/textFit';
+import type { StockLayout } from '@/presenters/standLayout';
+import { lineHeight, textWidth } from '@/presenters/textFit';
 
+import { Gliding } from './Gliding';
 import { Sized } from './Sized';
-import { glide, shared } from './styles';
+import { shared } from './styles';
 
-export function YearBar({ text, layout: { font, sideWidth } }: { text: StandText; layout: StandLayout }): ReactNode {
-  const t = useMessages(standMessages);
-  const reducedMotion = useReducedMotion();
-  const { position, percent, low, high, extreme } = text.year;
-  const dot = font.label;
-  const labelSize = fitSize(`${t.yearPosition}${extreme ?? ''}${percent}`, sideWidth - 36, font.label);
+interface YearBarProps {
+  text: StandText;
+  font: StockLayout['font'];
+  width: number;
+}
+
+/** The 52-week position on one line, between the year's low and high where there is room for them. */
+export function YearBar({ text, font, width }: YearBarProps): ReactNode {
+  const { label, position, percent, low, high, isExtreme, spoken } = text.year;
+  const taken = textWidth(label + low + high, font.label) + textWidth(percent, font.value) + 4 * space.small;
+  const end = (value: string): ReactNode =>
+    width - taken >= font.label * 5 && (
+      <Sized figure size={font.label} tone="secondary">
+        {value}
+      </Sized>
+    );
   return (
-    <View accessible testID="year-bar">
-      <View style={[shared.row, { height: badgeHeight(font.label) }]}>
-        <Sized size={labelSize} tone="secondary">
-          {t.yearPosition}
-        </Sized>
-        {extreme && <Badge label={extreme} tone="caution" fontSize={labelSize} />}
-        <View style={shared.fill} />
-        <Sized figure size={font.value}>
-          {percent}
-        </Sized>
+    <View accessible role="group" aria-label={spoken} testID="year-bar" style={[shared.row, { width, height: lineHeight(font.value) }]}>
+      <Sized variant={isExtreme ? 'label' : 'caption'} size={font.label} tone={isExtreme ? 'caution' : 'secondary'}>
+        {label}
+      </Sized>
+      {end(low)}
+      <View style={[styles.track, { height: Math.round(font.label / 2) }]}>
+        {position !== null && (
+          <Gliding
+            key={text.code}
+            style={[
+              styles.filled,
+              { backgroundColor: text.delayed ? colors.secondary : colors.accent },
+              { transform: [{ scaleX: position / 100 }] },
+            ]}
+          />
+        )}
       </View>
-      <View style={shared.row}>
-        <Sized figure size={font.label} tone="secondary">
-          {low}
-        </Sized>
-        <View style={[styles.track, { height: dot / 2.5, marginHorizontal: dot / 2 - space.tight }]}>
-          {position !== null && (
-            <Animated.View
-              key={text.code}
-              style={[
-                styles.filled,
-                { width: `${position}%`, backgroundColor: text.delayed ? colors.secondary : colors.accent },
-                glide('width', reducedMotion),
-              ]}
-            >
-              <View style={[styles.dot, { width: dot, height: dot, borderRadius: dot, right: -dot / 2 }]} />
-            </Animated.View>
-          )}
-        </View>
-        <Sized figure size={font.label} tone="secondary">
-          {high}
-        </Sized>
-      </View>
+      {end(high)}
+      <Sized figure size={font.value} tone={text.delayed ? 'secondary' : 'text'}>
+        {percent}
+      </Sized>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { flex: 1, borderRadius: 8, backgroundColor: colors.rule },
-  filled: { height: '100%', justifyContent: 'center', borderRadius: 8 },
-  dot: { position: 'absolute', backgroundColor: colors.text },
+  track: { flex: 1, overflow: 'hidden', borderRadius: radius.input, backgroundColor: colors.rule },
+  filled: { flex: 1, transformOrigin: 'left' },
 });

@@ -1,4 +1,5 @@
-export type KeyActions = Partial<Record<'ArrowLeft' | 'ArrowRight' | ' ' | 'Escape', () => void>>;
+/** By the key's name in a `KeyboardEvent`. */
+export type KeyActions = Record<string, () => void>;
 
 /** Only the web has shortcuts; see `keyboard.web.ts`. */
 export function watchKeys(_actions: KeyActions): () => void {

@@ -8,7 +8,11 @@ import { wantedCodes } from '@/services/quotes/wantedCodes';
 import type { Reply } from '@/services/relay/ask';
 import type { Resource } from '@/services/relay/queryClient';
 import { heldReply } from '@/services/relay/resources';
+import { createObservable } from '@/services/state/observable';
 import { TURN } from '@/services/relay/turn';
+
+/** The stock that is shown first. A relay that has to fetch rows does so in the order asked. */
+export const firstCode = createObservable<string | null>(null);
 
 interface OnDemandOptions<Row> {
   name: string;
@@ -42,7 +46,8 @@ export function createOnDemandResource<Row extends { code: string }>({
       const held = heldReply(resource);
       const due = codes.filter((code) => !held || nextAsk(code, held.data) <= now());
       if (held && due.length === 0) return { data: [], sample: held.sample, askedAt: now() };
-      const reply = await ask(due);
+      const first = Math.max(0, due.indexOf(firstCode.get() ?? ''));
+      const reply = await ask([...due.slice(first), ...due.slice(0, first)]);
       for (const code of due) {
         const settled = reply.data.some((row) => row.code === code && dueAt(row) > reply.askedAt + 2 * MINUTE);
         asked.set(code, { at: now(), tries: settled ? 0 : (asked.get(code)?.tries ?? 0) + 1 });
