@@ -42,7 +42,8 @@ export function useCycle({ length, pageSize, start, durationMs }: CycleOptions):
   const moves = useMemo(() => {
     const go = (to: (from: number) => number): void =>
       setPlace((place) => ({ item: to(place.item), stay: place.stay + 1 }));
-    const step = (pages: number) => () => go((from) => ((Math.floor(from / pageSize) + pages + count) % count) * pageSize);
+    const step = (pages: number) => () =>
+      go((from) => ((Math.floor(from / pageSize) + pages + count) % count) * pageSize);
     return { next: step(1), previous: step(-1), moveTo: (to: number) => go(() => to) };
   }, [count, pageSize]);
   const togglePause = useCallback(() => {

@@ -14,7 +14,8 @@ export const standMessages = defineMessages(
     mayDim: '화면이 자동으로 꺼질 수 있습니다',
     notWatched: '관심종목 아님',
     noSuchStock: '없는 종목입니다',
-    noSuchStockHint: (code: string) => `종목코드 ${code}에 해당하는 종목이 없습니다. 상장폐지되었거나 잘못된 코드입니다.`,
+    noSuchStockHint: (code: string) =>
+      `종목코드 ${code}에 해당하는 종목이 없습니다. 상장폐지되었거나 잘못된 코드입니다.`,
     findStock: '종목 검색',
     regularClose: (price: string) => `정규장 종가 ${price}`,
     opens: (session: string, time: string) => `${time} ${session} 시작`,

@@ -39,11 +39,17 @@ function presentAxis(line: ShownLine | null): Pick<LadderChart, 'times' | 'divid
     ? { at: first.end, share: divider }
     : { at: noon, share: (noon - first.start) / (first.end - first.start) };
   const ticks = [{ at: first.start, share: 0 }, middle, { at: (evening ?? first).end, share: 1 }];
-  const times = ticks.filter(({ share }) => share <= 1).map(({ at, share }) => ({ label: formatKst(at, 'HH:mm'), share }));
+  const times = ticks
+    .filter(({ share }) => share <= 1)
+    .map(({ at, share }) => ({ label: formatKst(at, 'HH:mm'), share }));
   return { times, divider };
 }
 
-export function presentLadderChart({ rungs, place }: LadderText, held: ShownLine | null, language: Language): LadderChart {
+export function presentLadderChart(
+  { rungs, place }: LadderText,
+  held: ShownLine | null,
+  language: Language,
+): LadderChart {
   if (rungs.length === 0) {
     const depthOf = held ? depthAboutBase(held) : () => 0.5;
     const label = standMessages[language].basePrice;

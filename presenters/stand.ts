@@ -92,12 +92,7 @@ function presentYear(quote: Quote | undefined, language: Language): YearText {
   return { label, isExtreme: extreme !== null, position, percent, low, high, spoken };
 }
 
-export function presentStand(
-  stock: StandStock,
-  quote: Quote | undefined,
-  now: number,
-  language: Language,
-): StandText {
+export function presentStand(stock: StandStock, quote: Quote | undefined, now: number, language: Language): StandText {
   const opening = quote && quote.status !== 'HALTED' ? nextOpening(quote, now) : null;
   const close = quote?.regularClose ?? null;
   return {

@@ -44,7 +44,11 @@ export function Footer({ cycle, frame, isBoard, isSample, nextName, children }: 
 
   return (
     <View style={[styles.bar, !isWide && styles.outdented, { height: footHeight, marginTop: gap }]}>
-      {isWide ? <View style={styles.aside}>{children}</View> : <StepButton cycle={cycle} isBoard={isBoard} to="previous" />}
+      {isWide ? (
+        <View style={styles.aside}>{children}</View>
+      ) : (
+        <StepButton cycle={cycle} isBoard={isBoard} to="previous" />
+      )}
       <View style={isWide ? styles.right : styles.centred}>
         {cycle.count > 1 && (
           // It may end in an ellipsis: the name is about to be shown in full.

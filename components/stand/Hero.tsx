@@ -33,7 +33,9 @@ function Name({ text: { name, code, statusLabel }, layout: { hero, font } }: Her
           testID="stand-name"
           variant="title"
           style={shared.shrink}
-          {...(oneLine < twoLines ? { size: twoLines, line: hero.nameHeight / 2, numberOfLines: 2 } : { size: oneLine })}
+          {...(oneLine < twoLines
+            ? { size: twoLines, line: hero.nameHeight / 2, numberOfLines: 2 }
+            : { size: oneLine })}
         >
           {name}
         </Sized>

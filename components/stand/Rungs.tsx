@@ -31,7 +31,8 @@ export function Rungs({ chart, text, font, width, height }: RungsProps): ReactNo
   const hasTimes = height >= font.value * 8.5;
   const plotHeight = height - (hasTimes ? lineHeight(timeSize) : 0);
   const size = Math.floor(clamp(plotHeight / 6.6, font.label, font.value));
-  const widest = (texts: string[]): number => Math.max(0, ...texts.map((entry) => textWidth(entry, size) + space.small));
+  const widest = (texts: string[]): number =>
+    Math.max(0, ...texts.map((entry) => textWidth(entry, size) + space.small));
   const left = widest(rungs.map(({ label }) => label));
   const track = { left, width: width - left - widest(rungs.map(({ value }) => value)) };
   // With no ladder the line runs from edge to edge, and the marker and the base price need room beyond it.
@@ -98,7 +99,15 @@ export function Rungs({ chart, text, font, width, height }: RungsProps): ReactNo
         ) : (
           band &&
           text.value !== null && (
-            <Pill key={text.code} {...track} y={yAt(depthOf(text.value))} size={font.label} color={lit} text={text} limit={plotHeight} />
+            <Pill
+              key={text.code}
+              {...track}
+              y={yAt(depthOf(text.value))}
+              size={font.label}
+              color={lit}
+              text={text}
+              limit={plotHeight}
+            />
           )
         )}
       </View>

@@ -61,13 +61,24 @@ export function StandCycle({ stocks, openedAt, quotes: state, width, height, onC
     void boardPreference.set(!isBoard);
   }, [isBoard]);
 
-  const start = Math.max(0, stocks.findIndex(({ code }) => code === openedAt));
+  const start = Math.max(
+    0,
+    stocks.findIndex(({ code }) => code === openedAt),
+  );
   const pageSize = isBoard ? board.pageSize : 1;
   const cycle = useCycle({ length: stocks.length, pageSize, start, durationMs: useValue(cyclePreference) * SECOND });
   const { next, previous, togglePause } = cycle;
   useEffect(
     // The B key types ㅠ while the keyboard is set to Korean.
-    () => watchKeys({ ArrowLeft: previous, ArrowRight: next, ' ': togglePause, b: switchView, B: switchView, ㅠ: switchView }),
+    () =>
+      watchKeys({
+        ArrowLeft: previous,
+        ArrowRight: next,
+        ' ': togglePause,
+        b: switchView,
+        B: switchView,
+        ㅠ: switchView,
+      }),
     [next, previous, togglePause, switchView],
   );
 

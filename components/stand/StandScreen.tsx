@@ -6,8 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Notices } from '@/components/ui/Notices';
 import { AddFirstStock } from '@/components/watchlist/AddFirstStock';
-import { colors, space } from '@/constants/theme';
+import { colors, size, space } from '@/constants/theme';
 import { useMessages } from '@/contexts/language';
 import { parseCode } from '@/domain/contract';
 import { burnInShift, MAX_SHIFT } from '@/domain/stand';
@@ -24,6 +25,7 @@ import { watchlist } from '@/services/watchlist/watchlist';
 
 import { StandCycle } from './StandCycle';
 
+const ignore = (): void => undefined;
 const close = (): void => router.dismissTo('/');
 
 /** The code in the link, and a count of the links followed: a widget can be tapped while the screen is open. */
@@ -55,7 +57,9 @@ export function StandScreen(): ReactNode {
 
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const side = Math.round(Math.max(insets.left + MAX_SHIFT, insets.right + MAX_SHIFT, space.gutter, window.width * 0.03));
+  const side = Math.round(
+    Math.max(insets.left + MAX_SHIFT, insets.right + MAX_SHIFT, space.gutter, window.width * 0.03),
+  );
   const edge = (inset: number): number => Math.round(Math.max(inset, window.height * 0.012)) + MAX_SHIFT;
   const [top, bottom] = [edge(insets.top), edge(insets.bottom)];
   const room = { width: window.width - 2 * side, height: window.height - top - bottom };
@@ -83,6 +87,9 @@ export function StandScreen(): ReactNode {
           </>
         )}
       </View>
+      <Notices bottom={bottom + size.target} onHeight={ignore}>
+        {null}
+      </Notices>
     </View>
   );
 }

@@ -12,7 +12,13 @@ import { Sized } from './Sized';
 import { shared } from './styles';
 
 /** The day's four figures, under the name of their venue, then the ratios. On a small screen they are a list. */
-export function Stats({ text: { stats, venue, delayed }, layout }: { text: StandText; layout: StockLayout }): ReactNode {
+export function Stats({
+  text: { stats, venue, delayed },
+  layout,
+}: {
+  text: StandText;
+  layout: StockLayout;
+}): ReactNode {
   const t = useMessages(standMessages);
   const { font } = layout;
   const { width, columns, rowHeight } = layout.stats;

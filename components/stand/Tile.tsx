@@ -41,7 +41,12 @@ export function Tile({ text, line, box: { width, height, priceSize, shape }, onP
   const drawn = <View style={lineBox}>{line && <SmallLine {...line} {...lineBox} tone={text.tone} />}</View>;
 
   return (
-    <Touchable testID={`tile-${text.code}`} aria-label={text.spoken} onPress={onPress} style={[styles.tile, { width, height }]}>
+    <Touchable
+      testID={`tile-${text.code}`}
+      aria-label={text.spoken}
+      onPress={onPress}
+      style={[styles.tile, { width, height }]}
+    >
       <View style={[shared.row, { height: isLow ? share(0.64) : lineHeight(share(0.42)) }]}>
         <Sized
           testID="tile-name"
@@ -57,7 +62,12 @@ export function Tile({ text, line, box: { width, height, priceSize, shape }, onP
         {isLow && change}
       </View>
       <View style={[shared.row, shared.spread]}>
-        <Sized figure size={fitSize(text.price, isLow ? width - lineBox.width - space.small : width, priceSize)} line={priceLine} tone={priceTone(text)}>
+        <Sized
+          figure
+          size={fitSize(text.price, isLow ? width - lineBox.width - space.small : width, priceSize)}
+          line={priceLine}
+          tone={priceTone(text)}
+        >
           {text.price}
         </Sized>
         {isLow && drawn}

@@ -32,7 +32,11 @@ interface TopBarProps {
   onClose: () => void;
 }
 
-export function StepButton({ cycle, isBoard, to }: Pick<TopBarProps, 'cycle' | 'isBoard'> & { to: 'previous' | 'next' }): ReactNode {
+export function StepButton({
+  cycle,
+  isBoard,
+  to,
+}: Pick<TopBarProps, 'cycle' | 'isBoard'> & { to: 'previous' | 'next' }): ReactNode {
   const label = useMessages(standMessages)[to][isBoard ? 'page' : 'stock'];
   const icon = to === 'next' ? 'angle-right' : 'angle-left';
   return cycle.count > 1 && <Control repeats icon={icon} label={label} onPress={cycle[to]} />;
@@ -72,7 +76,11 @@ export function TopBar({ text, cycle, frame, isBoard, onSwitch, onClose }: TopBa
       )}
       {isWide && <StepButton cycle={cycle} isBoard={isBoard} to="next" />}
       {onSwitch && (
-        <Control icon={isBoard ? 'square-o' : 'th-large'} label={isBoard ? t.showOne : t.showBoard} onPress={onSwitch} />
+        <Control
+          icon={isBoard ? 'square-o' : 'th-large'}
+          label={isBoard ? t.showOne : t.showBoard}
+          onPress={onSwitch}
+        />
       )}
       <Control icon="close" label={common.close} onPress={onClose} />
     </View>

@@ -27,7 +27,13 @@ export function YearBar({ text, font, width }: YearBarProps): ReactNode {
       </Sized>
     );
   return (
-    <View accessible role="group" aria-label={spoken} testID="year-bar" style={[shared.row, { width, height: lineHeight(font.value) }]}>
+    <View
+      accessible
+      role="group"
+      aria-label={spoken}
+      testID="year-bar"
+      style={[shared.row, { width, height: lineHeight(font.value) }]}
+    >
       <Sized variant={isExtreme ? 'label' : 'caption'} size={font.label} tone={isExtreme ? 'caution' : 'secondary'}>
         {label}
       </Sized>

@@ -1,18 +1,28 @@
 import type { Quote } from '@/domain/contract';
 import { phaseAt, type TradingWindow } from '@/domain/market';
+import { MINUTE } from '@/domain/time';
 
-function nextRegular(at: number): TradingWindow {
-  const { next } = phaseAt(at);
-  return next.session === 'REGULAR' ? next : nextRegular(next.start);
+/** KRX's after-market opens this long after NXT's. */
+const KRX_EVENING_DELAY = 20 * MINUTE;
+
+/** The part of a window in which this stock trades. An ETF has only the regular session, and KRX no pre-market. */
+function ownHours(window: TradingWindow, { kind, onNxt, venue }: Quote): TradingWindow | null {
+  if (window.session === 'REGULAR' || (onNxt ?? venue === 'NXT')) return window;
+  return window.session === 'PRE' || kind === 'ETF' ? null : { ...window, start: window.start + KRX_EVENING_DELAY };
 }
 
-/**
- * The window that a closed stock waits for. One that sits out the open window, or that is not known to trade on
- * NXT, waits for the regular session. Null while it trades, or may be trading.
- */
+function firstAfter(now: number, window: TradingWindow, quote: Quote): TradingWindow {
+  const hours = ownHours(window, quote);
+  return hours && hours.start > now ? hours : firstAfter(now, phaseAt(window.start).next, quote);
+}
+
+/** When a closed stock next trades. Null while it trades or may be trading, and when the quote does not tell. */
 export function nextOpening(quote: Quote, now: number): TradingWindow | null {
-  const { session, start, next } = phaseAt(now);
-  if (session === 'CLOSED') return next.session === 'PRE' && quote.venue !== 'NXT' ? nextRegular(now) : next;
-  const seenClosed = quote.session === 'CLOSED' && Date.parse(quote.fetchedAt ?? '') >= start;
-  return seenClosed ? nextRegular(now) : null;
+  const { session, latest } = phaseAt(now);
+  const open = session === 'CLOSED' ? null : ownHours(latest, quote);
+  // A venue takes a moment to say that it has opened.
+  const sitsOut = open && quote.session === 'CLOSED' && Date.parse(quote.fetchedAt ?? '') >= open.start + MINUTE;
+  if (open && open.start <= now && !sitsOut) return null;
+  const next = firstAfter(now, latest, quote);
+  return next.session === 'AFTER' && !quote.onNxt && quote.kind === null ? null : next;
 }

@@ -8,8 +8,8 @@ import { wantedCodes } from '@/services/quotes/wantedCodes';
 import type { Reply } from '@/services/relay/ask';
 import type { Resource } from '@/services/relay/queryClient';
 import { heldReply } from '@/services/relay/resources';
-import { createObservable } from '@/services/state/observable';
 import { TURN } from '@/services/relay/turn';
+import { createObservable } from '@/services/state/observable';
 
 /** The stock that is shown first. A relay that has to fetch rows does so in the order asked. */
 export const firstCode = createObservable<string | null>(null);
