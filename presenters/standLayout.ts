@@ -73,13 +73,13 @@ export interface StockLayout extends StandFrame {
   hero: { width: number; nameHeight: number; priceSize: number; changeSize: number };
   ladder: { width: number; height: number };
   /** One column is a list; 4 and 8 are cells. Unless `across` the screen, they share a column with the 52-week bar. */
-  stats: { width: number; columns: 1 | 4 | 8; across: boolean; rowHeight: number };
+  stats: { width: number; columns: 1 | 4 | 8; across: boolean; headHeight: number; rowHeight: number };
 }
 
 /** Digits need less of a line than letters do. */
 export const FIGURE_LINE = 1.12;
 /** The % change as a share of the price's size: enough to be read from as far. */
-const CHANGE_SHARE = 0.5;
+const CHANGE_SHARE = 0.48;
 /** `278,500` in ems. */
 const PRICE_WIDTH = 4.17;
 
@@ -87,7 +87,7 @@ export function stockLayout(frame: StandFrame): StockLayout {
   const { shape, width, unit, gap, font, bodyHeight, topStripWidth, stripHeight } = frame;
   const [label, value] = [lineHeight(font.label), lineHeight(font.value)];
   const gutter = Math.round((shape === 'wide' ? 32 : 16) * unit);
-  const left = Math.round(width * (shape === 'wide' ? 0.52 : 0.57));
+  const left = Math.round(width * (shape === 'wide' ? 0.53 : 0.57));
   const right = width - left - gutter;
   const heroWidth = shape === 'wide' ? left : width;
   const nameHeight = Math.max(lineHeight(font.name), 22);
@@ -95,11 +95,13 @@ export function stockLayout(frame: StandFrame): StockLayout {
   const across = shape === 'tall' || (shape === 'wide' && bodyHeight < 380 * unit);
   const columns = shape === 'small' ? 1 : across && (shape === 'wide' || width >= font.value * 40) ? 8 : 4;
   const rowHeight = label + value + gap / 2;
-  const statsHeight = columns === 1 ? 0 : label + (8 / columns) * rowHeight;
+  // A low screen saves a row by heading the figures with the 52-week bar.
+  const [statsHead, yearRow] = shape === 'wide' && across ? [value + gap, 0] : [label, value + 2 * gap];
+  const statsHeight = columns === 1 ? 0 : statsHead + (8 / columns) * rowHeight;
 
   const ladderHead = lineHeight(font.zone) + label;
   // What lies above or below the price: the name, the notes, the 52-week bar and the figures.
-  const free = bodyHeight - nameHeight - label - value - statsHeight - 2 * gap;
+  const free = bodyHeight - nameHeight - label - yearRow - statsHeight;
   const leastLadder = shape === 'wide' ? 0 : ladderHead + 5.4 * font.label * (shape === 'small' ? 1.15 : 1.5);
   const perPoint = FIGURE_LINE * (1 + CHANGE_SHARE);
   const tallest = shape === 'wide' ? Infinity : bodyHeight * (shape === 'tall' ? 0.15 : 0.2);
@@ -122,6 +124,6 @@ export function stockLayout(frame: StandFrame): StockLayout {
     hasHeadline,
     hero: { width: heroWidth, nameHeight, priceSize, changeSize: Math.floor(priceSize * CHANGE_SHARE) },
     ladder,
-    stats: { width: across ? width : shape === 'wide' ? left : right, columns, across, rowHeight },
+    stats: { width: across ? width : shape === 'wide' ? left : right, columns, across, headHeight: statsHead, rowHeight },
   };
 }

@@ -27,35 +27,32 @@ export function OneStock({ text, ladder, line, layout }: OneStockProps): ReactNo
   const box = { width: layout.ladder.width, height: layout.ladder.height + freed };
   const hero = <Hero text={text} layout={layout} />;
   const levels = <Ladder ladder={ladder} line={line} text={text} font={font} {...box} />;
-  const year = <YearBar text={text} font={font} width={shape === 'wide' ? layout.hero.width : box.width} />;
-  const stats = <Stats text={text} layout={layout} />;
+  const year = (width: number): ReactNode => <YearBar text={text} font={font} width={width} />;
+  const stats = (aside?: ReactNode): ReactNode => <Stats text={text} layout={layout} aside={aside} />;
 
-  return (
-    <View style={[shared.fill, shared.spread]}>
-      {shape === 'wide' ? (
-        <View style={styles.beside}>
-          <View style={{ width: layout.hero.width }}>
-            <View style={styles.centred}>{hero}</View>
-            <View style={{ gap }}>
-              {year}
-              {!across && stats}
-            </View>
-          </View>
-          {levels}
+  return shape === 'wide' ? (
+    <View style={shared.fill}>
+      <View style={styles.beside}>
+        <View style={{ width: layout.hero.width, gap }}>
+          <View style={styles.centred}>{hero}</View>
+          {!across && year(layout.hero.width)}
+          {!across && stats()}
         </View>
-      ) : (
-        <>
-          {hero}
-          <View style={styles.beside}>
-            <View style={{ gap }}>
-              {levels}
-              {year}
-            </View>
-            {!across && stats}
-          </View>
-        </>
-      )}
-      {across && stats}
+        {levels}
+      </View>
+      {across && stats(year(box.width))}
+    </View>
+  ) : (
+    <View style={[shared.fill, shared.spread]}>
+      {hero}
+      <View style={styles.beside}>
+        <View style={{ gap }}>
+          {levels}
+          {year(box.width)}
+        </View>
+        {!across && stats()}
+      </View>
+      {across && stats()}
     </View>
   );
 }

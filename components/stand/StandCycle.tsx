@@ -48,10 +48,11 @@ export function StandCycle({ stocks, openedAt, quotes: state, width, height, onC
   const [connection, mayDim] = [useConnectionNotice(state), useWakeLock()];
   const warning = connection ?? (mayDim ? t.mayDim : null);
   const hasWarning = warning !== null;
+  const scale = textScale();
   const [layout, board] = useMemo(() => {
-    const frame = standFrame({ width, height, textScale: textScale(), hasWarning });
+    const frame = standFrame({ width, height, textScale: scale, hasWarning });
     return [stockLayout(frame), boardLayout(frame, stocks.length)];
-  }, [width, height, hasWarning, stocks.length]);
+  }, [width, height, scale, hasWarning, stocks.length]);
 
   // Asking for one stock, by a link or a tile, leaves the remembered choice as it is.
   const [askedForOne, setAskedForOne] = useState(openedAt !== null);

@@ -6,22 +6,23 @@ import { useMessages } from '@/contexts/language';
 import { standMessages } from '@/locales/stand';
 import type { StandText } from '@/presenters/stand';
 import type { StockLayout } from '@/presenters/standLayout';
-import { fitSize, lineHeight } from '@/presenters/textFit';
+import { fitSize } from '@/presenters/textFit';
 
 import { Sized } from './Sized';
 import { shared } from './styles';
 
-/** The day's four figures, under the name of their venue, then the ratios. On a small screen they are a list. */
-export function Stats({
-  text: { stats, venue, delayed },
-  layout,
-}: {
+interface StatsProps {
   text: StandText;
   layout: StockLayout;
-}): ReactNode {
+  /** At the end of the rule above the figures. */
+  aside?: ReactNode;
+}
+
+/** The day's four figures, under the name of their venue, then the ratios. On a small screen they are a list. */
+export function Stats({ text: { stats, venue, delayed }, layout, aside }: StatsProps): ReactNode {
   const t = useMessages(standMessages);
   const { font } = layout;
-  const { width, columns, rowHeight } = layout.stats;
+  const { width, columns, headHeight, rowHeight } = layout.stats;
   const isList = columns === 1;
   const cell = Math.floor(width / columns);
   const fit = (part: 'label' | 'value'): number => {
@@ -45,13 +46,14 @@ export function Stats({
 
   return (
     <View style={[styles.grid, { width }]}>
-      <View style={[shared.row, { width, height: lineHeight(font.label) }]}>
+      <View style={[shared.row, { width, height: headHeight }]}>
         {venue && (
           <Sized variant="label" size={font.label}>
             {t.venueFigures(venue)}
           </Sized>
         )}
-        <View style={styles.rule} />
+        <View style={[styles.rule, aside !== undefined && { marginRight: font.label * 2 }]} />
+        {aside}
       </View>
       {cells}
     </View>

@@ -2,7 +2,7 @@ import { colors } from '@/constants/theme';
 import { kstInstant } from '@/domain/time';
 import { SESSION_TIMES } from '@/server/stand-in/standIn';
 
-import { device, happen, launch, requestsTo, setAppState, wait, watch } from './support';
+import { device, launch, requestsTo, setAppState, wait, watch } from './support';
 
 const shown = (app, id = 'stand-name') => app.getByTestId(id).props.children;
 
@@ -99,12 +99,11 @@ test('with no stocks it offers Search and Close, and lets the screen sleep', asy
   expect(app.getPathname()).toBe('/search');
 });
 
-test('a swipe gives the next stock its whole time', async () => {
+test('a move by hand gives the next stock its whole time', async () => {
   watch('005930', '000660', '035420');
   const app = await launch('/stand');
-  const { fireGestureHandler, getByGestureTestId } = jest.requireActual('react-native-gesture-handler/jest-utils');
   await wait(10_000);
-  await happen(() => fireGestureHandler(getByGestureTestId('stand-swipe'), [{ translationX: -120 }]));
+  await app.press('Next stock');
   await wait(14_500);
   expect(shown(app)).toBe('SK하이닉스');
   await wait(1000);
@@ -139,4 +138,17 @@ test.each([
   await app.press('Stand mode');
   const screens = app.UNSAFE_root.findAll(({ type }) => type === 'RNSScreen');
   expect(screens.flatMap(({ props }) => props.screenOrientation ?? [])).toEqual([tabs, 'all']);
+});
+
+test('a link to a code that no stock has says so, but not while the relay is away', async () => {
+  watch('005930');
+  device.relay.switches.fail = true;
+  const app = await launch('/stand?code=999999');
+  expect(app.queryByText('No such stock')).toBeNull();
+  device.relay.switches.fail = false;
+  await wait(7500);
+  expect(app.getByText('No such stock')).toBeTruthy();
+  expect(device.wakeLocks.size).toBe(0);
+  await app.press('Search');
+  expect(app.getPathname()).toBe('/search');
 });

@@ -5,6 +5,7 @@ import { expect, test, watch } from './support';
 
 /** Runs in the page: every text that is cut short, leaves the screen or lies on another. */
 function faults() {
+  const mayEndInEllipsis = ['stand-next', 'stand-headline', 'tile-name'];
   const texts = [...document.querySelectorAll<HTMLElement>('[data-testid=stand] [dir=auto]')]
     .filter((element) => element.textContent)
     .map((element) => {
@@ -14,7 +15,7 @@ function faults() {
       return { element, text: element.textContent, left, right, top: top + leading, bottom: bottom - leading };
     });
   return texts.flatMap((a, index) => [
-    ...(a.element.scrollWidth > a.element.clientWidth + 1 && a.element.dataset.testid !== 'stand-next'
+    ...(a.element.scrollWidth > a.element.clientWidth + 1 && !mayEndInEllipsis.includes(a.element.dataset.testid!)
       ? [`cut: ${a.text}`]
       : []),
     ...(a.left < 0 || a.top < 0 || a.right > innerWidth || a.bottom > innerHeight ? [`outside: ${a.text}`] : []),
@@ -33,6 +34,7 @@ for (const locale of ['ko', 'en']) {
       const fullest = scene === 'CLOSED';
 
       test(`nothing is clipped or overlaps at any size while ${scene}`, async ({ app, page, context }) => {
+        test.slow();
         serveExtremes(app.relay);
         app.setTime(SESSION_TIMES[scene]);
         app.relay.switches.sample = fullest;
@@ -54,13 +56,18 @@ for (const locale of ['ko', 'en']) {
           await expect
             .poll(async () => (await page.getByTestId('stand').boundingBox())!.width / size.width)
             .toBeCloseTo(0.92, 1);
-          await page.waitForTimeout(150);
-          for (const code of EXTREME_CODES) {
+          await expect
+            .poll(async () => (await page.getByTestId('stand').boundingBox())!.height / size.height)
+            .toBeCloseTo(0.96, 1.5);
+          for (const code of [...EXTREME_CODES, 'board', 'page 2', 'page 3']) {
+            if (code === 'board') await page.keyboard.press('b');
+            await expect(page.getByTestId('board')).toHaveCount(EXTREME_CODES.includes(code) ? 0 : 1);
             found.push(
               ...(await page.evaluate(faults)).map((fault) => `${size.width}×${size.height} ${code} ${fault}`),
             );
             await page.keyboard.press('ArrowRight');
           }
+          await page.keyboard.press('b');
         }
         expect(found).toEqual([]);
       });

@@ -54,6 +54,7 @@ const EXTREMES: Record<string, [object, object]> = {
   '423920': [
     {
       name: 'TIGER 미국필라델피아반도체레버리지(합성 H)',
+      kind: 'ETF',
       price: 12_345,
       change: 1_230,
       changePct: 11.07,
@@ -92,12 +93,21 @@ export function serveExtremes({ data }: StandIn) {
 }
 
 export const STAND_SIZES = [
+  [320, 320],
+  [320, 420],
+  [360, 380],
+  [412, 450],
+  [320, 545],
+  [500, 560],
+  [560, 680],
+  [320, 1024],
   [320, 568],
   [360, 640],
   [390, 844],
   [430, 932],
   [768, 1024],
   [1024, 1366],
+  [1080, 1920],
 ].flatMap(([short, long]) => [
   { width: short!, height: long! },
   { width: long!, height: short! },
