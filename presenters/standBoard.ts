@@ -1,4 +1,4 @@
-import { readTime, quoteAge } from '@/domain/age';
+import { isDelayed, quoteAge } from '@/domain/age';
 import type { Language, Quote } from '@/domain/contract';
 import { sessionAt } from '@/domain/market';
 import { clamp } from '@/domain/numbers';
@@ -71,9 +71,8 @@ export function presentTile(
   return { ...tile, note: place ? title : '', noteTone: 'accent' };
 }
 
-/** The quote whose session and time stand for the whole board: the last read, and of those one that is trading. */
-export function leadingQuote(quotes: Quote[]): Quote | undefined {
-  const newest = Math.max(...quotes.map((quote) => readTime(quote) ?? 0));
-  const current = quotes.filter((quote) => quoteAge(quote, newest).state === 'CURRENT');
+/** The quote whose session and time stand for the whole board: a current one, and if possible one that is trading. */
+export function leadingQuote(quotes: Quote[], now: number): Quote | undefined {
+  const current = quotes.filter((quote) => !isDelayed(quote, now));
   return current.find(({ session }) => session !== 'CLOSED') ?? current[0] ?? quotes[0];
 }

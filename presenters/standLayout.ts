@@ -124,6 +124,12 @@ export function stockLayout(frame: StandFrame): StockLayout {
     hasHeadline,
     hero: { width: heroWidth, nameHeight, priceSize, changeSize: Math.floor(priceSize * CHANGE_SHARE) },
     ladder,
-    stats: { width: across ? width : shape === 'wide' ? left : right, columns, across, headHeight: statsHead, rowHeight },
+    stats: {
+      width: across ? width : shape === 'wide' ? left : right,
+      columns,
+      across,
+      headHeight: statsHead,
+      rowHeight,
+    },
   };
 }

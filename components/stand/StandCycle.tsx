@@ -86,7 +86,12 @@ export function StandCycle({ stocks, openedAt, quotes: state, width, height, onC
   const first = cycle.index * pageSize;
   const stock = stocks[first]!;
   const upNext = stocks[first + pageSize] ?? stocks[0]!;
-  const text = presentStand(stock, isBoard ? leadingQuote(Object.values(quotes)) : quotes[stock.code], now, language);
+  const text = presentStand(
+    stock,
+    isBoard ? leadingQuote(Object.values(quotes), now) : quotes[stock.code],
+    now,
+    language,
+  );
   const { font, gap, shape } = layout;
   const headline = !isBoard && layout.hasHeadline && <HeadlineLine code={stock.code} fontSize={font.label} />;
   const bar = { cycle, frame: layout, isBoard };

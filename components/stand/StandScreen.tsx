@@ -18,9 +18,9 @@ import { useValue } from '@/hooks/useValue';
 import { watchKeys } from '@/integrations/device/keyboard';
 import { commonMessages } from '@/locales/common';
 import { standMessages } from '@/locales/stand';
+import { firstCode } from '@/services/quotes/onDemandResource';
 import { guestCode } from '@/services/quotes/wantedCodes';
 import { codeLookupResource } from '@/services/search/codeLookup';
-import { firstCode } from '@/services/stand/onDemandResource';
 import { watchlist } from '@/services/watchlist/watchlist';
 
 import { StandCycle } from './StandCycle';

@@ -3,13 +3,13 @@ import { intradaySchema, rowsOf, type Intraday } from '@/domain/contract';
 import { extendLine } from '@/domain/intraday';
 import { nextLineFill } from '@/domain/stand';
 import { foreground } from '@/services/app/state';
+import { createOnDemandResource } from '@/services/quotes/onDemandResource';
 import { quotesResource } from '@/services/quotes/quotes';
 import { askRelay } from '@/services/relay/ask';
 import { keyOf, queryClient } from '@/services/relay/queryClient';
 import { heldReply } from '@/services/relay/resources';
 import { saveRepliesSoon } from '@/services/relay/savedReplies';
 import { TURN } from '@/services/relay/turn';
-import { createOnDemandResource } from '@/services/stand/onDemandResource';
 import { createObservable } from '@/services/state/observable';
 
 /** When a screen with lines last came into view. */

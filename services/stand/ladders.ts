@@ -4,11 +4,10 @@ import { pivotSchema, rowsOf, type Pivot } from '@/domain/contract';
 import { nextLadderRefresh } from '@/domain/stand';
 import { failureOf } from '@/integrations/relay/client';
 import type { HeldLadder } from '@/presenters/ladder';
+import { createOnDemandResource } from '@/services/quotes/onDemandResource';
 import { askRelay, type Reply } from '@/services/relay/ask';
 import type { Resource } from '@/services/relay/queryClient';
 import { TURN } from '@/services/relay/turn';
-
-import { createOnDemandResource } from './onDemandResource';
 
 /** One stock's ladder: all that a relay without `/pivots` offers, and the form in which the first release saved it. */
 export const pivotResource: Resource<Pivot> = {

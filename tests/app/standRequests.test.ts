@@ -8,27 +8,30 @@ const path = (app) => app.queryByTestId('today-line', { includeHiddenElements: t
 const strokes = (app) => path(app).split('M').length - 1;
 const startAt = (time) => jest.setSystemTime(kstInstant('2026-09-30', time));
 
-test.each([0, 0.5])('with 30 stocks it opens in 8 requests or fewer and meets the bell with 4, at turn %d', async (turn) => {
-  device.turn = turn;
-  // So that the indices fall due at the bell too.
-  startAt('08:59:12');
-  const codes = serveStocks(device.relay, 30);
-  watch(...codes);
-  const app = await launch('/stand?code=005930');
-  await wait(5000);
-  expect([zone(app), strokes(app)]).toEqual(['R1–R2', 1]);
-  expect(app.getByLabelText(/^KOSPI, \d/)).toBeTruthy();
-  expect(device.relay.requests.length).toBeLessThanOrEqual(8);
-  expect(requestsTo('/news')).toHaveLength(1);
-  await wait(kstInstant('2026-09-30', '08:59:59') - Date.now(), 1000);
-  device.relay.requests.length = 0;
-  await wait(7000);
-  expect(app.getByText('Regular')).toBeTruthy();
-  expect(device.relay.requests.length).toBeLessThanOrEqual(4);
-  await wait(400_000, 5000);
-  expect([requestsTo('/pivots'), requestsTo('/intraday')]).toEqual([[], []]);
-  expect(path(app).split('L')).toHaveLength(3);
-});
+test.each([0, 0.5])(
+  'with 30 stocks it opens in 8 requests or fewer and meets the bell with 4, at turn %d',
+  async (turn) => {
+    device.turn = turn;
+    // So that the indices fall due at the bell too.
+    startAt('08:59:12');
+    const codes = serveStocks(device.relay, 30);
+    watch(...codes);
+    const app = await launch('/stand?code=005930');
+    await wait(5000);
+    expect([zone(app), strokes(app)]).toEqual(['R1–R2', 1]);
+    expect(app.getByLabelText(/^KOSPI, \d/)).toBeTruthy();
+    expect(device.relay.requests.length).toBeLessThanOrEqual(8);
+    expect(requestsTo('/news')).toHaveLength(1);
+    await wait(kstInstant('2026-09-30', '08:59:59') - Date.now(), 1000);
+    device.relay.requests.length = 0;
+    await wait(7000);
+    expect(app.getByText('Regular')).toBeTruthy();
+    expect(device.relay.requests.length).toBeLessThanOrEqual(4);
+    await wait(400_000, 5000);
+    expect([requestsTo('/pivots'), requestsTo('/intraday')]).toEqual([[], []]);
+    expect(path(app).split('L')).toHaveLength(3);
+  },
+);
 
 test('the stock on screen is asked for first, and one that is left out is asked for alone, ever less often', async () => {
   const { '000660': notReady, ...ready } = device.relay.data.pivots;

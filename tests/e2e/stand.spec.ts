@@ -102,7 +102,11 @@ test('the marker glides to a new price instead of jumping', async ({ app, page, 
 test.describe('by touch', () => {
   test.use({ hasTouch: true });
 
-  test('a swipe from a tile turns the page, and a double tap opens its stock and nothing more', async ({ app, page, context }) => {
+  test('a swipe from a tile turns the page, and a double tap opens its stock and nothing more', async ({
+    app,
+    page,
+    context,
+  }) => {
     const codes = serveStocks(app.relay, 12);
     await watch(context, ...codes);
     await page.goto('/stand');

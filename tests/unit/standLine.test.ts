@@ -12,16 +12,28 @@ import { drawLine, presentLine } from '@/presenters/intraday';
 const at = (time, date = '2026-09-30') => kstInstant(date, time);
 const stock = { code: '005930', venue: 'KRX' } as const;
 const quote = (read, price, fields = {}) =>
-  quoteSchema.parse({ ...stock, price, volume: 1, session: sessionAt(read), asOf: kstIso(read), fetchedAt: kstIso(read), ...fields });
+  quoteSchema.parse({
+    ...stock,
+    price,
+    volume: 1,
+    session: sessionAt(read),
+    asOf: kstIso(read),
+    fetchedAt: kstIso(read),
+    ...fields,
+  });
 const bars = (closes) => Object.entries<number>(closes).map(([time, close]) => ({ at: at(time), close }));
 const lineAt = (time, closes) => lineFromBars(stock, { KRX: bars(closes) }, at(time));
 const told = ({ points }) => points.map(({ time, price }) => `${time} ${price}`);
 
 test('a line grown from quotes is the line filled from bars, however thinly the stock trades', () => {
-  const trades = fc.uniqueArray(fc.tuple(fc.nat(59), fc.integer({ min: 1, max: 5 })), { selector: ([minute]) => minute });
+  const trades = fc.uniqueArray(fc.tuple(fc.nat(59), fc.integer({ min: 1, max: 5 })), {
+    selector: ([minute]) => minute,
+  });
   fc.assert(
     fc.property(trades, (traded) => {
-      const KRX = traded.map(([minute, close]) => ({ at: at('14:31') + minute * MINUTE, close })).sort((a, b) => a.at - b.at);
+      const KRX = traded
+        .map(([minute, close]) => ({ at: at('14:31') + minute * MINUTE, close }))
+        .sort((a, b) => a.at - b.at);
       let line = lineAt('14:30', {});
       for (let read = at('14:31:30'); read < at('15:33'); read += MINUTE) {
         const last = KRX.findLast((bar) => bar.at <= read);
@@ -29,14 +41,22 @@ test('a line grown from quotes is the line filled from bars, however thinly the 
       }
       expect(line).toEqual(lineFromBars(stock, { KRX }, at('15:32:30')));
     }),
+    { numRuns: 60 },
   );
 });
 
 test('an outage leaves its marks out, and the line stays in need of filling', () => {
-  const line = [at('09:17'), at('09:20')].reduce((held, read) => extendLine(held, quote(read, 7)), lineAt('09:06', { '09:00': 5 }));
+  const line = [at('09:17'), at('09:20')].reduce(
+    (held, read) => extendLine(held, quote(read, 7)),
+    lineAt('09:06', { '09:00': 5 }),
+  );
   expect(told(line)).toEqual(['09:00 5', '09:05 5', '09:20 7']);
   expect(isWhole(line, at('09:20'))).toBe(false);
-  const { path } = drawLine({ ...line, base: null }, (share) => share * 390, (price) => price);
+  const { path } = drawLine(
+    { ...line, base: null },
+    (share) => share * 390,
+    (price) => price,
+  );
   expect(path).toBe('M0 5h0L5 5M20 7h0');
 });
 

@@ -67,7 +67,12 @@ test('an ETF has no dashes for ratios that it never has, and a share keeps its o
 
 test('Korean reads as a broker puts it', () => {
   expect([81, 90, 100, 110, 120, 130].map((price) => ladder(price, 'ko').title)).toEqual([
-    '2차 지지 아래', '2차~1차 지지', '1차 지지~피벗', '피벗~1차 저항', '1차~2차 저항', '2차 저항 위',
+    '2차 지지 아래',
+    '2차~1차 지지',
+    '1차 지지~피벗',
+    '피벗~1차 저항',
+    '1차~2차 저항',
+    '2차 저항 위',
   ]);
   expect(ladder(110, 'ko').distances[0]).toBe('1차 저항까지 +3.64%');
   const { stats } = stand('10:00', { volume: 3_500_000, per: 26.08 }, 'ko');
@@ -79,7 +84,10 @@ test('Korean reads as a broker puts it', () => {
 
 test('with no ladder the line is drawn about the base price', () => {
   const none = presentLadder({ ladder: undefined, failing: true }, undefined, at('10:00'), 'en');
-  const points = [{ time: '09:00', price: 90 }, { time: '09:05', price: 130 }];
+  const points = [
+    { time: '09:00', price: 90 },
+    { time: '09:05', price: 130 },
+  ];
   const { rungs, depthOf } = presentLadderChart(none, { date: '2026-09-30', points, base: 100 }, 'en');
   expect(rungs).toMatchObject([{ label: 'Base', value: '100', depth: 0.75 }]);
   expect([130, 90].map(depthOf)).toEqual([0, 1]);
@@ -87,7 +95,13 @@ test('with no ladder the line is drawn about the base price', () => {
 
 test('an index is grey with its time once late, and dated when it is an earlier close', () => {
   const shown = (read, date, now) => {
-    const index = indexQuoteSchema.parse({ symbol: 'KOSPI', value: 4000, changePct: 1, date, fetchedAt: kstIso(at(read)) });
+    const index = indexQuoteSchema.parse({
+      symbol: 'KOSPI',
+      value: 4000,
+      changePct: 1,
+      date,
+      fetchedAt: kstIso(at(read)),
+    });
     const { tone, day, age } = presentIndex('KOSPI', index, at(now), 'en');
     return [tone, day, age.note];
   };
@@ -100,7 +114,12 @@ const frameOf = (width, height) => standFrame({ width, height, textScale: 1, has
 
 test('in any room the price is the largest text and the five rungs fit', () => {
   const side = fc.oneof(fc.integer({ min: 304, max: 700 }), fc.integer({ min: 304, max: 2600 }));
-  const room = fc.record({ width: side.map((width) => width - 16), height: side, textScale: fc.constantFrom(1, 2), hasWarning: fc.boolean() });
+  const room = fc.record({
+    width: side.map((width) => width - 16),
+    height: side,
+    textScale: fc.constantFrom(1, 2),
+    hasWarning: fc.boolean(),
+  });
   fc.assert(
     fc.property(room, (given) => {
       const { hero, font, ladder: box } = stockLayout(standFrame(given));

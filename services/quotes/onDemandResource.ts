@@ -3,13 +3,14 @@ import type * as z from 'zod/mini';
 import { nextTry } from '@/domain/stand';
 import { MINUTE } from '@/domain/time';
 import { now } from '@/services/app/clock';
-import { createStockResource, type ByCode } from '@/services/quotes/stockResource';
-import { wantedCodes } from '@/services/quotes/wantedCodes';
 import type { Reply } from '@/services/relay/ask';
 import type { Resource } from '@/services/relay/queryClient';
 import { heldReply } from '@/services/relay/resources';
 import { TURN } from '@/services/relay/turn';
 import { createObservable } from '@/services/state/observable';
+
+import { createStockResource, type ByCode } from './stockResource';
+import { wantedCodes } from './wantedCodes';
 
 /** The stock that is shown first. A relay that has to fetch rows does so in the order asked. */
 export const firstCode = createObservable<string | null>(null);
