@@ -51,6 +51,17 @@ describe('the call budget', () => {
     },
   );
 
+  test('within a greedy address, a connection that has not waited before goes first', async () => {
+    const { budget, list, loaded } = start();
+    const connection = {};
+    for (let request = 0; request < 60; request++) {
+      if (request === 30) void budget.load(list('phone'), 'a', 2.5 * SECOND, {});
+      void budget.load(list(`flood ${request}`), 'a', 2.5 * SECOND, connection);
+    }
+    await vi.advanceTimersByTimeAsync(SECOND);
+    expect(loaded[10]).toBe('phone 0');
+  });
+
   test('never makes a price wait in the queue', () => {
     const { budget, list } = start();
     expect(list('details').filter((call) => budget.loadIfIdle(call))).toHaveLength(10);

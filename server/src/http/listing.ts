@@ -1,5 +1,6 @@
-import { stockSchema } from '@/domain/contract';
 import * as z from 'zod/mini';
+
+import { stockSchema } from '@/domain/contract';
 
 import type { RelayPlugin } from '../context';
 import { errorResponses } from './errors';

@@ -1,6 +1,7 @@
-import { errorSchema, pivotSchema } from '@/domain/contract';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
+
+import { errorSchema, pivotSchema } from '@/domain/contract';
 
 import { codesParameter } from './codes';
 import { errorResponses } from './errors';
@@ -15,6 +16,6 @@ export const pivotRoute: FastifyPluginAsyncZod<{ pivots: Pivots }> = async (app,
   };
 
   app.get('/pivot', { schema }, async (request, reply) =>
-    sendOnce(reply, Buffer.from(JSON.stringify(await pivots.require(request.query.code[0]!, request.ip)))),
+    sendOnce(reply, Buffer.from(JSON.stringify(await pivots.require(request.query.code[0]!, request)))),
   );
 };

@@ -1,6 +1,7 @@
-import { intradaySchema, pivotSchema, stockFlowsSchema } from '@/domain/contract';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
+
+import { intradaySchema, pivotSchema, stockFlowsSchema } from '@/domain/contract';
 
 import { codesParameter } from './codes';
 import { errorResponses } from './errors';
@@ -19,8 +20,8 @@ function rowsRoute<Row>(
   };
 
   return async (app, { getRows }) => {
-    app.get(path, { schema }, async ({ query: { codes }, ip }, reply) =>
-      sendOnce(reply, Buffer.from(JSON.stringify(await getRows({ codes, address: ip })))),
+    app.get(path, { schema }, async (request, reply) =>
+      sendOnce(reply, Buffer.from(JSON.stringify(await getRows(request.query.codes, request)))),
     );
   };
 }

@@ -1,7 +1,8 @@
+import * as z from 'zod/mini';
+
 import { phaseAt } from '@/domain/market';
 import { FROZEN_AFTER, missedTheOpen, mustHaveTraded } from '@/domain/quotes';
 import { kstDate, SECOND } from '@/domain/time';
-import * as z from 'zod/mini';
 
 import type { StoredQuote } from './storedQuote';
 import type { LastGood } from '../cache/lastGood';

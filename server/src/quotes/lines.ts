@@ -1,3 +1,5 @@
+import * as z from 'zod/mini';
+
 import type { Intraday, Venue } from '@/domain/contract';
 import {
   extendLine,
@@ -10,7 +12,6 @@ import {
 } from '@/domain/intraday';
 import { endsAtQuote, rangeOf, type MinuteBar } from '@/domain/quotes';
 import { kstDate, kstIso, MINUTE } from '@/domain/time';
-import * as z from 'zod/mini';
 
 import type { StockRows } from './perStock';
 import { toQuote, type StoredQuote } from './storedQuote';

@@ -31,14 +31,13 @@ export interface StockRows<Row> {
   flaw?(watch: Watch): string | false;
 }
 
-export interface RowsRequest {
-  codes: string[];
-  address: string;
-  waitMs?: number;
+export interface Asker {
+  ip: string;
+  socket: object;
 }
 
 /** In the order asked, without unknown codes and rows that are not ready. A 503 when a source fails and none is. */
-export type GetRows<Row> = (request: RowsRequest) => Promise<Row[]>;
+export type GetRows<Row> = (codes: string[], asker: Asker, waitMs?: number) => Promise<Row[]>;
 
 export function fundamentalsCall({ fundamentals }: StockSources, watch: Watch): StockCall {
   return { cache: fundamentals, key: watch.code, changed: () => void (watch.jsonUntil = 0) };
@@ -58,12 +57,12 @@ export function serveRows<Row>({ clock, watches, budget }: StockSources, rows: S
     return failed?.cache.unavailable(failed.key);
   }
 
-  return async ({ codes, address, waitMs = WAIT_FOR_LIST }) => {
+  return async (codes, { ip, socket }, waitMs = WAIT_FOR_LIST) => {
     const deadline = performance.now() + waitMs;
     const asked = watches.ask(codes);
     await Promise.all([rows.prepare?.(), watches.areReady(asked, clock.now()) || watches.untilReady(asked)]);
     const stocks = asked.filter(({ unknown }) => !unknown);
-    await budget.load(stocks.flatMap(rows.calls), address, deadline - performance.now());
+    await budget.load(stocks.flatMap(rows.calls), ip, deadline - performance.now(), socket);
 
     const ready = stocks.flatMap((watch) => rows.row(watch) ?? []);
     if (ready.length > 0) return ready;

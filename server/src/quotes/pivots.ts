@@ -2,7 +2,7 @@ import type { Pivot } from '@/domain/contract';
 import { ladderStart, pivotBasisDate, pivotLevels } from '@/domain/pivots';
 import { SECOND, type IsoDate } from '@/domain/time';
 
-import { serveRows, sessionCall, type StockRows, type StockSources } from './perStock';
+import { serveRows, sessionCall, type Asker, type StockRows, type StockSources } from './perStock';
 import type { Watch } from './watches';
 import type { LastGood } from '../cache/lastGood';
 import { ANSWER_WITHIN } from '../cache/within';
@@ -19,7 +19,7 @@ export interface Pivots extends StockRows<Pivot> {
   /** The days whose regular session the stock's ladder depends on. */
   days(watch: Watch): IsoDate[];
   /** Throws a 404 for an unknown stock, and a 503 for whatever could not be looked up. */
-  require(code: string, address: string): Promise<Pivot>;
+  require(code: string, asker: Asker): Promise<Pivot>;
 }
 
 interface Basis {
@@ -89,8 +89,8 @@ export function createPivots(sources: StockSources & { listing: Listing; kospiBa
       if (pivots.days(watch).some(isShort)) return 'gives only part of the minute bars';
       return watch.held?.value.basePrice === null && 'gives no base price';
     },
-    async require(code, address) {
-      const [pivot] = await serveRows(sources, pivots)({ codes: [code], address, waitMs: ANSWER_WITHIN });
+    async require(code, asker) {
+      const [pivot] = await serveRows(sources, pivots)([code], asker, ANSWER_WITHIN);
       if (pivot) return pivot;
       throw watches.ask([code])[0]!.unknown
         ? new HttpError(404, `No stock has the code ${code}.`)

@@ -1,8 +1,9 @@
+import * as z from 'zod/mini';
+
 import { dateSchema, figure, orNull, quoteSchema, type Quote } from '@/domain/contract';
 import { phaseAt } from '@/domain/market';
 import { carriedPrice, KRX_STATES, type VenueFigures } from '@/domain/quotes';
 import { kstIso, SECOND, type IsoDate } from '@/domain/time';
-import * as z from 'zod/mini';
 
 import type { QuoteRow } from '../providers/portal/quotes';
 import type { StoredFundamentals } from '../stocks/fundamentals';

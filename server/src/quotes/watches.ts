@@ -1,8 +1,9 @@
+import { LRUCache } from 'lru-cache';
+
 import type { Intraday } from '@/domain/contract';
 import { extendLine } from '@/domain/intraday';
 import { phaseAt } from '@/domain/market';
 import { SECOND } from '@/domain/time';
-import { LRUCache } from 'lru-cache';
 
 import type { QuoteSource } from './source';
 import { toQuote, type StoredQuote } from './storedQuote';

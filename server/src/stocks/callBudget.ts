@@ -1,5 +1,6 @@
-import { SECOND } from '@/domain/time';
 import PQueue from 'p-queue';
+
+import { SECOND } from '@/domain/time';
 
 import type { LastGood } from '../cache/lastGood';
 import { within } from '../cache/within';
@@ -7,10 +8,12 @@ import type { Runtime } from '../runtime';
 
 /** With more requests waiting than this, an address is asking for more than phones do. */
 const MOST_WAITING_REQUESTS = 4;
-/** Each request of that address then queues only its first call, in this place. */
+/** Its requests then keep a place for their first call alone: this one, or the next on a connection that has waited before. */
 const GREEDY_PLACE = 7;
 /** Fetching ahead takes every third place, so it yields to phones and a greedy address cannot stop it. */
 const AHEAD_STRIDE = 3;
+/** After this long a list waits only for its first call and those under way. */
+const WAIT_FOR_QUEUE = 1.2 * SECOND;
 /** For a call that nobody waits for any more. */
 const LAST_PLACE = Number.MAX_SAFE_INTEGER;
 /** Relays share the rate over windows of this many seconds. First places may take one second's worth more. */
@@ -28,7 +31,7 @@ export interface StockCall {
 /** Caps the calls that cost one per stock. Lists are served side by side: every list's first call, then every second. */
 export interface CallBudget {
   /** Loads what is due for a request from that address, and waits for it at most `waitMs`. */
-  load(calls: StockCall[], address: string, waitMs: number): Promise<void>;
+  load(calls: StockCall[], address: string, waitMs: number, connection?: object): Promise<void>;
   /** The same for calls that no request is waiting for. Only as many are queued as can start in that time. */
   loadAhead(calls: StockCall[], waitMs: number): Promise<void>;
   /** The load, if it can be under way at once. */
@@ -44,7 +47,7 @@ interface Turn {
   done: Promise<void>;
 }
 
-/** One asker's calls. Those that are still due take the given places in the queue, in order. */
+/** One asker's calls. Those that have not started take the given places in the queue, in order. */
 interface List {
   moveTo(places: number[]): void;
   waitAt(places: number[], waitMs: number): Promise<void>;
@@ -54,9 +57,11 @@ export function createCallBudget({ settings: { stockCallRate }, store }: Runtime
   const queue = new PQueue({ interval: SECOND, intervalCap: stockCallRate });
   const turns = new Map<string, Turn>();
   const waitingLists = new Map<string, Set<List>>();
+  const haveWaited = new WeakSet<object>();
   let lists = 1;
 
   const idOf = ({ cache, key }: StockCall): string => `${cache.name}:${key}`;
+  const allDone = (some: Turn[]): Promise<unknown> => Promise.all(some.map(({ done }) => done));
   const priorityOf = ({ priorities }: Turn): number => Math.max(-LAST_PLACE, ...priorities);
 
   async function take(turn: Turn, { cache, key, changed }: StockCall): Promise<void> {
@@ -96,18 +101,25 @@ export function createCallBudget({ settings: { stockCallRate }, store }: Runtime
   function listOf(calls: StockCall[]): List {
     // Within a place the newest list goes first, so a phone never stands behind a flood that came before it.
     const age = 1 / ++lists;
+    const own = calls.map(turnOf);
     let held: { turn: Turn; priority: number }[] = [];
 
     function moveTo(places: number[]): void {
       for (const { turn, priority } of held) reorder(turn, 'delete', priority);
-      const due = calls.filter(({ cache, key }) => cache.isDue(key)).slice(0, places.length);
-      held = due.map((call, index) => ({ turn: turnOf(call), priority: -(places[index]! + age) }));
+      held = own
+        .filter(({ hasStarted }) => !hasStarted)
+        .slice(0, places.length)
+        .map((turn, index) => ({ turn, priority: -(places[index]! + age) }));
       for (const { turn, priority } of held) reorder(turn, 'add', priority);
     }
 
     async function waitAt(places: number[], waitMs: number): Promise<void> {
       moveTo(places);
-      await within(waitMs, Promise.all(held.map(({ turn }) => turn.done)));
+      const underWay = (): Turn[] => own.filter(({ hasStarted }, index) => hasStarted || index === 0);
+      await within(
+        waitMs,
+        within(WAIT_FOR_QUEUE, allDone(own)).then(() => allDone(underWay())),
+      );
       moveTo([]);
     }
 
@@ -115,14 +127,16 @@ export function createCallBudget({ settings: { stockCallRate }, store }: Runtime
   }
 
   return {
-    async load(calls, address, waitMs) {
+    async load(calls, address, waitMs, connection = {}) {
       const due = await stillDue(calls);
       if (due.length === 0) return;
       const [list, waiting] = [listOf(due), waitingLists.get(address) ?? new Set<List>()];
       const isGreedy = waiting.size >= MOST_WAITING_REQUESTS;
-      if (waiting.size === MOST_WAITING_REQUESTS) waiting.forEach((earlier) => earlier.moveTo([GREEDY_PLACE]));
+      if (waiting.size === MOST_WAITING_REQUESTS) waiting.forEach((earlier) => earlier.moveTo([GREEDY_PLACE + 1]));
       waitingLists.set(address, waiting.add(list));
-      await list.waitAt(isGreedy ? [GREEDY_PLACE] : [...due.keys()], waitMs);
+      const places = isGreedy ? [GREEDY_PLACE + (haveWaited.has(connection) ? 1 : 0)] : [...due.keys()];
+      haveWaited.add(connection);
+      await list.waitAt(places, waitMs);
       waiting.delete(list);
       if (waiting.size === 0) waitingLists.delete(address);
     },

@@ -1,7 +1,8 @@
+import * as z from 'zod/mini';
+
 import { quoteSchema, stockFlowsSchema } from '@/domain/contract';
 import { phaseAt } from '@/domain/market';
 import { HOUR, kstIso, MINUTE } from '@/domain/time';
-import * as z from 'zod/mini';
 
 import { MOST_STOCKS } from './listing';
 import type { LastGood } from '../cache/lastGood';

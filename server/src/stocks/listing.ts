@@ -1,6 +1,7 @@
+import * as z from 'zod/mini';
+
 import { stockSchema, type Stock } from '@/domain/contract';
 import { DAY, kstDate, kstInstant, MINUTE } from '@/domain/time';
-import * as z from 'zod/mini';
 
 import type { LastGood } from '../cache/lastGood';
 import { SourceError } from '../errors';

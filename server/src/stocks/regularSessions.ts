@@ -1,3 +1,5 @@
+import * as z from 'zod/mini';
+
 import { figure } from '@/domain/contract';
 import { regularHoursOf } from '@/domain/market';
 import type { SessionRange } from '@/domain/pivots';
@@ -11,7 +13,6 @@ import {
   type MinuteBar,
 } from '@/domain/quotes';
 import { MINUTE, SECOND, type IsoDate } from '@/domain/time';
-import * as z from 'zod/mini';
 
 import { MOST_STOCKS } from './listing';
 import type { LastGood } from '../cache/lastGood';
