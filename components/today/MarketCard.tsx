@@ -15,8 +15,9 @@ interface MarketCardProps {
 
 export function MarketCard({ card, signal, featured }: MarketCardProps): ReactNode {
   const [{ hint: change, ...kospi }, ...others] = card.figures as [FigureText, ...FigureText[]];
+  const rows = signal ? [...others, signal] : others;
   return (
-    <FiguresCard card={card} featured={featured}>
+    <FiguresCard card={{ ...card, figures: [kospi, ...rows] }} featured={featured}>
       <FigureBox figure={kospi}>
         <View style={styles.line}>
           <FigureName figure={kospi} />
@@ -35,7 +36,7 @@ export function MarketCard({ card, signal, featured }: MarketCardProps): ReactNo
           )}
         </View>
       </FigureBox>
-      <FigureRows ruled figures={signal ? [...others, signal] : others} />
+      <FigureRows ruled figures={rows} />
     </FiguresCard>
   );
 }

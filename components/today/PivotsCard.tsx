@@ -4,7 +4,7 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { FigureRow } from '@/components/overview/FigureRow';
 import { FiguresCard } from '@/components/overview/FiguresCard';
 import { AppText, Figure } from '@/components/ui/AppText';
-import { colors, space } from '@/constants/theme';
+import { colors, radius, space } from '@/constants/theme';
 import { clamp } from '@/domain/numbers';
 import type { PivotsText } from '@/presenters/today';
 
@@ -36,8 +36,8 @@ export function PivotsCard({ card }: { card: PivotsText }): ReactNode {
                 styles.zone,
                 {
                   backgroundColor: tone === 'accent' ? colors.accentWash : colors.pressed,
-                  bottom: percent(shareOf(place.zone - 1)),
-                  top: percent(100 - shareOf(place.zone)),
+                  bottom: percent(shareOf(place.zone - 1.5)),
+                  top: percent(100 - shareOf(place.zone + 0.5)),
                 },
               ]}
             />
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     width: 2,
     backgroundColor: colors.rule,
   },
-  zone: { position: 'absolute', left: 0, right: 0, borderRadius: 4 },
+  zone: { position: 'absolute', left: 0, right: 0, borderRadius: radius.input },
   marker: {
     position: 'absolute',
     left: space.small,

@@ -30,8 +30,9 @@ async function examine({ data, sample }: Reply<TodayBrief>): Promise<void> {
   const moves = movesIn(data, at);
   if (moves.length === 0) return;
   const claim = sample ? claimSampleMoves : claimRealMoves;
-  for (const { kind, pct, price } of await claim(moves, thresholds, at)) {
-    await Promise.all([...listeners].map((listener) => listener({ kind, pct, price, firedAt: kstIso(at), sample })));
+  for (const { kind, pct, price, settledOn } of await claim(moves, thresholds, at)) {
+    const alert = { kind, pct, price, settledOn, firedAt: kstIso(at), sample };
+    await Promise.all([...listeners].map((listener) => listener(alert)));
   }
 }
 

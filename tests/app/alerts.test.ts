@@ -66,7 +66,7 @@ describe('with permission', () => {
     store('alert-thresholds', { OIL: 0.5, FX: 1.5 });
     store('language', 'ko');
     await checkInBackground();
-    expect(titles()).toEqual(['유가 급락 −1.12%']);
+    expect(system.posted).toMatchObject([{ title: '유가 급락 −1.12%', body: '배럴당 87.88달러 · 미국 9/29 마감' }]);
   });
 
   test('two checks at once fire once', async () => {
