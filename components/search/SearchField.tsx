@@ -7,6 +7,8 @@ import { colors, radius, size, space, typeScale } from '@/constants/theme';
 import { useMessages } from '@/contexts/language';
 import { searchMessages } from '@/locales/search';
 
+const MOST_LINES = 3;
+
 export function SearchField({ value, onChange }: { value: string; onChange: (text: string) => void }): ReactNode {
   const t = useMessages(searchMessages);
   const input = useRef<TextInput>(null);
@@ -27,7 +29,12 @@ export function SearchField({ value, onChange }: { value: string; onChange: (tex
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        autoFocus
+        // A one-line field would drop the line breaks of a pasted list.
+        multiline
+        numberOfLines={Math.min(MOST_LINES, value.trim().split('\n', MOST_LINES).length)}
+        submitBehavior="blurAndSubmit"
+        blurOnSubmit
+        autoFocus={value === ''}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -48,7 +55,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.gap,
-    marginTop: space.tight,
     paddingLeft: space.card,
     backgroundColor: colors.inset,
     borderColor: colors.rule,
@@ -61,6 +67,9 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: size.target,
+    maxHeight: 2 * size.target,
+    paddingVertical: (size.target - typeScale.heading.lineHeight) / 2,
+    lineHeight: typeScale.heading.lineHeight,
     color: colors.text,
     fontSize: typeScale.heading.fontSize,
     outlineStyle: 'solid',

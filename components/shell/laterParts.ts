@@ -10,5 +10,5 @@ export { SearchScreen } from '@/components/search/SearchScreen';
 export { SettingsScreen } from '@/components/settings/SettingsScreen';
 export { StandScreen } from '@/components/stand/StandScreen';
 export { TodayScreen } from '@/components/today/TodayScreen';
-export { EditableRows } from '@/components/watchlist/EditableRows';
+export { FullList } from '@/components/watchlist/FullList';
 export { startAppWideWork } from '@/services/app/appWideWork';

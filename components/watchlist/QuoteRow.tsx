@@ -3,110 +3,97 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Figure } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
-import { cardStyles } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { QuoteBadges } from '@/components/ui/QuoteBadges';
-import { Touchable } from '@/components/ui/Touchable';
-import { size, space } from '@/constants/theme';
-import { useMessages } from '@/contexts/language';
-import { watchlistMessages } from '@/locales/watchlist';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import { colors, radius, space } from '@/constants/theme';
 import type { QuoteText } from '@/presenters/quote';
+import {
+  LINE_HEIGHT,
+  MOST_SCALE,
+  ROW_HEIGHT,
+  rowLayout,
+  type Box,
+  type WatchlistLayout,
+} from '@/presenters/watchlistLayout';
 
-export interface RowActions {
-  open: (code: string) => void;
-  remove: (code: string) => void;
-  move: (code: string, order: number) => void;
-}
-
-export interface RowsProps {
-  rows: QuoteText[];
-  actions: RowActions;
-  onRefresh: () => Promise<unknown>;
-  footer: ReactNode;
-}
-
-interface QuoteRowProps {
+interface QuoteRowProps extends TouchableProps {
   row: QuoteText;
-  index: number;
-  actions: RowActions;
-  handle?: ReactNode;
+  layout: WatchlistLayout;
+  drawLine?: (box: Box) => ReactNode;
+  /** Delete lies over the figures, and half a price would be a wrong one. */
+  covered?: boolean;
 }
 
-export function Grip(): ReactNode {
+/** A name is never cut short, since two funds may differ only in their last word. */
+export function QuoteRow({ row, layout, drawLine, covered, ...props }: QuoteRowProps): ReactNode {
+  const { nameSize, line } = rowLayout(row.name, layout);
   return (
-    <View testID="grip" style={styles.grip}>
-      <Icon name="bars" size={14} />
-    </View>
-  );
-}
-
-export function QuoteRow({ row, index, actions, handle = <Grip /> }: QuoteRowProps): ReactNode {
-  const t = useMessages(watchlistMessages);
-  // Swiping and dragging, for a screen reader and for a keyboard.
-  const edits = [
-    { name: 'delete', key: 'Delete', label: t.delete, run: () => actions.remove(row.code) },
-    { name: 'moveUp', key: 'ArrowUp', label: t.moveUp, run: () => actions.move(row.code, index - 1) },
-    { name: 'moveDown', key: 'ArrowDown', label: t.moveDown, run: () => actions.move(row.code, index + 1) },
-  ];
-  const keyboard = {
-    onKeyDown: ({ key, altKey }: KeyboardEvent) =>
-      edits.find((edit) => edit.key === key && (altKey || key === 'Delete'))?.run(),
-  };
-
-  return (
-    <View testID={`row-${row.code}`} style={[cardStyles.surface, styles.row]}>
-      <Touchable
-        aria-label={row.spoken}
-        accessibilityActions={edits.map(({ name, label }) => ({ name, label }))}
-        onAccessibilityAction={({ nativeEvent }) => edits.find(({ name }) => name === nativeEvent.actionName)?.run()}
-        {...keyboard}
-        onPress={() => actions.open(row.code)}
-        style={styles.body}
-      >
-        <View style={styles.stock}>
-          <AppText variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
-            {row.name}
-          </AppText>
-          <View style={styles.tags}>
-            <Figure variant="caption" tone="secondary">
-              {row.code}
-            </Figure>
-            <QuoteBadges quote={row} />
-            {row.statusLabel !== null && <Badge label={row.statusLabel} tone="caution" />}
-          </View>
-        </View>
-        <View style={styles.figures}>
-          <Figure variant="title" tone={row.delayed ? 'secondary' : 'text'} maxFontSizeMultiplier={1.3}>
-            {row.price}
+    <Touchable aria-label={row.spoken} {...props} style={styles.row}>
+      <View style={styles.upper}>
+        <AppText
+          variant="heading"
+          maxFontSizeMultiplier={MOST_SCALE.name}
+          style={[styles.name, { fontSize: nameSize }]}
+        >
+          {row.name}
+        </AppText>
+        <Figure
+          variant="large"
+          tone={row.delayed ? 'secondary' : 'text'}
+          maxFontSizeMultiplier={MOST_SCALE.figures}
+          style={covered && styles.hidden}
+        >
+          {row.price}
+        </Figure>
+      </View>
+      <View style={styles.lower}>
+        <View style={styles.tags}>
+          <Figure variant="caption" tone="secondary">
+            {row.code}
           </Figure>
-          <View style={styles.move}>
-            <Figure variant="label" tone={row.tone} maxFontSizeMultiplier={1.3}>
-              {row.change}
-            </Figure>
-            <Figure variant="label" tone={row.tone} maxFontSizeMultiplier={1.3}>
-              {row.changePct}
-            </Figure>
-          </View>
+          <QuoteBadges quote={row} />
+          {row.statusLabel !== null && <Badge label={row.statusLabel} tone="caution" />}
         </View>
-      </Touchable>
-      {handle}
-    </View>
+        {line && (
+          <View style={[line, line.height === LINE_HEIGHT.besideName && styles.raised]}>{drawLine?.(line)}</View>
+        )}
+        <View style={[styles.move, { minWidth: layout.figuresWidth }, covered && styles.hidden]}>
+          <Figure variant="caption" tone={row.tone} maxFontSizeMultiplier={MOST_SCALE.figures}>
+            {row.change}
+          </Figure>
+          <Figure variant="caption" maxFontSizeMultiplier={MOST_SCALE.figures} style={[styles.pill, styles[row.tone]]}>
+            {row.changePct}
+          </Figure>
+        </View>
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  body: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.small,
-    paddingVertical: 12,
-    paddingLeft: space.card,
+  row: {
+    minHeight: ROW_HEIGHT,
+    justifyContent: 'center',
+    gap: 3,
+    paddingHorizontal: space.card,
+    paddingVertical: space.gap,
   },
-  stock: { flex: 1, gap: space.tight },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: space.tight },
-  figures: { alignItems: 'flex-end', maxWidth: '65%' },
-  move: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.small },
-  grip: { flexGrow: 1, maxWidth: size.target, width: size.target, alignItems: 'center', justifyContent: 'center' },
+  upper: { flexDirection: 'row', alignItems: 'flex-end', gap: space.small },
+  lower: { flexDirection: 'row', alignItems: 'flex-start', gap: space.small },
+  name: { flex: 1 },
+  tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
+  raised: { marginTop: -LINE_HEIGHT.besideName / 2 - 2 },
+  hidden: { opacity: 0 },
+  move: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 6 },
+  pill: {
+    minWidth: 60,
+    paddingHorizontal: 5,
+    paddingVertical: 2,
+    borderRadius: radius.badge,
+    overflow: 'hidden',
+    textAlign: 'center',
+  },
+  up: { backgroundColor: colors.up, color: colors.onAccent },
+  down: { backgroundColor: colors.down, color: colors.onAccent },
+  flat: { backgroundColor: colors.border, color: colors.flat },
 });

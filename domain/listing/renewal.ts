@@ -7,8 +7,8 @@ const RENEW_EVERY = 7 * DAY;
 const LEAST_SHARE_OF_HELD = 0.98;
 
 /** A time in the future means that the clock was wrong, then or now. */
-export function isRenewalDue(fetchedAt: number | undefined, now: number): boolean {
-  return fetchedAt === undefined || Math.abs(now - fetchedAt) >= RENEW_EVERY;
+export function isRenewalDue(fetchedAt: number | undefined, now: number, maxAge = RENEW_EVERY): boolean {
+  return fetchedAt === undefined || Math.abs(now - fetchedAt) >= maxAge;
 }
 
 export function canReplace(held: readonly Stock[], offered: readonly Stock[]): boolean {

@@ -1,1 +1,4 @@
+export { codesIn } from './codes';
 export * from './find';
+export * from './pasted';
+export { indexListing, type SearchIndex } from './searchIndex';

@@ -14,23 +14,6 @@ const INITIAL = /[\u1100-\u1112]/g;
 /** The last vowel, in Unicode order, that a vowel can still grow into: 호 may become 화, 홰 or 회. */
 const LAST_VOWEL: Record<string, string> = { ㅗ: 'ㅗㅣ', ㅜ: 'ㅜㅣ', ㅡ: 'ㅡㅣ' };
 
-/** How people write in Hangul the Latin letters that many listed names start with. */
-const READINGS = Object.entries({
-  에스케이: 'sk',
-  엘지: 'lg',
-  엘에스: 'ls',
-  지에스: 'gs',
-  씨제이: 'cj',
-  케이티: 'kt',
-  케이비: 'kb',
-  디비: 'db',
-  에이치디: 'hd',
-  코덱스: 'kodex',
-  타이거: 'tiger',
-  에이스: 'ace',
-  라이즈: 'rise',
-});
-
 /** RegExp sources for a folded query. */
 export type Patterns = {
   /** The query as it stands, where a lone consonant is any syllable that starts with it. */
@@ -40,12 +23,20 @@ export type Patterns = {
 };
 
 export function patternsFor(query: string): Patterns {
-  const spellings = withReadings(query);
   const carried = carryFinal(query);
   return {
-    finished: anyOf(spellings),
-    unfinished: anyOf([...spellings.map(openLastSyllable), ...(carried ? withReadings(carried) : [])]),
+    finished: anyOf([query]),
+    unfinished: anyOf([openLastSyllable(query), ...(carried ? [carried] : [])]),
   };
+}
+
+/** A folded query with one letter wrong, extra or missing, or two swapped. */
+export function withOneSlip(query: string): string {
+  const slips = query.split('').flatMap((letter, at) => {
+    const [before, after] = [query.slice(0, at), query.slice(at + 1)];
+    return [`${before}.?${after}`, `${before}${letter}.${after}`, before + after.slice(0, 1) + letter + after.slice(1)];
+  });
+  return `(?:${slips.join('|')})`;
 }
 
 function anyOf(queries: string[]): string {
@@ -55,11 +46,6 @@ function anyOf(queries: string[]): string {
 function syllablesStartingWith(initial: string): string {
   const consonant = getChoseong(initial);
   return `[${combineCharacter(consonant, 'ㅏ')}-${combineCharacter(consonant, 'ㅣ', 'ㅎ')}]`;
-}
-
-function withReadings(query: string): string[] {
-  const reading = READINGS.find(([hangul]) => query.startsWith(hangul));
-  return reading ? [query, query.replace(...reading)] : [query];
 }
 
 /** 삼성저 is on its way to 삼성전, and 달 to 닭. */

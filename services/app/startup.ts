@@ -2,8 +2,10 @@ import { adsRemoved } from '@/services/ads/adsRemoved';
 import { quotesResource } from '@/services/quotes/quotes';
 import { refresh } from '@/services/relay/resources';
 import { restoreReplies } from '@/services/relay/savedReplies';
+import { boardPreference } from '@/services/stand/boardPreference';
 import { cyclePreference } from '@/services/stand/cyclePreference';
 import { createObservable } from '@/services/state/observable';
+import { sortPreference } from '@/services/watchlist/sortPreference';
 import { watchlist } from '@/services/watchlist/watchlist';
 
 import { clockOffset } from './clock';
@@ -15,7 +17,15 @@ export const started = createObservable(false);
 /** Sends the first request while the rest of the app is still loading. */
 export async function startUp(): Promise<void> {
   void watchlist.load().then(() => refresh(quotesResource));
-  const stored = [watchlist, languagePreference, adsRemoved, cyclePreference, clockOffset];
+  const stored = [
+    watchlist,
+    sortPreference,
+    languagePreference,
+    adsRemoved,
+    cyclePreference,
+    boardPreference,
+    clockOffset,
+  ];
   await Promise.all([restoreReplies(quotesResource), ...stored.map((value) => value.load())]);
   started.set(true);
 }

@@ -5,9 +5,13 @@ import { BUNDLED_TABLE, canReplace, isRenewalDue } from '@/domain/listing';
 import { HOUR, kstDate, MINUTE } from '@/domain/time';
 import { now } from '@/services/app/clock';
 import { foreground, online } from '@/services/app/state';
+import { quotesResource } from '@/services/quotes/quotes';
 import { askRelay } from '@/services/relay/ask';
+import { keyOf, queryClient } from '@/services/relay/queryClient';
+import { createTurns } from '@/services/state/inTurn';
 import { createObservable } from '@/services/state/observable';
 import { createStored } from '@/services/storage/stored';
+import { watchlist } from '@/services/watchlist/watchlist';
 
 const CHECK_EVERY = 5 * MINUTE;
 /** After a reply that was not kept, since asking again soon would bring the same one. */
@@ -34,7 +38,7 @@ export const listing = createObservable<Listing>({
   kind: BUNDLED_TABLE.complete ? 'FULL' : 'STARTER',
 });
 
-let renewing: Promise<void> | undefined;
+const inTurn = createTurns();
 let pausedUntil = 0;
 
 async function restore(): Promise<void> {
@@ -44,11 +48,11 @@ async function restore(): Promise<void> {
   if (!bundleIsNewer) listing.set({ stocks: table.stocks, kind: 'FULL' });
 }
 
-async function renew(): Promise<void> {
+async function renew(maxAge?: number): Promise<void> {
   await restore();
-  if (Date.now() < pausedUntil || !isRenewalDue(saved.get()?.fetchedAt, now())) return;
+  if (performance.now() < pausedUntil || !isRenewalDue(saved.get()?.fetchedAt, now(), maxAge)) return;
   const { data: stocks, sample, askedAt } = await askRelay('/listing', stocksSchema);
-  pausedUntil = Date.now() + PAUSE;
+  pausedUntil = performance.now() + PAUSE;
 
   const held = listing.get();
   if (sample) {
@@ -64,16 +68,16 @@ function afterBundled(stocks: Stock[]): Stock[] {
   return [...new Map([...BUNDLED_TABLE.stocks, ...stocks].map((stock) => [stock.code, stock])).values()];
 }
 
-/** Takes the relay's table if none is held, or if it is a week old. A failure waits for the next occasion. */
-export function renewListing(): void {
-  renewing ??= renew()
-    .catch(() => undefined)
-    .finally(() => (renewing = undefined));
+/** Takes the relay's table if none is held, or if it is `maxAge` old, by default a week. A failure is let go. */
+export function renewListing(maxAge?: number): void {
+  inTurn(() => renew(maxAge)).catch(() => undefined);
 }
 
 export function startListingUpdates(): void {
   const renewIfInUse = (): void => void (foreground.get() && online.get() && renewListing());
-  renewListing();
+  // The table is large, so the first prices go ahead of it.
+  const firstQuotes = (): unknown => queryClient.getQueryCache().find({ queryKey: keyOf(quotesResource) })?.promise;
+  void Promise.allSettled([watchlist.load().then(firstQuotes)]).then(() => renewListing());
   foreground.subscribe(renewIfInUse);
   online.subscribe(renewIfInUse);
   setInterval(renewIfInUse, CHECK_EVERY);

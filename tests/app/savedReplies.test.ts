@@ -3,7 +3,7 @@ import { MINUTE } from '@/domain/time';
 import { device, happen, launch, requestsTo, setConnected, wait, watch } from './support';
 
 const add = (code: string) =>
-  happen(() => jest.requireActual('@/services/watchlist/watchlist').addStock({ code, name: code }));
+  happen(() => jest.requireActual('@/services/watchlist/edits').addStocks([{ code, name: code }]));
 
 function answerWith(status: number, body: string) {
   device.relay.answer = async () => ({ status, headers: {}, body });

@@ -3,8 +3,8 @@ import { watchlistOf } from '@/tests/support/watchlist';
 import { device, happen, launch, store, stored, watch } from './support';
 
 const KEY = 'stock-quote-widget/watchlist';
-const service = () => jest.requireActual('@/services/watchlist/watchlist');
-const add = (code: string) => service().addStock({ code, name: code });
+const service = () => jest.requireActual('@/services/watchlist/edits');
+const add = (code: string) => service().addStocks([{ code, name: code }]);
 const codes = () => stored('watchlist').map(({ code }) => code);
 
 test('rapid edits all persist, in order', async () => {

@@ -36,7 +36,7 @@ test('a missing field shows a dash and costs nothing else', async () => {
   device.relay.switches.omit = 'changePct';
   watch('005930');
   const app = await launch();
-  expect(app.getByText('—')).toBeTruthy();
+  expect(app.within(app.getByTestId('row-005930')).getByText('—')).toBeTruthy();
   expect(app.getByText('▲ 6,000')).toBeTruthy();
 });
 
