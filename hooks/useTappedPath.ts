@@ -1,11 +1,12 @@
-import { router } from 'expo-router';
+import { router, useNavigationContainerRef } from 'expo-router';
 import { useEffect } from 'react';
+import { Linking, Platform } from 'react-native';
 
-import { tappedPath } from '@/services/taps/tappedPath';
+import { followLink, tappedPath } from '@/services/taps/tappedPath';
 
 import { useValue } from './useValue';
 
-/** Follows a tap on a notification, once the navigator is `mounted`. */
+/** Follows a tap outside the app, once the navigator is `mounted`. */
 export function useTappedPath(mounted: boolean): void {
   const path = useValue(tappedPath);
   useEffect(() => {
@@ -14,4 +15,14 @@ export function useTappedPath(mounted: boolean): void {
     if (router.canDismiss()) router.dismissAll();
     router.navigate(path);
   }, [mounted, path]);
+
+  // On Android the router waits only 150 ms for the link that launched the app, and then opens the Watchlist.
+  const navigation = useNavigationContainerRef();
+  useEffect(() => {
+    if (!mounted || Platform.OS !== 'android') return;
+    void Linking.getInitialURL().then((url) => {
+      const route = navigation.getCurrentRoute() as { name: string } | undefined;
+      if (url && route?.name === 'index') followLink(url);
+    });
+  }, [mounted, navigation]);
 }

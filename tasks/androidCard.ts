@@ -1,4 +1,5 @@
 import { onCardEvent } from '@/integrations/liveCard/index.android';
-import { endCard, openCardLink } from '@/services/liveCard/card';
+import { endCard } from '@/services/liveCard/card';
+import { followLink } from '@/services/taps/tappedPath';
 
-onCardEvent({ tapped: openCardLink, turnedOff: () => endCard(), timedOut: () => endCard('ended') });
+onCardEvent({ tapped: followLink, turnedOff: () => endCard(), timedOut: () => endCard('ended') });

@@ -8,6 +8,7 @@ const activities = createLiveActivity<CardContent>('QuoteActivity', QuoteActivit
 
 /** An activity that iOS has ended is no longer listed, but stays on the lock screen for hours unless removed. */
 let lastSeen: LiveActivity<CardContent> | undefined;
+let lastSent: string | undefined;
 
 function staleDate({ staleAt }: CardContent): Date | undefined {
   return staleAt === undefined ? undefined : new Date(staleAt);
@@ -26,10 +27,13 @@ export const liveCard: LiveCard = {
     // An activity's link is fixed when it starts, so another stock needs a new one.
     await end();
     lastSeen = activities.start(content, content.url, staleDate(content));
+    lastSent = JSON.stringify(content);
   },
   async update(content) {
+    if (JSON.stringify(content) === lastSent) return;
     lastSeen = activities.getInstances()[0] ?? lastSeen;
     await lastSeen?.update(content, staleDate(content));
+    lastSent = JSON.stringify(content);
   },
   end,
 };

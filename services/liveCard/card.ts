@@ -1,7 +1,6 @@
 import { Platform } from 'react-native';
 import * as z from 'zod/mini';
 
-import { APP_LINK } from '@/constants/widgets';
 import { codeSchema } from '@/domain/contract';
 import type { WatchItem } from '@/domain/watchlist';
 import { nextCardUpdate } from '@/domain/widgets';
@@ -16,7 +15,6 @@ import { heldReply, isDue } from '@/services/relay/resources';
 import { TURN } from '@/services/relay/turn';
 import { createTurns } from '@/services/state/inTurn';
 import { createStored } from '@/services/storage/stored';
-import { tappedPath } from '@/services/taps/tappedPath';
 import { watchlist } from '@/services/watchlist/watchlist';
 import { snapshotLanguage, snapshotOf, loadSnapshotSource, refreshQuotesIfDue } from '@/services/widgets/snapshot';
 
@@ -90,10 +88,6 @@ export const startCard = (): Promise<unknown> => attempt(start);
 export const endCard = (reason?: OffReason): Promise<unknown> => attempt(() => end(reason));
 /** Draws what is held, and fetches nothing. */
 export const updateCard = (): Promise<unknown> => attempt(draw);
-
-export function openCardLink(url: string): void {
-  tappedPath.set(url.replace(APP_LINK, '/'));
-}
 
 /** One round, which books the next for as long as the card is on. */
 async function keepCardFresh(): Promise<void> {

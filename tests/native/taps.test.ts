@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { SECOND } from '@/domain/time';
 
-import { HYNIX, link, PHONES, SAMSUNG, standAt, stockOnStand, withCard } from './support';
+import { AndroidPhone, HYNIX, link, PHONES, SAMSUNG, standAt, stockOnStand, withCard } from './support';
 
 const STATES = [
   ['in front', async () => {}],
@@ -52,4 +52,9 @@ describe.each(PHONES)('on %s', (_, Phone) => {
     await phone.open(standAt(SAMSUNG));
     expect(stockOnStand(phone)).toBe(SAMSUNG);
   });
+});
+
+it('on a slow Android phone, a widget’s tap lands though the router has stopped waiting for it', async () => {
+  const phone = await Object.assign(new AndroidPhone(SAMSUNG, HYNIX), { intentDelay: 300 }).open(standAt(HYNIX));
+  expect(stockOnStand(phone)).toBe(HYNIX);
 });

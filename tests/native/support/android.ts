@@ -26,6 +26,7 @@ class PlacedWidget {
 /** After IntentModule.kt, ReactHostImpl.kt, and the Java of the widget and notification libraries. */
 export class AndroidPhone extends Phone {
   readonly os = 'android';
+  intentDelay = 0;
   widgets: PlacedWidget[] = [];
   channels = new Map<string, { blocked?: boolean }>();
   /** The id of the foreground service's notification, while that runs. */
@@ -44,7 +45,11 @@ export class AndroidPhone extends Phone {
         getConstants: () => ({ isTesting: false, reactNativeVersion, Version: 35, uiMode: 'normal', ...build }),
       },
       HeadlessJsTaskSupport: { notifyTaskFinished: (id) => this.finishTask(id) },
-      IntentAndroid: { getInitialURL: () => this.intent.url ?? '' },
+      IntentAndroid: {
+        // The spec allows no null, though the real module gives one.
+        getInitialURL: () =>
+          new Promise((resolve) => this.app!.clock.setTimeout(() => resolve(this.intent.url ?? ''), this.intentDelay)),
+      },
       AndroidWidget: {
         getWidgetInfo: (name) => this.widgets.map(({ info }) => info).filter(({ widgetName }) => widgetName === name),
         drawWidgetById: ({ light }, _name, id) =>
