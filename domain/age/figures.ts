@@ -2,7 +2,7 @@ import type { IndexSymbol, Quote, Session } from '@/domain/contract';
 import { phaseAt } from '@/domain/market';
 import { kstDate } from '@/domain/time';
 
-import { ageOf, lateFrom, type Age, type FigureKind } from './policy';
+import { ageOf, type Age, type FigureKind } from './policy';
 
 type Stamped = Pick<Quote, 'fetchedAt' | 'asOf'>;
 
@@ -25,15 +25,11 @@ export function quoteAge(quote: Stamped, now: number): Age {
   return ageOf('quote', readTime(quote), now);
 }
 
-export function liveUntil(readAt: number): number {
-  return lateFrom('quote', readAt) - 1;
-}
-
 export function isDelayed(quote: Stamped, now: number): boolean {
   return quoteAge(quote, now).state !== 'CURRENT';
 }
 
-/** A quote keeps its live badge only while that very session runs. Within a phase, the portal knows best which that is. */
+/** A quote keeps its live badge only while that very session runs. Within a phase, the portal knows best. */
 export function shownSession(quote: Quote, now: number): Session {
   const { session, start, latest } = phaseAt(now);
   const readAt = readTime(quote) ?? 0;

@@ -43,10 +43,24 @@ export type MarketName = keyof typeof HOURS;
 
 export type DatedHours = Hours & { date: IsoDate };
 
+const REMEMBERED_DAYS = 256;
+const remembered = new Map<string, DatedHours[]>();
+
+/** Every request and every row asks about the same few days. */
+function sessionsOn(market: MarketName, date: IsoDate): DatedHours[] {
+  let sessions = remembered.get(market + date);
+  if (!sessions) {
+    if (remembered.size === REMEMBERED_DAYS) remembered.clear();
+    sessions = HOURS[market](date).map(({ start, end }) => ({ date, start, end }));
+    remembered.set(market + date, sessions);
+  }
+  return sessions;
+}
+
 function findHours(market: MarketName, at: number): DatedHours {
-  for (let date = kstDate(at - DAY); ; date = shiftDate(date, 1)) {
-    const hours = HOURS[market](date).find(({ end }) => end > at);
-    if (hours) return { date, start: hours.start, end: hours.end };
+  for (let day = at - DAY; ; day += DAY) {
+    const hours = sessionsOn(market, kstDate(day)).find(({ end }) => end > at);
+    if (hours) return hours;
   }
 }
 
@@ -63,16 +77,20 @@ export function hoursFrom(market: MarketName, at: number): DatedHours {
 
 /** The market's latest session that had begun by `at`. */
 export function latestHours(market: MarketName, at: number): DatedHours {
-  for (let date = kstDate(at); ; date = shiftDate(date, -1)) {
-    const hours = HOURS[market](date)
-      .filter(({ start }) => start <= at)
-      .at(-1);
-    if (hours) return { date, start: hours.start, end: hours.end };
+  for (let day = at; ; day -= DAY) {
+    const begun = sessionsOn(market, kstDate(day)).filter(({ start }) => start <= at);
+    if (begun.length > 0) return begun.at(-1)!;
   }
+}
+
+/** The date of the market's latest session that had ended by `at`. */
+export function lastEnded(market: MarketName, at: number): IsoDate {
+  const { date, start, end } = latestHours(market, at);
+  return at < end ? latestHours(market, start - 1).date : date;
 }
 
 /** From the first open to the last close of one of the market's own dates. */
 export function hoursOn(market: MarketName, date: IsoDate): Hours | undefined {
-  const all = HOURS[market](date);
+  const all = sessionsOn(market, date);
   return all[0] && { start: all[0].start, end: all.at(-1)!.end };
 }

@@ -1,6 +1,9 @@
+import type { GoneReason } from '@/domain/contract';
 import { DAY, HOUR, kstInstant, MINUTE, SECOND, type IsoDate } from '@/domain/time';
 
 import { hoursFrom, hoursOn, type MarketName } from './hours';
+
+export type { GoneReason };
 
 interface Rule {
   market: MarketName;
@@ -32,6 +35,7 @@ const RULES = {
   us: { market: 'us', trading: 2 * MINUTE, settling },
   fx: { market: 'fx', trading: 2 * MINUTE },
   oil: { market: 'oil', trading: 2 * MINUTE, settling },
+  oilSettlement: { market: 'oil', trading: 30 * MINUTE },
   headlines: { market: 'news', trading: 10 * MINUTE },
 } satisfies Record<string, Rule>;
 
@@ -39,9 +43,6 @@ export type FigureKind = keyof typeof RULES;
 
 /** Clocks differ a little. A read from further in the future cannot be vouched for. */
 const CLOCK_SKEW = 30 * SECOND;
-
-/** NO_DATA: its source gave none. GAP: a total or run lacks a day. MIXED_TIMES: its parts are from different times. */
-export type GoneReason = 'NO_DATA' | 'PART_DAY' | 'GAP' | 'MIXED_TIMES' | 'BEFORE_OPEN';
 
 export interface Age {
   state: 'CURRENT' | 'LATE' | 'GONE';

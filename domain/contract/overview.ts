@@ -4,6 +4,8 @@ import { dateSchema, figure, instantSchema, orNull } from './fields';
 import { pivotSchema, stockSchema } from './stocks';
 
 const goneReasonSchema = z.enum([
+  /** Its source gave none. */
+  'NO_DATA',
   /** Only a value from the middle of a day that has ended was read. */
   'PART_DAY',
   /** A day of the series or the total is missing. */
@@ -15,7 +17,7 @@ const goneReasonSchema = z.enum([
 ]);
 export type GoneReason = z.infer<typeof goneReasonSchema>;
 
-/** Why a figure is null or empty, by the name of its field. One with no entry could not be read at all. */
+/** Why a figure is null or empty, by the name of its field. With no entry, it is NO_DATA. */
 const goneSchema = z.catch(z.record(z.string(), orNull(goneReasonSchema)), {});
 
 const date = orNull(dateSchema);

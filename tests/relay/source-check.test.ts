@@ -52,7 +52,7 @@ it.each([
   ['/domestic/stock/', renamed('openPrice'), 'quotes', 'MISMATCH', 'openPrice'],
   ['/domestic/stock/', { rewrite: ({ datas }) => void datas.pop() }, 'quotes', 'MISMATCH', 'lacks 069500'],
   ['/api/stock/', renamed('pbr'), 'fundamentals', 'MISMATCH', 'pbr'],
-  ['/minute', { rewrite: () => [] }, 'minute-bars', 'FAILED', 'no bars for 2026-10-13'],
+  ['/minute?start', { rewrite: () => [] }, 'minute-bars', 'FAILED', 'no bars for 2026-10-13'],
   ['KR2YT', { status: 404 }, 'yield-treasury2y', 'FAILED', 'HTTP 404'],
   ['/energy/', { body: 'html' }, 'oil', 'FAILED', 'not JSON'],
   ['/index/KOSPI/integration', renamed('riseCount'), 'flows', 'MISMATCH', 'riseCount'],

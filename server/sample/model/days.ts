@@ -1,5 +1,5 @@
 import { isTradingDay, regularWindow, tradingWindows } from '@/domain/market';
-import { kstDate, kstInstant, shiftDate, type IsoDate } from '@/domain/time';
+import { DAY, kstDate, kstInstant, shiftDate, type IsoDate } from '@/domain/time';
 
 import type { Span } from './tape';
 
@@ -13,7 +13,7 @@ export interface Calendar {
   back(date: IsoDate, count: number): IsoDate[];
 }
 
-function remembered<Value>(compute: (date: IsoDate) => Value): (date: IsoDate) => Value {
+export function remembered<Value>(compute: (date: IsoDate) => Value): (date: IsoDate) => Value {
   const known = new Map<IsoDate, Value>();
   return (date) => known.get(date) ?? known.set(date, compute(date)).get(date)!;
 }
@@ -27,7 +27,7 @@ export function createCalendar(isOpen: (date: IsoDate) => boolean, startOf: (dat
     isOpen,
     before,
     current(at) {
-      let date = before(shiftDate(kstDate(at), 1));
+      let date = before(kstDate(at + DAY));
       while (startOf(date) > at) date = before(date);
       return date;
     },

@@ -1,7 +1,7 @@
 import { roundTo } from '@/domain/numbers';
 import { calendarDay, HOUR, kstInstant, MINUTE, type IsoDate } from '@/domain/time';
 
-import { createCalendar, koreanCalendar, koreanHours, newYorkInstant, type Calendar } from './days';
+import { createCalendar, koreanCalendar, koreanHours, newYorkInstant, remembered, type Calendar } from './days';
 import { seedOf } from './noise';
 import { MARKET_SEED, MARKET_SWING } from './stocks';
 import { createTape, dayNumber, drift, type Bar, type Span } from './tape';
@@ -34,20 +34,26 @@ interface Course {
 function instrument(name: string, venue: Venue, { anchor, swing, follows = [0, 0], places = 2 }: Course): Instrument {
   const seed = seedOf(name);
   const onGrid = (value: number): number => roundTo(value, places);
-  const closeOn = (date: IsoDate): number => {
+  const closeOn = remembered((date): number => {
     const day = dayNumber(date);
     return onGrid(anchor * Math.exp(drift(seed, day, swing) + drift(follows[0], day, follows[1])));
-  };
+  });
+  function barUntil(date: IsoDate, until = venue.hours(date)[1]): Bar {
+    const [span, base, close] = [venue.hours(date), closeOn(venue.calendar.before(date)), closeOn(date)];
+    return createTape({ seed, span, base, close, swing: swing + follows[1], jitter: base * 0.0002, onGrid })([
+      span[0],
+      until,
+    ]);
+  }
+  const wholeBar = remembered(barUntil);
   return {
     name,
     ...venue,
     closeOn,
     barOn(date, at) {
-      const span = venue.hours(date);
-      if (at < span[0]) return null;
-      const [base, close] = [closeOn(venue.calendar.before(date)), closeOn(date)];
-      const plan = { seed, span, base, close, swing: swing + follows[1], jitter: base * 0.0002, onGrid };
-      return createTape(plan)([span[0], at >= span[1] ? span[1] : Math.min(at, span[1] - (venue.auction ?? 0))]);
+      const [opens, closes] = venue.hours(date);
+      if (at < opens) return null;
+      return at >= closes ? wholeBar(date) : barUntil(date, Math.min(at, closes - (venue.auction ?? 0)));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { ageOf, isCurrent, isFinal, latestHours } from '@/domain/age';
+import { ageOf, isCurrent, isFinal, lastEnded, latestHours } from '@/domain/age';
 import type { GoneReason, Pivot, TodayBrief } from '@/domain/contract';
 import { directionOf, kospiScore, relativeStrength } from '@/domain/indicators';
 import { pivotLevels } from '@/domain/pivots';
@@ -44,7 +44,9 @@ function crowdingOf(
   const held = unlessNull(turnover);
   if (!held) return turnover && isCurrent('crowding', turnover.fetchedAt, now) ? { gone: 'BEFORE_OPEN' } : {};
   if (ageOf('crowding', held.fetchedAt, now, held.value.date).state === 'GONE') return { gone: 'PART_DAY' };
-  return held.value.date === kospi?.value.date ? { held } : {};
+  // At the bell, the two turn to the new session a read apart.
+  const isTurning = isCurrent('crowding', Math.min(held.fetchedAt, latestHours('korea', now).start), now);
+  return held.value.date === kospi?.value.date || isTurning ? { held } : {};
 }
 
 /** Two rows that share one date in the brief. One of an earlier session than the other is left out. */
@@ -55,8 +57,7 @@ function ofOneSession(held: Maybe<UsRows>, codes: string[]): Latest[] {
 
 /** Oil's last finished session. The history takes some minutes to gain it, and has none for a US holiday. */
 function settledOil(settlement: Latest, oil: Latest, now: number): Latest {
-  const running = latestHours('oil', now);
-  const { date } = now < running.end ? latestHours('oil', running.start - 1) : running;
+  const date = lastEnded('oil', now);
   const live = oil && isCurrent('oil', oil.fetchedAt, now) ? oil.value : undefined;
   const hasEnded = live && !live.isTrading && live.date <= date;
   if (settlement && (settlement.value.date >= date || settlement.value.value === (hasEnded ? live.value : live?.base)))

@@ -1,9 +1,10 @@
-import { isFinal } from '@/domain/age';
+import * as z from 'zod/mini';
+
+import { isCurrent, isFinal } from '@/domain/age';
 import { dateSchema } from '@/domain/contract';
 import { crowding } from '@/domain/indicators';
 import { sessionAt } from '@/domain/market';
 import { kstDate, MINUTE } from '@/domain/time';
-import * as z from 'zod/mini';
 
 import { createFreezeGuard, type Movement } from './freezeGuard';
 import { createSingle, READ_LIFE } from './single';
@@ -23,6 +24,7 @@ export function createCrowding(runtime: Runtime): LastGood<Crowding | null> {
   const { clock, portal } = runtime;
   const wholeMoves = createFreezeGuard<Movement>(clock, 'koreanIndex', (movement) => movement);
   const partMoves = createFreezeGuard<Movement>(clock, 'ranking', (movement) => movement);
+  let last: { part: string; whole: number; percent: number | null } | undefined;
 
   /** Part and whole are read back to back, because both grow by the second. */
   async function read(warn: Warn): Promise<Crowding | null> {
@@ -35,7 +37,10 @@ export function createCrowding(runtime: Runtime): LastGood<Crowding | null> {
     if (top.struckAt && kstDate(top.struckAt) > date) return null;
     if (top.struckAt && kstDate(top.struckAt) < date) throw new SourceError('the ranking is of an earlier day');
     partMoves({ figures: top.turnovers, tradingOn: date, struckAt: top.struckAt });
-    const percent = crowding(top.turnovers, turnover);
+    // While only one of the two has moved they are of different times, and the last ratio stands.
+    const [part, whole] = [top.turnovers.join(), turnover];
+    if (last?.part !== part && last?.whole !== whole) last = { part, whole, percent: crowding(top.turnovers, whole) };
+    const { percent } = last!;
     if (percent === null) throw new SourceError('the top ten’s turnover does not fit the market’s');
     return { date, percent, isFinal: isFinal('crowding', date, now) };
   }
@@ -45,6 +50,9 @@ export function createCrowding(runtime: Runtime): LastGood<Crowding | null> {
     schema: z.nullable(crowdingSchema),
     fresh: ({ value, fetchedAt }, now) =>
       now - fetchedAt < (value?.isFinal && sessionAt(now) !== 'REGULAR' ? 10 * MINUTE : READ_LIFE),
-    load: async (_key, { previous, warn }) => (await read(warn)) ?? (previous?.value?.isFinal ? previous.value : null),
+    async load(_key, { previous, warn }) {
+      const isLastClose = previous?.value?.isFinal && isCurrent('crowding', previous.fetchedAt, clock.now());
+      return (await read(warn)) ?? (isLastClose ? previous.value : null);
+    },
   });
 }

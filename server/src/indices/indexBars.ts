@@ -1,8 +1,9 @@
-import { isFinal, latestHours } from '@/domain/age';
+import * as z from 'zod/mini';
+
+import { isFinal, lastEnded, latestHours } from '@/domain/age';
 import type { Market, SeriesPoint } from '@/domain/contract';
 import { phaseAt } from '@/domain/market';
 import { kstDate, MINUTE, shiftDate, type IsoDate } from '@/domain/time';
-import * as z from 'zod/mini';
 
 import { createFreezeGuard } from './freezeGuard';
 import { createSingle } from './single';
@@ -16,12 +17,6 @@ import type { Held } from '../store/types';
 /** A year's chart starts at the last close on or before a year ago. */
 export function chartDates(now: number): { from: IsoDate; to: IsoDate } {
   return { from: shiftDate(kstDate(now), -13, 'month'), to: kstDate(now) };
-}
-
-/** The calendar's last session whose close is in. */
-function lastFinished(now: number): IsoDate {
-  const { date, start } = latestHours('korea', now);
-  return isFinal('koreanIndex', date, now) ? date : latestHours('korea', start - 1).date;
 }
 
 /** Thirteen months, oldest first, with today's unfinished bar. A finished day that they lack was a holiday. */
@@ -41,7 +36,7 @@ export function createIndexBars(runtime: Runtime, market: Market): LastGood<Dail
       return fetchedAt >= start && now - fetchedAt < (isMoving ? MINUTE : 10 * MINUTE);
     },
     async load(_key, { previous, warn }) {
-      const [dates, expected] = [chartDates(clock.now()), lastFinished(clock.now())];
+      const [dates, expected] = [chartDates(clock.now()), lastEnded('korea', clock.now())];
       const read = await fetchDailyBars(portal, { chart: 'index', code: market, ...dates }, warn);
       const last = unlessFrozen(read, previous).at(-1)!;
       const known = previous?.value.filter(({ date }) => date >= dates.from) ?? [];

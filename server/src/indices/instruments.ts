@@ -1,8 +1,9 @@
-import type { MovingKind } from '@/domain/age';
+import * as z from 'zod/mini';
+
+import { lastEnded, type MovingKind } from '@/domain/age';
 import type { Market, SeriesPoint } from '@/domain/contract';
 import { percentChange, roundTo } from '@/domain/numbers';
-import { kstDate, shiftDate } from '@/domain/time';
-import * as z from 'zod/mini';
+import { kstDate, MINUTE, shiftDate } from '@/domain/time';
 
 import { createFreezeGuard } from './freezeGuard';
 import type { Histories } from './histories';
@@ -60,25 +61,32 @@ const recallFrom =
   async (reset, warn) =>
     rowFromCloses((await read(warn)).filter(({ date }) => date < reset.date));
 
+/** The running or last session that a row stands for. */
+async function sessionOf(
+  row: InstrumentRow,
+  held: InstrumentRow | null | undefined,
+  recall: Recall,
+  warn: Warn,
+): Promise<InstrumentRow | null> {
+  // The portal restamps a row that has not traded, even on a later day, and a reset row still shows the last close.
+  const isUnmoved = row.value === held?.value && (row.isReset || (row.pct === held.pct && row.volume === held.volume));
+  if (isUnmoved) return { ...held, isTrading: row.isTrading };
+  if (!row.isReset) return row;
+  const recalled = await recall(row, warn).catch((error) => warn(`its history failed: ${messageOf(error)}`));
+  if (recalled?.value === row.value) return recalled;
+  warn(`its history does not end on its last close, ${row.value}`);
+  return null;
+}
+
 function createToSession({ clock }: Runtime, kind: MovingKind, recall: Recall): ToSession {
   const unlessFrozen = createFreezeGuard<InstrumentRow>(clock, kind, ({ date, value, volume, isTrading, asOf }) => ({
     figures: [value, volume, isTrading],
     tradingOn: isTrading ? date : null,
     struckAt: asOf,
   }));
-
   return async (row, previous, warn) => {
-    const held = previous?.value;
-    const isHeldPrice = unlessFrozen(row, previous).value === held?.value;
-    // The portal restamps a row that has not traded, even on a later day. It keeps the time that it first had.
-    const isRestamped = isHeldPrice && row.pct === held.pct && row.volume === held.volume;
-    if (!row.isReset) return isRestamped ? { ...held, isTrading: row.isTrading } : row;
-    // A reset row still shows the last close, so only a session that ends on that price stands in for it.
-    if (isHeldPrice) return held;
-    const recalled = await recall(row, warn).catch((error) => warn(`its history failed: ${messageOf(error)}`));
-    if (recalled?.value === row.value) return recalled;
-    warn(`its history does not end on its last close, ${row.value}`);
-    return null;
+    const session = await sessionOf(row, previous?.value, recall, warn);
+    return session && unlessFrozen(session, previous);
   };
 }
 
@@ -142,6 +150,8 @@ export function createInstruments(runtime: Runtime, histories: Histories): Instr
   const oilSettlement = createSingle<InstrumentRow>(runtime, {
     name: 'oil-settlement',
     schema: instrumentRowSchema,
+    fresh: ({ value, fetchedAt }, now) =>
+      now - fetchedAt < (value.date >= lastEnded('oil', now) ? 10 * MINUTE : MINUTE),
     load: (_key, { warn }) => fetchOilSettlement(portal, warn),
   });
 

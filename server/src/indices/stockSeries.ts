@@ -1,7 +1,9 @@
+import * as z from 'zod/mini';
+
+import { latestHours } from '@/domain/age';
 import { pointSchema, type Quote, type SeriesPoint } from '@/domain/contract';
 import { phaseAt } from '@/domain/market';
-import { HOUR, kstIso } from '@/domain/time';
-import * as z from 'zod/mini';
+import { HOUR, kstDate, kstIso, MINUTE } from '@/domain/time';
 
 import { chartDates } from './indexBars';
 import { memoByKey } from './memo';
@@ -17,24 +19,20 @@ import type { Held } from '../store/types';
 
 /** The most stocks whose year is kept. */
 const MOST_STOCKS = 200;
+const BARS_LAG = 2 * MINUTE;
 
-function assemble(code: string, { value: closes, fetchedAt }: Held<SeriesPoint[]>, json: Buffer): Periods {
-  const { price, change, changePct, volume, asOf, fetchedAt: readAt } = JSON.parse(json.toString()) as Quote;
-  const date = asOf?.slice(0, 10);
-  // Closes that were read before the quote's day began may be unfinished, or from before a split.
-  const isSameDay = date === phaseAt(fetchedAt).latest.date || date === closes.at(-1)?.date;
-  if (price && volume && date && isSameDay) {
-    const points = [...closes.filter((close) => close.date < date), { date, value: price }];
-    return inPeriods({ symbol: code, points, change, changePct, asOf, fetchedAt: readAt });
-  }
-  return inPeriods({
-    symbol: code,
-    points: closes,
-    change: null,
-    changePct: null,
-    asOf: null,
-    fetchedAt: kstIso(fetchedAt),
-  });
+function assemble(code: string, { value: closes, fetchedAt: readAt }: Held<SeriesPoint[]>, json: Buffer): Periods {
+  const { price, change, changePct, volume, asOf, fetchedAt } = JSON.parse(json.toString()) as Quote;
+  const [date, newest] = [asOf?.slice(0, 10) ?? '', closes.at(-1)];
+  const barsAlone = { symbol: code, points: closes, change: null, changePct: null, asOf: null };
+  // Closes that were read before the quote's day may be unfinished, or from before a split.
+  if (kstDate(readAt) < date) return inPeriods({ ...barsAlone, fetchedAt: kstIso(readAt) });
+  if (!price || !volume || !date) return inPeriods({ ...barsAlone, fetchedAt });
+
+  // Bars that lack a day which had opened when they were read have stopped, perhaps in the middle of their last.
+  const haveStopped = latestHours('korea', readAt - BARS_LAG).date === date;
+  const earlier = closes.filter((close) => close.date < date && !(haveStopped && close === newest));
+  return inPeriods({ symbol: code, points: [...earlier, { date, value: price }], change, changePct, asOf, fetchedAt });
 }
 
 /** A stock's daily closes, ending with the price that `/quote` gives. The same reply is the same object. */
@@ -46,7 +44,10 @@ export function createStockSeries(
     name: 'stock-history',
     schema: z.array(pointSchema),
     max: MOST_STOCKS,
-    fresh: ({ fetchedAt }, now) => fetchedAt >= phaseAt(now).start && now - fetchedAt < HOUR,
+    fresh: ({ value, fetchedAt }, now) => {
+      const hasLatestDay = (value.at(-1)?.date ?? '') >= latestHours('korea', now).date;
+      return fetchedAt >= phaseAt(now).start && now - fetchedAt < (hasLatestDay ? HOUR : BARS_LAG);
+    },
     // The whole year each time: a split changes every close before it.
     load: async (code, { warn }) =>
       (await fetchDailyBars(portal, { chart: 'stock', code, ...chartDates(clock.now()) }, warn)).map(closeOf),

@@ -2,13 +2,8 @@ import { pivotBasisDate } from '@/domain/pivots';
 import { settledAt } from '@/domain/quotes';
 import { kstDate, type IsoDate } from '@/domain/time';
 
-import type { LastGood } from '../cache/lastGood';
-import { createIndexBars } from '../indices/indexBars';
 import type { DailyBar } from '../providers/portal/dailyBars';
-import type { Runtime } from '../runtime';
 import type { Held } from '../store/types';
-
-export const createKospiBars = (runtime: Runtime): LastGood<DailyBar[]> => createIndexBars(runtime, 'KOSPI');
 
 /**
  * The pivots' basis day. KOSPI's bars know of a holiday that the calendar lacks, but only if they

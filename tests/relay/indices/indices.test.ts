@@ -59,6 +59,19 @@ it('refuses a value far outside its own day’s range', async () => {
   expect((await source('us-indices')).lastProblem.message).toContain('closePrice');
 });
 
+it('refuses an exchange rate that its own percentage contradicts', async () => {
+  const { index, market } = await start('2026-10-14 10:30');
+  market.fail(PATHS.fx, {
+    rewrite: ({ exchangeInfo }) =>
+      void Object.assign(exchangeInfo, {
+        closePrice: '1,353,000.00',
+        fluctuations: '-7.00',
+        fluctuationsRatio: '-0.51',
+      }),
+  });
+  expect(await index('USDKRW')).toBeUndefined();
+});
+
 describe.each([false, true])('rows frozen inside a fresh envelope (restamped: %s)', (restamped) => {
   it.each([
     ['/domestic/index/', '2026-10-14 10:00', 3, ['KOSPI', 'KOSDAQ']],

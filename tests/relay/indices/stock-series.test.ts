@@ -22,8 +22,9 @@ it.each(['08:20', '08:55', '10:30', '17:00', '23:00'])(
 
 it('has no point for a day on which the stock has not traded yet', async () => {
   const { read } = await startAt('2026-10-14 08:20');
-  const { points, change } = await read(series('069500'));
-  expect([points.at(-1).date, change]).toEqual(['2026-10-13', null]);
+  await read(series('069500'));
+  const { points, change, fetchedAt } = await read(series('069500'), '2026-10-14 08:40');
+  expect([points.at(-1).date, change, fetchedAt]).toEqual(['2026-10-13', null, '2026-10-14T08:40:00+09:00']);
 });
 
 it('reads a stock’s bars once for all phones and periods, and none for a code that is no stock', async () => {

@@ -6,8 +6,7 @@ import { startSampleMarket, type SampleOptions } from '@/server/sample';
 import { testClock } from './clock';
 import { startRelay, type TestRelayOptions } from './relay';
 
-export const QUOTE_CALLS = '/domestic/stock/';
-export const PER_STOCK_CALLS = /\/api\/stock\/\w+\/integration|\/minute\?/;
+export * from '../../support/portalCalls';
 
 type Options = Omit<SampleOptions, 'now'> & Pick<TestRelayOptions, 'env' | 'sample'>;
 

@@ -5,8 +5,7 @@ import { mergePoints } from '@/domain/series';
 
 import type { Portal, PortalHost } from './client';
 import { FX_CODE, OIL_CODE, toInstrumentRow, type InstrumentRow } from './instruments';
-import { readWholeRows, required } from './rows';
-import { fieldsOf, toDate, toInstant, toPositive, type Fields } from './values';
+import { fieldsOf, readRows, toDate, toInstant, toPositive, type Fields, type Miss } from './values';
 import { SourceError } from '../../errors';
 import type { Warn } from '../../health';
 
@@ -63,14 +62,16 @@ async function fetchPage(
 }
 
 /** The date as it is written: in KST, a US close would move to the next day. */
-function toClose(row: Fields): SeriesPoint {
-  return { date: required(row, 'localTradedAt', toDate), value: required(row, 'closePrice', toPositive) };
+function toClose(row: Fields, miss: Miss): SeriesPoint | null {
+  const date = toDate(row.localTradedAt) ?? miss('localTradedAt');
+  const value = toPositive(row.closePrice) ?? miss('closePrice');
+  return date && value ? { date, value } : null;
 }
 
 /** Oil's last settled session, with the portal's own change: across a contract roll, two closes mislead. */
 export async function fetchOilSettlement(portal: Portal, warn: Warn): Promise<InstrumentRow> {
   const { rows } = await fetchPage(portal, OIL_TABLE, 1, 10);
-  return toInstrumentRow(fieldsOf(rows[0]), warn);
+  return readRows(rows.slice(0, 1), 'closes', warn, toInstrumentRow)[0]!;
 }
 
 /** The newest `count` closes or more, oldest first. A page that fails, fails them all: a chart must not have a hole. */
@@ -89,5 +90,5 @@ export async function fetchCloses(
   if (older.some(({ isFull }, index) => !isFull && older[index + 1]?.rows.length)) {
     throw new SourceError('a page in the middle of the closes is short');
   }
-  return mergePoints(...[...older, first].map(({ rows }) => readWholeRows(rows, 'closes', warn, toClose)));
+  return mergePoints(...[...older, first].map(({ rows }) => readRows(rows, 'closes', warn, toClose)));
 }

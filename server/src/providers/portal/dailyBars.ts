@@ -1,10 +1,10 @@
-import { dateSchema, figure, type SeriesPoint } from '@/domain/contract';
-import type { IsoDate } from '@/domain/time';
 import * as z from 'zod/mini';
 
+import { dateSchema, figure, type SeriesPoint } from '@/domain/contract';
+import type { IsoDate } from '@/domain/time';
+
 import type { Portal } from './client';
-import { readWholeRows, required } from './rows';
-import { compactDate, toDate, toPositive } from './values';
+import { compactDate, readRows, toDate, toPositive } from './values';
 import { SourceError } from '../../errors';
 import type { Warn } from '../../health';
 
@@ -33,18 +33,18 @@ export async function fetchDailyBars(
 ): Promise<DailyBar[]> {
   const query = `startDateTime=${compactDate(from)}0000&endDateTime=${compactDate(to)}2359`;
   const reply = await portal.get('api', `/chart/${CHARTS[chart]}/${code}/day?${query}`);
-  const bars = readWholeRows(reply, 'daily bars', warn, (row) => ({
-    date: required(row, 'localDate', toDate),
-    high: toPositive(row.highPrice),
-    low: toPositive(row.lowPrice),
-    close: required(row, 'closePrice', toPositive),
-    volume: toPositive(row.accumulatedTradingVolume),
-  }));
+  const bars = readRows(reply, 'daily bars', warn, (row, miss) => {
+    // A stock has no range while it is halted.
+    const edge = (key: string): number | null => toPositive(row[key]) ?? (chart === 'stock' ? null : miss(key));
+    const [date, close] = [
+      toDate(row.localDate) ?? miss('localDate'),
+      toPositive(row.closePrice) ?? miss('closePrice'),
+    ];
+    const volume = toPositive(row.accumulatedTradingVolume);
+    return date && close ? { date, high: edge('highPrice'), low: edge('lowPrice'), close, volume } : null;
+  });
   const byDate = new Map(bars.filter(({ date }) => date <= to).map((bar) => [bar.date, bar]));
-  // A stock has no bars before its first trade, and no range while it is halted.
-  if (chart !== 'stock') {
-    if (byDate.size === 0) throw new SourceError('the reply has no daily bars');
-    if (bars.some(({ high, low }) => !high || !low)) warn('a daily bar has no highPrice or lowPrice');
-  }
+  // A stock has no bars before its first trade.
+  if (byDate.size === 0 && chart !== 'stock') throw new SourceError('the reply has no daily bars');
   return [...byDate.values()].sort((a, b) => a.date.localeCompare(b.date));
 }

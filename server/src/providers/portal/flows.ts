@@ -1,11 +1,11 @@
+import * as z from 'zod/mini';
+
 import { dateSchema, figure, type Market } from '@/domain/contract';
 import { roundTo } from '@/domain/numbers';
 import type { IsoDate } from '@/domain/time';
-import * as z from 'zod/mini';
 
 import type { Portal } from './client';
-import { readWholeRows, required } from './rows';
-import { compactDate, fieldsOf, toDate, toNumber, type Fields } from './values';
+import { compactDate, fieldsOf, missedFields, readRows, toDate, toNumber, type Fields } from './values';
 import { SourceError } from '../../errors';
 import type { Warn } from '../../health';
 
@@ -37,12 +37,9 @@ function toCount(value: unknown): number | null {
 /** The market's latest day. */
 export async function fetchDayFlows(portal: Portal, market: Market, warn: Warn): Promise<DayFlows> {
   const reply = fieldsOf(await portal.get('mobile', `/api/index/${market}/integration`));
-  const missing: string[] = [];
-  function read<T>(part: string, key: string, parse: (value: unknown) => T | null): T | null {
-    const value = parse(fieldsOf(reply[part])[key]);
-    if (value === null) missing.push(`${part}.${key}`);
-    return value;
-  }
+  const { miss, named } = missedFields();
+  const read = <T>(part: string, key: string, parse: (value: unknown) => T | null): T | null =>
+    parse(fieldsOf(reply[part])[key]) ?? miss(`${part}.${key}`);
 
   const date = read('dealTrendInfo', 'bizdate', toDate);
   const nets = {
@@ -51,7 +48,7 @@ export async function fetchDayFlows(portal: Portal, market: Market, warn: Warn):
     indivNet: read('dealTrendInfo', 'personalValue', toNumber),
   };
   if (!date || Object.values(nets).every((net) => net === null)) {
-    throw new SourceError(`the reply lacks ${missing.join(', ')}`);
+    throw new SourceError(`the reply has no net buying${named()}`);
   }
   const flows: DayFlows = {
     date,
@@ -65,7 +62,7 @@ export async function fetchDayFlows(portal: Portal, market: Market, warn: Warn):
   // The reply's parts turn to a new day at different times, and breadth has no date of its own.
   if (read('programTrendInfo', 'bizdate', toDate) !== date) Object.assign(flows, { progArb: null, progNonArb: null });
   if (flows.adv === 0 && flows.dec === 0) Object.assign(flows, { adv: null, dec: null, unch: null });
-  if (missing.length > 0) warn(`the reply lacks ${missing.join(', ')}`);
+  if (named()) warn(`the reply was read only in part${named()}`);
   return flows;
 }
 
@@ -77,9 +74,6 @@ function netOf({ netAmounts }: Fields, investors: string[]): number | null {
   return roundTo(parts.reduce((sum: number, part) => sum + part!, 0) / HUNDRED_MILLION);
 }
 
-const lacking = (investors: string[]): string =>
-  `netAmounts lacks a diffValue for investorGubun ${investors.join(' or ')}`;
-
 /** Oldest first. One day more than is shown, because the newest can be a day that has not opened. */
 export async function fetchNetBuyingTrend(
   portal: Portal,
@@ -89,11 +83,13 @@ export async function fetchNetBuyingTrend(
 ): Promise<NetBuying[]> {
   const query = `tradeType=KRX&marketType=${market}&bizdate=${compactDate(today)}&startIdx=0&pageSize=${TREND_DAYS + 1}`;
   const { content } = fieldsOf(await portal.get('web', `/api/domestic/market/trend/daily?${query}`));
-  const days = readWholeRows(content, 'days (content)', warn, (row) => {
-    const [foreignNet, instNet, indivNet] = [netOf(row, FOREIGN), netOf(row, INSTITUTION), netOf(row, INDIVIDUAL)];
-    if (foreignNet === null) throw new SourceError(lacking(FOREIGN));
-    if (instNet === null || indivNet === null) warn(lacking(instNet === null ? INSTITUTION : INDIVIDUAL));
-    return { date: required(row, 'bizdate', toDate), foreignNet, instNet, indivNet };
+  const days = readRows(content, 'days (content)', warn, (row, miss) => {
+    const net = (investors: string[]): number | null =>
+      netOf(row, investors) ?? miss(`netAmounts' diffValue for investorGubun ${investors.join(' or ')}`);
+    const [date, foreignNet] = [toDate(row.bizdate) ?? miss('bizdate'), net(FOREIGN)];
+    return date && foreignNet !== null
+      ? { date, foreignNet, instNet: net(INSTITUTION), indivNet: net(INDIVIDUAL) }
+      : null;
   });
   if (days.length === 0) throw new SourceError('the reply has no days of net buying');
   return days.sort((a, b) => a.date.localeCompare(b.date));

@@ -1,7 +1,6 @@
 import { CROWDING_STOCKS } from '@/domain/indicators';
 
 import type { Portal } from './client';
-import { required } from './rows';
 import { fieldsOf, toInstant, toNumber, toText, type Fields } from './values';
 import { SourceError } from '../../errors';
 
@@ -15,8 +14,12 @@ export interface TopTurnovers {
 }
 
 function turnoverOf(row: Fields): number {
-  required(row, 'stockEndType', toText);
-  return toNumber(row.accumulatedTradingValueRaw) ?? required(row, 'accumulatedTradingValue', toNumber) * MILLION;
+  const millions = toNumber(row.accumulatedTradingValue);
+  const won = toNumber(row.accumulatedTradingValueRaw) ?? (millions === null ? null : millions * MILLION);
+  if (won !== null && toText(row.stockEndType)) return won;
+  throw new SourceError(
+    `one of the most traded shares has no ${won === null ? 'accumulatedTradingValue' : 'stockEndType'}`,
+  );
 }
 
 /** The ten most traded KOSPI shares, without ETFs and ETNs. A lost row fails them all: the sum would be too small. */
