@@ -141,7 +141,8 @@ test('/openapi.json describes the routes from their own schemas', async () => {
 });
 
 test('replies sent at the same time never get each other’s bytes', async () => {
-  const { relay } = await startOnSample(AT);
+  const { quotes, relay } = await startOnSample(AT);
+  for (const from of [0, 25, 50, 75]) await quotes(...codes(100).slice(from, from + 25));
   const lists = Array.from({ length: 200 }, (_, at) => codes(100).slice(at % 70, (at % 70) + 15 + (at % 16)));
   const replies = await Promise.all(
     lists.map((list, at) => relay.get(`/quote?codes=${list}`, { 'accept-encoding': at % 3 ? 'identity' : 'gzip' })),

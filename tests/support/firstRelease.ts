@@ -20,7 +20,7 @@ type Release = keyof typeof BUILDS;
 
 const build = (cwd: string) => succeed([process.execPath, '--import', 'tsx', 'scripts/build.ts'], { cwd });
 
-/** The first release is built once, from git history, with the present node_modules. */
+/** The first release is built once, from git history, with the present node_modules, which keep its feed parser. */
 export async function buildBothReleases() {
   await build('.');
   if (existsSync(BUILDS.first)) return;

@@ -1,2 +1,2 @@
 export const QUOTE_CALLS = '/domestic/stock/';
-export const PER_STOCK_CALLS = /\/api\/stock\/\w+\/integration|\/minute\?/;
+export const PER_STOCK_CALLS = /\/api\/stock\/\w+\/integration|\/minute/;

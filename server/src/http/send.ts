@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { gzip, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
 
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
@@ -9,14 +10,25 @@ const GZIP_FROM_BYTES = 1024;
 
 interface Encoded {
   plain: Buffer;
-  gzip?: Buffer;
+  gzipped?: Promise<Buffer>;
   etag: string;
 }
 
+const gzip = promisify(zlib.gzip);
 const encodings = new WeakMap<object, Encoded>();
 
 function acceptsGzip(request: FastifyRequest): boolean {
   return /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i.test(request.headers['accept-encoding'] ?? '');
+}
+
+function send(reply: FastifyReply, json: Buffer, pack: (json: Buffer) => Promise<Buffer>): FastifyReply {
+  reply.type(JSON_TYPE);
+  if (json.length < GZIP_FROM_BYTES || !acceptsGzip(reply.request)) return reply.send(json);
+  pack(json).then(
+    (packed) => void reply.header('content-encoding', 'gzip').send(packed),
+    (error) => void reply.send(error),
+  );
+  return reply;
 }
 
 function encode(value: object): Encoded {
@@ -34,15 +46,10 @@ export function sendCached(reply: FastifyReply, value: object): FastifyReply {
   const encoded = encodings.get(value) ?? encode(value);
   reply.header('etag', encoded.etag);
   if (reply.request.headers['if-none-match']?.includes(encoded.etag.slice(2))) return reply.code(304).send();
-  reply.type(JSON_TYPE);
-  if (encoded.plain.length < GZIP_FROM_BYTES || !acceptsGzip(reply.request)) return reply.send(encoded.plain);
-  return reply.header('content-encoding', 'gzip').send((encoded.gzip ??= gzipSync(encoded.plain)));
+  return send(reply, encoded.plain, (plain) => (encoded.gzipped ??= gzip(plain)));
 }
 
 /** Sends JSON bytes that were made for this request alone. */
 export function sendOnce(reply: FastifyReply, json: Buffer): FastifyReply {
-  reply.header('content-type', JSON_TYPE);
-  if (json.length < GZIP_FROM_BYTES || !acceptsGzip(reply.request)) return reply.send(json);
-  gzip(json, (error, packed) => (error ? reply.send(error) : reply.header('content-encoding', 'gzip').send(packed)));
-  return reply;
+  return send(reply, json, gzip);
 }
