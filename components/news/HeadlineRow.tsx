@@ -47,9 +47,13 @@ export const HeadlineRow = memo(function HeadlineRow(props: HeadlineRowProps): R
           <AppText variant="caption" tone="secondary" style={styles.byline}>
             {isTopIssue ? t.articles(articles) : lead.outlet} · {time}
           </AppText>
-          {stocks.map((stock) => (
-            <StockMove key={stock.code} stock={stock} />
-          ))}
+          {stocks.length > 0 && (
+            <View style={styles.footer}>
+              {stocks.map((stock) => (
+                <StockMove key={stock.code} stock={stock} />
+              ))}
+            </View>
+          )}
         </View>
       </Touchable>
     </View>
@@ -69,11 +73,18 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
-    marginBottom: space.gap,
+    marginBottom: space.gutter,
   },
   row: { paddingVertical: 12, gap: 6 },
   ruled: { borderTopWidth: 1, borderTopColor: colors.border },
   strong: { fontWeight: '700' },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.small, rowGap: space.tight },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.small,
+    rowGap: space.tight,
+    maxWidth: '100%',
+  },
   byline: { flexGrow: 1, flexShrink: 1 },
 });

@@ -77,4 +77,4 @@ export function NewsList({ sections, empty, ...props }: NewsListProps): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingTop: 6, paddingBottom: space.small } });
+const styles = StyleSheet.create({ heading: { paddingBottom: space.small } });

@@ -41,7 +41,7 @@ export function OutletCard({ outlet, headlines, isFirst, shared, now, onOpen }: 
             {outlet}
           </AppText>
         )}
-        <AppText tone="secondary" lineBreakStrategyIOS="hangul-word" style={styles.title}>
+        <AppText lineBreakStrategyIOS="hangul-word" style={styles.title}>
           {markDifferences(headline.title, shared).map(({ text, differs }, place) =>
             differs ? (
               <Text key={place} testID="differs" style={styles.differs}>
@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
   article: { padding: 12, gap: 6 },
   ruled: { paddingHorizontal: 12, borderTopWidth: 1, borderTopColor: colors.border },
   title: { lineHeight: 23 },
-  differs: { color: colors.text, fontWeight: '700', backgroundColor: colors.accentWash },
+  differs: { fontWeight: '700', backgroundColor: colors.accentOutline },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.small },
 });

@@ -185,3 +185,21 @@ test('a relay that knows neither stories nor editions still gives the list and C
   await app.press(/3 outlets/);
   expect(app.getAllByTestId(/^outlet-/)).toHaveLength(3);
 });
+
+test('a list saved without an edition opens offline', async () => {
+  device.relay.switches.omit = 'storyId';
+  const data = JSON.parse((await device.relay.answer('/news')).body);
+  device.storage.set(
+    'stock-quote-widget/cache.1/news',
+    JSON.stringify([{ id: '', data, sample: false, askedAt: Date.now() }]),
+  );
+  device.connected = false;
+  expect(rows(await launch('/news'))).toEqual(['h1', 'h4', 'h5', 'h6']);
+});
+
+test('Compare keeps the rest when its oldest headline passes', async () => {
+  const app = await launch('/compare?cluster=cluster-a');
+  device.relay.data.news.splice(2, 1);
+  await wait(2 * MINUTE + 1000, 5000);
+  expect(app.getByText('2 outlets · 2 articles')).toBeTruthy();
+});

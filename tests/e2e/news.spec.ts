@@ -61,3 +61,22 @@ test('of 2,000 headlines few are drawn, and "My stocks" finds the last', async (
   await expect(page.getByTestId(/^headline-/)).toHaveCount(1);
   await expect(page.getByTestId('headline-n1999')).toBeInViewport();
 });
+
+test('new headlines do not move a scrolled list, and their button leads to them', async ({ app, page, context }) => {
+  const { data } = app.relay;
+  const lone = (id: string) => ({ ...data.news[3], id, storyId: id });
+  data.news = Array.from({ length: 40 }, (_, place) => lone(`n${place}`));
+  await openNews(page);
+  await page.getByTestId('headline-n20').scrollIntoViewIfNeeded();
+  const before = await page.getByTestId('headline-n20').boundingBox();
+
+  data.news.unshift(lone('fresh'));
+  await context.setOffline(true);
+  await expect(page.getByText(/^Offline, last updated/)).toBeVisible();
+  await context.setOffline(false);
+  const button = page.getByRole('button', { name: '1 new headline' });
+  await expect(button).toBeVisible();
+  expect(await page.getByTestId('headline-n20').boundingBox()).toEqual(before);
+  await button.click();
+  await expect(page.getByTestId('headline-fresh')).toBeInViewport();
+});

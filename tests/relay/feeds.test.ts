@@ -100,6 +100,11 @@ describe('a feed', () => {
     ]);
   });
 
+  it.each(['<link>/1</link>', `<guid>${link}</guid>`])('may link to an article on its site by %s', async (field) => {
+    const xml = `<rss><channel><link>https://news.example</link><item><title>기사</title>${field}</item></channel></rss>`;
+    expect(await parseItems(Buffer.from(xml), undefined, 'https://rss.example')).toMatchObject([{ link }]);
+  });
+
   it('is refused when it is cut off', async () => {
     await expect(parseItems(Buffer.from(rss([{ title: '기사', link }]).slice(0, -30)))).rejects.toThrow(/not a whole/);
   });

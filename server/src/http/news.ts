@@ -1,6 +1,7 @@
-import { headlineSchema, newsChangesSchema, NO_EDITION } from '@/domain/contract';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
+
+import { headlineSchema, newsChangesSchema, NO_EDITION } from '@/domain/contract';
 
 import { codesParameter } from './codes';
 import { errorResponses } from './errors';

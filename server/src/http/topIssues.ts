@@ -1,5 +1,6 @@
-import { topIssuesSchema } from '@/domain/contract';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+
+import { topIssuesSchema } from '@/domain/contract';
 
 import { errorResponses } from './errors';
 import { sendOnce } from './send';

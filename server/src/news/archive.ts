@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 
-import { FEED_INTERVAL, NEWS_WINDOW } from '@/domain/news';
 import * as z from 'zod/mini';
+
+import { FEED_INTERVAL, NEWS_WINDOW } from '@/domain/news';
 
 import type { LastGood } from '../cache/lastGood';
 import { type Feed, type FeedItem, readFeed } from '../providers/feeds';

@@ -1,7 +1,8 @@
+import * as z from 'zod/mini';
+
 import type { Headline } from '@/domain/contract';
 import { STARTER_LISTING } from '@/domain/listing';
 import { indexNames, isInWindow } from '@/domain/news';
-import * as z from 'zod/mini';
 
 import type { Archive } from './archive';
 import { nextEdition, type Edition } from './edition';

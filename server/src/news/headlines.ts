@@ -1,3 +1,5 @@
+import * as z from 'zod/mini';
+
 import type { Headline } from '@/domain/contract';
 import {
   clusterByWording,
@@ -12,7 +14,6 @@ import {
   type Steps,
 } from '@/domain/news';
 import { kstIso } from '@/domain/time';
-import * as z from 'zod/mini';
 
 import { shortHash, type Article } from './archive';
 

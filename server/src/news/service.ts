@@ -1,7 +1,8 @@
+import { LRUCache } from 'lru-cache';
+
 import { NO_EDITION, type Headline, type NewsChanges, type TopIssues } from '@/domain/contract';
 import { FEED_INTERVAL } from '@/domain/news';
 import { kstIso } from '@/domain/time';
-import { LRUCache } from 'lru-cache';
 
 import { WAIT_WITH_NOTHING } from '../cache/lastGood';
 import { within } from '../cache/within';
