@@ -1,3 +1,5 @@
+import { groupBy } from './groupBy';
+import type { Steps } from './steps';
 import { NEWS_WINDOW } from './timing';
 
 export type Worded = { tokens: readonly string[]; at: number };
@@ -12,7 +14,7 @@ type Node<Item> = { item: Item; words: number[]; parent?: Node<Item>; comparedWi
  * rarest first, and short titles taken first, a similar pair must share a word between the first half of the longer
  * title and the first third of the shorter. Rare words have few other titles to compare with.
  */
-export function clusterByWording<Item extends Worded>(items: readonly Item[]): Item[][] {
+export function* clusterByWording<Item extends Worded>(items: readonly Item[]): Steps<Item[][]> {
   const nodes = withRarestWordsFirst(items);
   const byWord = new Map<number, Node<Item>[]>();
 
@@ -25,15 +27,10 @@ export function clusterByWording<Item extends Worded>(items: readonly Item[]): I
         byWord.set(word, others);
       }
     });
+    yield;
   }
 
-  const clusters = new Map<Node<Item>, Item[]>();
-  for (const node of nodes) {
-    const members = clusters.get(rootOf(node));
-    if (members) members.push(node.item);
-    else clusters.set(rootOf(node), [node.item]);
-  }
-  return [...clusters.values()];
+  return [...groupBy(nodes, rootOf).values()].map((cluster) => cluster.map(({ item }) => item));
 }
 
 function withRarestWordsFirst<Item extends Worded>(items: readonly Item[]): Node<Item>[] {

@@ -203,3 +203,20 @@ test('Compare keeps the rest when its oldest headline passes', async () => {
   await wait(2 * MINUTE + 1000, 5000);
   expect(app.getByText('2 outlets · 2 articles')).toBeTruthy();
 });
+
+test('Stand mode shows a stock’s latest real headline, from one small request', async () => {
+  watch('005930');
+  publish('notice', { title: '[인사] 삼성전자', codes: ['005930'], filler: true });
+  const app = await launch('/stand');
+  expect(app.getByText(/새 메모리 공장 착공/)).toBeTruthy();
+  expect(requestsTo('/news')).toEqual(['/news?codes=005930&latest=1']);
+});
+
+test('Stand mode does not keep asking a relay that sends the whole day', async () => {
+  watch('005930');
+  device.relay.switches.omit = 'storyId';
+  const app = await launch('/stand');
+  await wait(7 * MINUTE, 30_000);
+  expect(app.queryByText(/새 메모리 공장 착공/)).toBeNull();
+  expect(requestsTo('/news')).toHaveLength(1);
+});

@@ -36,7 +36,7 @@ const lineOf = ({ link }) => day.findIndex((article) => article.link === link) +
 /** Groups a part of the day by itself, and scores it against the labels of that part. */
 async function scoreOf(part: Headline[], threshold?: number) {
   const reports = part.map((each) => ({ ...each, at: Date.parse(each.publishedAt), tokens: titleTokens(each.title) }));
-  const groups = await inSlices(joinIntoStories(clusterByWording(reports.reverse()), threshold));
+  const groups = await inSlices(joinIntoStories(await inSlices(clusterByWording(reports.reverse())), threshold));
   const held = new Set(part.map(lineOf));
   const stories = labels.stories
     .map((story) => story.lines.filter((line) => held.has(line)))

@@ -4,7 +4,8 @@ import { MINUTE } from '@/domain/time';
 
 import { eventually, startRelay, startSource, status, testClock } from '../relay/support';
 import { rss } from '../relay/support/rss';
-import { freePort, startRedis } from '../support/redis';
+import { startRedis } from '../support/redis';
+import { freePort } from '../support/relayProcess';
 
 test('three relays on one Redis ask each feed, dead or alive, as often as one relay does', async () => {
   const clock = testClock('2026-09-15 10:00');

@@ -65,8 +65,14 @@ describe('links', () => {
 });
 
 describe('clustering', () => {
+  function clustersOf(items: Worded[]) {
+    for (const steps = clusterByWording(items); ;) {
+      const step = steps.next();
+      if (step.done) return step.value;
+    }
+  }
   const sizes = (...items: [string, number?][]) =>
-    clusterByWording(items.map(([words, at = 0]) => ({ tokens: titleTokens(words), at }))).map(({ length }) => length);
+    clustersOf(items.map(([words, at = 0]) => ({ tokens: titleTokens(words), at }))).map(({ length }) => length);
 
   it('joins at a Jaccard index of exactly one half, and not below', () => {
     expect(sizes(['a b c'], ['a b d'])).toEqual([2]);
@@ -92,7 +98,7 @@ describe('clustering', () => {
     });
     fc.assert(
       fc.property(fc.array(item, { maxLength: 25, size: 'max' }), (items) => {
-        const clusters = clusterByWording(items);
+        const clusters = clustersOf(items);
         expect(clusters.flat()).toHaveLength(items.length);
         for (const cluster of clusters) {
           const reached = new Set(cluster.slice(0, 1));

@@ -53,16 +53,18 @@ export function* toHeadlines(
       new Map(before.map((member) => [member.id, member[field]])),
     );
 
-  const clusters = clusterByWording(read);
+  const clusters = yield* clusterByWording(read);
   yield;
   const clusterIds = idsOf(clusters, 'clusterId');
   yield;
-  const storyIds = idsOf(yield* joinIntoStories(clusters), 'storyId');
+  const stories = yield* joinIntoStories(clusters);
   yield;
-  return read
-    .map(({ id, outlet, title, link, at, codes, filler }) => {
-      const [clusterId, storyId] = [clusterIds.get(id)!, storyIds.get(id)!];
-      return { id, outlet, title, link, publishedAt: kstIso(at), clusterId, codes, storyId, filler };
-    })
-    .sort(newestFirst);
+  const storyIds = idsOf(stories, 'storyId');
+  const headlines = [];
+  for (const { id, outlet, title, link, at, codes, filler } of read) {
+    yield;
+    const [clusterId, storyId] = [clusterIds.get(id)!, storyIds.get(id)!];
+    headlines.push({ id, outlet, title, link, publishedAt: kstIso(at), clusterId, codes, storyId, filler });
+  }
+  return headlines.sort(newestFirst);
 }
