@@ -25,7 +25,6 @@ import { watchlist } from '@/services/watchlist/watchlist';
 
 import { StandCycle } from './StandCycle';
 
-const ignore = (): void => undefined;
 const close = (): void => router.dismissTo('/');
 
 /** The code in the link, and a count of the links followed: a widget can be tapped while the screen is open. */
@@ -87,9 +86,7 @@ export function StandScreen(): ReactNode {
           </>
         )}
       </View>
-      <Notices bottom={bottom + size.target} onHeight={ignore}>
-        {null}
-      </Notices>
+      <Notices bottom={bottom + size.target} />
     </View>
   );
 }
