@@ -64,12 +64,18 @@ export function lastMinute({ date, points }: Pick<Intraday, 'date' | 'points'>):
 }
 
 /** The quote's price, if it is a trade of the session that is open or has just ended. */
-function tradedPrice(quote: Quote, readAt: number, lineEnd: number): number | null {
+function tradedPrice(quote: Quote, readAt: number, line: Intraday): number | null {
   const { session, start, end } = phaseAt(readAt).latest;
+  const venue = quote.venue ?? 'KRX';
   const traded = Boolean(quote.volume || quote.open) && (!quote.asOf || Date.parse(quote.asOf) >= start);
-  // What sits out the evening is still stamped during it, so after 20:00 only its line shows that it took part.
-  const tookPart = readAt < end ? quote.session === session : session !== 'AFTER' || lineEnd >= start;
-  return traded && tookPart && (quote.venue ?? 'KRX') === venueOf(session, quote.venue) ? quote.price : null;
+  if (!traded || venue !== venueOf(session, venue) || (readAt < end && quote.session !== session)) return null;
+  // KRX's row runs on from the regular session, trade or no trade, so only a new price shows that its evening has begun.
+  const standsAtClose =
+    session === 'AFTER' &&
+    venue === 'KRX' &&
+    lastMinute(line) < start &&
+    quote.price === (quote.regularClose ?? line.points.at(-1)?.price);
+  return standsAtClose ? null : quote.price;
 }
 
 /**
@@ -80,7 +86,7 @@ export function endLineAt(line: Intraday, quote: Quote): Intraday {
   const readAt = readTime(quote);
   if (readAt === null) return line;
   const [minute, lineEnd] = [tradingMinute(readAt), lastMinute(line)];
-  const price = tradedPrice(quote, readAt, lineEnd);
+  const price = tradedPrice(quote, readAt, line);
   if (!price || (minute === lineEnd && price === line.points.at(-1)?.price)) return line;
 
   const [{ date, start, end }, evening] = lineWindows(readAt);
