@@ -4,7 +4,7 @@ import { quoteSchema, type Quote } from '@/domain/contract';
 import { formatKst, MINUTE } from '@/domain/time';
 import { SAMPLE_STOCKS } from '@/server/sample';
 
-import { kst, startOnSample } from './support';
+import { eventually, kst, startOnSample } from './support';
 
 const HALTED = '035720';
 const CODES = [SAMPLE_STOCKS.nxt.code, SAMPLE_STOCKS.krxOnly.code, SAMPLE_STOCKS.etf.code, HALTED];
@@ -44,6 +44,12 @@ test('a whole day, minute by minute, carries the right venue, session and close'
 
   for (; clock.now() < kst('2026-10-14 20:06'); clock.advance(MINUTE)) {
     const time = formatKst(clock.now(), 'HH:mm');
+    // A price does not wait long for details that have to be fetched, which on a slow machine come a moment later.
+    if (time === '07:55' || time === '15:30') {
+      await eventually(async () =>
+        (await quotes(...CODES)).every(({ code, high52, regularClose }) => high52 && (regularClose || code === HALTED)),
+      ).toBe(true);
+    }
     const served = await quotes(...CODES);
     const { datas } = await portal(`/api/realtime/domestic/stock/${CODES.join(',')}`);
     if (time === '07:55') yesterday = served;

@@ -3,7 +3,7 @@ import { kstInstant, MINUTE } from '@/domain/time';
 import { chartBounds, compactDate, compactTime, found, grouped, signed, type Call, type Json } from './wire';
 import { SAMPLE_STOCKS } from '../model/listing';
 import { trait } from '../model/noise';
-import { stockDay, usualLevel, type SampleStock } from '../model/stocks';
+import { stockDay, usualLevel, type SampleStock, type StockDay } from '../model/stocks';
 import { dayNumber, type Span } from '../model/tape';
 
 /** The portal keeps minute bars for about this many trading days. */
@@ -75,25 +75,35 @@ function minutesOf([from, to]: Span): Span[] {
   });
 }
 
-/** With no bounds, the latest day's. */
+/** With no bounds, those of the latest day that has any. */
 function barsOf({ world, at, name, query }: Call, venue?: 'NXT'): Json[] {
   const stock = world.stocks.get(name);
-  const today = world.calendar.current(at);
-  const [from, to] = query.size > 0 ? chartBounds(query) : [`${compactDate(today)}000000`, compactTime(at)];
-  const dates = world.calendar.back(today, MINUTE_HISTORY).reverse();
-  return dates
-    .filter((date) => compactDate(date) >= from.slice(0, 8) && compactDate(date) <= to.slice(0, 8))
-    .flatMap((date) => {
-      const day = stock && stockDay(world, stock, date);
-      return (day?.[venue ? 'nxt' : 'krx'] ?? []).flatMap(minutesOf).flatMap((minute) => {
-        const bar = day?.trades([minute], at, venue);
+  const days = world.calendar
+    .back(world.calendar.current(at), MINUTE_HISTORY)
+    .flatMap((date) => (stock && stockDay(world, stock, date)) ?? []);
+  const spansOf = (day: StockDay): Span[] => (venue ? day.nxt : day.krx);
+
+  const barsOn = (day: StockDay): (Json & { localDateTime: string })[] =>
+    spansOf(day)
+      .flatMap(minutesOf)
+      .flatMap((minute) => {
+        const bar = day.trades([minute], at, venue);
         if (!bar) return [];
-        const localDateTime = compactTime(minute[0] - (minute[0] % MINUTE));
-        if (localDateTime < from || localDateTime > to) return [];
         const { close: currentPrice, open: openPrice, high: highPrice, low: lowPrice } = bar;
-        return [{ localDateTime, currentPrice, openPrice, highPrice, lowPrice, accumulatedTradingVolume: bar.volume }];
+        const localDateTime = compactTime(minute[0] - (minute[0] % MINUTE));
+        return { localDateTime, currentPrice, openPrice, highPrice, lowPrice, accumulatedTradingVolume: bar.volume };
       });
-    });
+
+  if (query.size === 0) {
+    const latest = days.find((day) => day.trades(spansOf(day), at));
+    return latest ? barsOn(latest) : [];
+  }
+  const [from, to] = chartBounds(query);
+  return days
+    .filter(({ date }) => compactDate(date) >= from.slice(0, 8) && compactDate(date) <= to.slice(0, 8))
+    .reverse()
+    .flatMap(barsOn)
+    .filter(({ localDateTime }) => localDateTime >= from && localDateTime <= to);
 }
 
 export const minuteBars = (call: Call): Json[] => barsOf(call);

@@ -1,6 +1,6 @@
 import type { Stock } from '@/domain/contract';
 import { percentChange, roundTo } from '@/domain/numbers';
-import { formatKst, type IsoDate } from '@/domain/time';
+import { kstIso, type IsoDate } from '@/domain/time';
 
 import type { Instrument } from '../model/instruments';
 import type { Exchange, SampleStock } from '../model/stocks';
@@ -42,7 +42,7 @@ export function grouped(value: number, places = 0): string {
 
 export const signed = (value: number): string => (value > 0 ? '+' : '') + grouped(value);
 export const compactDate = (date: IsoDate): string => date.replaceAll('-', '');
-export const compactTime = (at: number): string => formatKst(at, 'YYYYMMDDHHmmss');
+export const compactTime = (at: number): string => kstIso(at).slice(0, 19).replace(/\D/g, '');
 
 /** Each figure as grouped text and as its `…Raw` twin. One that is missing is `-` and empty. */
 export function withRaw(figures: Record<string, number | undefined>, places = 0): Json {
