@@ -14,7 +14,7 @@ export function briefAges(brief: TodayBrief, now: number): BriefAges {
     usStocks: of('us', brief.usStocksFetchedAt, brief.usStocksDate),
     fx: of('fx', brief.fxFetchedAt, brief.fxDate),
     oil: of('oil', brief.oilFetchedAt, brief.oilDate),
-    oilSettled: of('oil', brief.oilSettledFetchedAt, brief.oilSettledDate),
+    oilSettled: of('oilSettlement', brief.oilSettledFetchedAt, brief.oilSettledDate),
     kospi: of('koreanIndex', brief.kospiFetchedAt, brief.kospiDate),
     crowding: of('crowding', brief.crowdingFetchedAt, brief.kospiDate),
   };

@@ -2,8 +2,8 @@ import * as z from 'zod/mini';
 
 import { rowsOf, stockFlowsSchema } from '@/domain/contract';
 import { MINUTE } from '@/domain/time';
+import { createOnDemandResource } from '@/services/quotes/onDemandResource';
 import { askRelay } from '@/services/relay/ask';
-import { createOnDemandResource } from '@/services/stand/onDemandResource';
 
 /** They change once a day, at no fixed time of the evening. */
 const REFRESH = 10 * MINUTE;
