@@ -11,7 +11,6 @@ import { keyOf, queryClient } from '@/services/relay/queryClient';
 import { createTurns } from '@/services/state/inTurn';
 import { createObservable } from '@/services/state/observable';
 import { createStored } from '@/services/storage/stored';
-import { watchlist } from '@/services/watchlist/watchlist';
 
 const CHECK_EVERY = 5 * MINUTE;
 /** After a reply that was not kept, since asking again soon would bring the same one. */
@@ -76,8 +75,8 @@ export function renewListing(maxAge?: number): void {
 export function startListingUpdates(): void {
   const renewIfInUse = (): void => void (foreground.get() && online.get() && renewListing());
   // The table is large, so the first prices go ahead of it.
-  const firstQuotes = (): unknown => queryClient.getQueryCache().find({ queryKey: keyOf(quotesResource) })?.promise;
-  void Promise.allSettled([watchlist.load().then(firstQuotes)]).then(() => renewListing());
+  const firstQuotes = queryClient.getQueryCache().find({ queryKey: keyOf(quotesResource) })?.promise;
+  void Promise.allSettled([firstQuotes]).then(() => renewListing());
   foreground.subscribe(renewIfInUse);
   online.subscribe(renewIfInUse);
   setInterval(renewIfInUse, CHECK_EVERY);
