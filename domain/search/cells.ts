@@ -17,7 +17,9 @@ export function linesOf(text: string): string[] {
 }
 
 export function separatorOf(line: string): string {
-  return [...SEPARATORS].find((separator) => cellsOf(line, separator).length > 1) ?? SEPARATORS;
+  return (
+    [...SEPARATORS].find((separator) => line.includes(separator) && cellsOf(line, separator).length > 1) ?? SEPARATORS
+  );
 }
 
 /** Splits at any of the separators, except within quotes. */

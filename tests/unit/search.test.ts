@@ -159,6 +159,20 @@ describe('other ways to write a stock', () => {
     expect([stocks[0]?.name, near]).toEqual([name, true]);
   });
 
+  it('finds a name with any one letter wrong, extra, missing or swapped, and not with two', () => {
+    const names = fc.stringOf(fc.constantFrom(...'abcdef'), { minLength: 6, maxLength: 14 });
+    fc.assert(
+      fc.property(names, fc.nat(), (name, place) => {
+        const at = place % (name.length - 1);
+        const [before, first, second, after] = [name.slice(0, at), name[at], name[at + 1], name.slice(at + 2)];
+        const find = (middle: string) => namesFor(before + middle + after, tableOf(name));
+        for (const slip of [`z${second}`, `${first}z${second}`, second, second + first])
+          expect(find(slip)).toEqual([name]);
+        expect(find('zz')).toEqual([]);
+      }),
+    );
+  });
+
   it('offers no near match beside a true one, nor for a code', () => {
     expect(namesFor('삼성전기', tableOf('삼성전자', '삼성전기'))).toEqual(['삼성전기']);
     expect(namesFor('005931')).toEqual([]);
