@@ -92,7 +92,6 @@ export function FullList({ list, sort: chosenSort, state, layout }: ListProps): 
         </View>
         <View
           style={parts.card}
-          onStartShouldSetResponderCapture={actions.touch}
           onPointerEnter={({ nativeEvent }) => setByMouse(nativeEvent.pointerType === 'mouse')}
           onPointerLeave={() => setByMouse(false)}
         >
@@ -101,7 +100,12 @@ export function FullList({ list, sort: chosenSort, state, layout }: ListProps): 
               data={rows}
               keyExtractor={codeOf}
               renderItem={({ item }) => (
-                <View testID={`row-${item.code}`} style={parts.row} onLayout={(event) => noteHeight(item.code, event)}>
+                <View
+                  testID={`row-${item.code}`}
+                  style={parts.row}
+                  onStartShouldSetResponderCapture={() => actions.touch(item.code)}
+                  onLayout={(event) => noteHeight(item.code, event)}
+                >
                   {marked.includes(item.code) && (
                     <View testID="new-row" style={[StyleSheet.absoluteFill, styles.mark]} />
                   )}

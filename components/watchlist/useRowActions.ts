@@ -13,8 +13,8 @@ import { openStand } from './listParts';
 export const swipedCode = createObservable<string | null>(null);
 
 export interface RowActions {
-  /** At the start of any touch on the rows. */
-  touch: () => false;
+  /** At the start of any touch on a row. If another row is open, the touch only closes that. */
+  touch: (code: string) => false;
   press: (code: string) => void;
   /** A swipe opens this row's Delete. A swipe back, or a drag, closes whichever is open. */
   swipe: (code: string | null) => void;
@@ -27,7 +27,11 @@ export function useRowActions(): RowActions {
   const gestured = useRef(false);
   return useMemo(
     () => ({
-      touch: () => (gestured.current = false),
+      touch(code) {
+        gestured.current = (swipedCode.get() ?? code) !== code;
+        if (gestured.current) swipedCode.set(null);
+        return false;
+      },
       press(code) {
         if (gestured.current) gestured.current = false;
         else if (swipedCode.get() === null) openStand(code);

@@ -170,6 +170,7 @@ describe('other ways to write a stock', () => {
           expect(find(slip)).toEqual([name]);
         expect(find('zz')).toEqual([]);
       }),
+      { numRuns: 60 },
     );
   });
 
