@@ -9,8 +9,8 @@ import { hasTraded, type Venues } from './venues';
 export const FROZEN_AFTER = 20 * SECOND;
 /** Before and after the regular session, even the busiest stocks can go this long without a trade. */
 const LONGEST_QUIET = MINUTE;
-/** An opening auction ends at a random moment, and NXT's main session starts half a minute late. */
-const SLOW_START = MINUTE;
+/** An auction ends at a random moment, and NXT's main session starts half a minute late. */
+const BELL_MARGIN = MINUTE;
 /** KRX's after-market opens this long after NXT's. */
 const KRX_EVENING_DELAY = 20 * MINUTE;
 /** A row's high and low can trail its price by a trade, but a jump this large would have paused the stock. */
@@ -31,8 +31,10 @@ export function mustHaveTraded({ krx, nxt }: Venues, since: number, now: number)
   if (trading.length === 0 || venues.some(({ status }) => status && status !== 'NORMAL')) return false;
 
   return tradingWindows(date).some(({ session, start, end }) => {
+    const missedTheClose = krx.state === session && since < end && now > end + BELL_MARGIN;
+    if (missedTheClose) return true;
     const isRegular = session === 'REGULAR';
-    const from = start + SLOW_START + (session === 'AFTER' && !(nxt && hasTraded(nxt)) ? KRX_EVENING_DELAY : 0);
+    const from = start + BELL_MARGIN + (session === 'AFTER' && !(nxt && hasTraded(nxt)) ? KRX_EVENING_DELAY : 0);
     const quiet = Math.min(now, isRegular ? end - CLOSING_AUCTION : end) - Math.max(since, from);
     return quiet > (isRegular ? FROZEN_AFTER : LONGEST_QUIET);
   });
@@ -41,5 +43,5 @@ export function mustHaveTraded({ krx, nxt }: Venues, since: number, now: number)
 /** Whether today's regular session, by the calendar, has got under way between `since` and `now`. */
 export function missedTheOpen(since: number, now: number): boolean {
   const start = regularWindow(kstDate(now))?.start;
-  return start !== undefined && since < start && now > start + SLOW_START + FROZEN_AFTER;
+  return start !== undefined && since < start && now > start + BELL_MARGIN + FROZEN_AFTER;
 }

@@ -17,6 +17,8 @@ test.each([
   ['08:22', nxt, ['08:00', '08:22', 6, null], 1],
   ['08:22', etf, [undefined, undefined, 0, null], 0],
   ['10:02', nxt, ['09:00', '10:02', 14, null], 1],
+  ['15:27', nxt, ['09:00', '15:27', 79, null], 1],
+  ['15:50', nxt, ['09:00', '15:50', 82, 'NXT'], 2],
   ['17:00', nxt, ['09:00', '17:00', 96, 'NXT'], 2],
   ['17:00', krxOnly, ['09:00', '17:00', 92, 'KRX'], 1],
   ['21:00', etf, ['09:00', '15:30', 79, null], 1],
@@ -67,4 +69,13 @@ test('bars that stop early leave a gap, not a flat line', async () => {
     status: 503,
     body: { message: expect.stringMatching(/fall short/) },
   });
+});
+
+test("a busy stock's bars that stop are cut off, even at the quote's own price and range", async () => {
+  const { market, quote, relay } = await startOnSample(`${DAY} 13:00`);
+  const { price: currentPrice, high: highPrice, low: lowPrice } = await quote(nxt.code);
+  market.fail(LINE_CALLS, {
+    rewrite: (bars: object[]) => bars.slice(0, -12).map((bar) => ({ ...bar, currentPrice, highPrice, lowPrice })),
+  });
+  expect((await relay.get(`/intraday?codes=${nxt.code}`)).status).toBe(503);
 });

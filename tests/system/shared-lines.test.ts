@@ -3,7 +3,8 @@ import { expect, test } from 'vitest';
 import { MINUTE } from '@/domain/time';
 
 import { eventually, startOnSample, startRelay } from '../relay/support';
-import { freePort, startRedis } from '../support/redis';
+import { startRedis } from '../support/redis';
+import { freePort } from '../support/relayProcess';
 
 test('relays on one Redis fill a line with one portal call between them, and each extends it', async () => {
   const port = await freePort();

@@ -1,17 +1,9 @@
 import * as z from 'zod/mini';
 
 import type { Intraday, Venue } from '@/domain/contract';
-import {
-  extendLine,
-  isWhole,
-  lineFromBars,
-  lineVenues,
-  lineWindows,
-  tradingMinute,
-  type MinuteClose,
-} from '@/domain/intraday';
-import { endsAtQuote, rangeOf, type MinuteBar } from '@/domain/quotes';
-import { kstDate, kstIso, MINUTE } from '@/domain/time';
+import { extendLine, isWhole, lineFromBars, lineVenues, lineWindows, type MinuteClose } from '@/domain/intraday';
+import { stopEarly } from '@/domain/quotes';
+import { kstDate, kstIso } from '@/domain/time';
 
 import type { StockRows } from './perStock';
 import { toQuote, type StoredQuote } from './storedQuote';
@@ -24,17 +16,9 @@ import type { Held, Table } from '../store/types';
 
 /** Bars are needed only until a line has been made of them, here or on another relay. */
 const MOST_DAYS_OF_BARS = 100;
-/** How far the portal's bars may trail its quotes. */
-const BARS_LAG = 2 * MINUTE;
 
-/** Bars that are cut off would be drawn as a flat line up to now. */
-function stopEarly(bars: MinuteBar[], quote: StoredQuote, venue: Venue): boolean {
-  const quoted = venue === quote.venue ? quote : venue === 'KRX' && quote.krx;
-  const areRecent = (bars.at(-1)?.at ?? 0) >= tradingMinute(quote.readAt) - BARS_LAG;
-  return quoted ? !areRecent && !endsAtQuote(rangeOf(bars), quoted) : false;
-}
-
-function reach(held: Held<unknown>, now: number): boolean {
+/** No mark has gone by since they were read. */
+function areUpToDate(held: Held<unknown>, now: number): boolean {
   return !isAhead(held, now) && isWhole({ fetchedAt: kstIso(held.fetchedAt) }, now);
 }
 
@@ -44,12 +28,14 @@ export function createLines({ cache, clock, portal }: Runtime, quotes: Table<Sto
     name: 'line-bars',
     schema: z.array(z.object({ at: z.number(), close: z.number() })),
     max: MOST_DAYS_OF_BARS,
-    fresh: reach,
+    fresh: areUpToDate,
     async load(key, { warn }) {
       const [code, venue] = key.split(':') as [string, Venue];
       const [[{ date }], quote] = [lineWindows(clock.now()), quotes.get(code)?.value];
       const bars = (await fetchMinuteBars(portal, { code, venue }, warn)).bars.filter(({ at }) => kstDate(at) === date);
-      if (quote?.day === date && stopEarly(bars, quote, venue)) {
+      const quoted = venue === quote?.venue ? quote : venue === 'KRX' && quote?.krx;
+      // Bars that are cut off would be drawn as a flat line up to now.
+      if (quoted && quote?.day === date && stopEarly(bars, quoted, quote.readAt)) {
         throw new SourceError("a stock's minute bars fall short of its quote");
       }
       return bars.map(({ at, close }) => ({ at, close }));
@@ -68,7 +54,7 @@ export function createLines({ cache, clock, portal }: Runtime, quotes: Table<Sto
       .filter((venue) => venue === 'KRX' || quote.venue === 'NXT')
       .map((venue) => ({ venue, key: `${watch.code}:${venue}` }))
       .map((day) => ({ ...day, held: dayBars.peek(day.key) }));
-    const missing = days.filter(({ held }) => !held || !reach(held, now)).map(({ key }) => key);
+    const missing = days.filter(({ held }) => !held || !areUpToDate(held, now)).map(({ key }) => key);
     if (missing.length === 0) {
       const bars = Object.fromEntries(days.map(({ venue, held }) => [venue, held!.value]));
       const readAt = Math.min(now, ...days.map(({ held }) => held!.fetchedAt));

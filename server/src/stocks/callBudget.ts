@@ -6,6 +6,8 @@ import type { LastGood } from '../cache/lastGood';
 import { within } from '../cache/within';
 import type { Runtime } from '../runtime';
 
+/** On a slow portal, more would only pile up and time out together. */
+const MOST_CALLS_UNDER_WAY = 30;
 /** With more requests waiting than this, an address is asking for more than phones do. */
 const MOST_WAITING_REQUESTS = 4;
 /** Its requests then keep a place for their first call alone: this one, or the next on a connection that has waited before. */
@@ -54,7 +56,7 @@ interface List {
 }
 
 export function createCallBudget({ settings: { stockCallRate }, store }: Runtime): CallBudget {
-  const queue = new PQueue({ interval: SECOND, intervalCap: stockCallRate });
+  const queue = new PQueue({ interval: SECOND, intervalCap: stockCallRate, concurrency: MOST_CALLS_UNDER_WAY });
   const turns = new Map<string, Turn>();
   const waitingLists = new Map<string, Set<List>>();
   const haveWaited = new WeakSet<object>();
