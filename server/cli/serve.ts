@@ -1,7 +1,8 @@
 import type { AddressInfo, Socket } from 'node:net';
 
-import { SECOND } from '@/domain/time';
 import type { FastifyInstance } from 'fastify';
+
+import { SECOND } from '@/domain/time';
 
 import { serveWebApp } from './web';
 import { ANSWER_WITHIN } from '../src/cache/within';

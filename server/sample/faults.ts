@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { SECOND } from '@/domain/time';
 import type { FastifyReply } from 'fastify';
+
+import { SECOND } from '@/domain/time';
 
 import { compactTime } from './portal/wire';
 

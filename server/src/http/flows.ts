@@ -1,6 +1,7 @@
-import { flowsSchema, type Flows, type Market } from '@/domain/contract';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
+
+import { flowsSchema, type Flows, type Market } from '@/domain/contract';
 
 import { errorResponses } from './errors';
 import { choiceParameter } from './parameters';

@@ -1,6 +1,7 @@
+import type { FastifyInstance } from 'fastify';
+
 import { SAMPLE_HEADER } from '@/domain/contract';
 import { DAY, SECOND } from '@/domain/time';
-import type { FastifyInstance } from 'fastify';
 
 import type { Runtime } from '../runtime';
 

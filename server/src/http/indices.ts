@@ -1,6 +1,7 @@
-import { indexQuoteSchema, type IndexQuote } from '@/domain/contract';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
+
+import { indexQuoteSchema, type IndexQuote } from '@/domain/contract';
 
 import { errorResponses } from './errors';
 import { sendCached } from './send';

@@ -1,6 +1,7 @@
+import * as z from 'zod/mini';
+
 import type { Language } from '@/domain/contract';
 import { privacyMessages } from '@/locales/privacy';
-import * as z from 'zod/mini';
 
 import type { RelayPlugin } from '../context';
 import { languageParameter } from './language';

@@ -1,6 +1,7 @@
-import { errorSchema, INDEX_SYMBOLS, isIndexSymbol, parseCode, SERIES_PERIODS, seriesSchema } from '@/domain/contract';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
+
+import { errorSchema, INDEX_SYMBOLS, isIndexSymbol, parseCode, SERIES_PERIODS, seriesSchema } from '@/domain/contract';
 
 import { errorResponses } from './errors';
 import { choiceParameter, typedParameter } from './parameters';

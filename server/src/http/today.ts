@@ -1,5 +1,6 @@
-import { todaySchema, type TodayBrief } from '@/domain/contract';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+
+import { todaySchema, type TodayBrief } from '@/domain/contract';
 
 import { errorResponses } from './errors';
 import { sendCached } from './send';

@@ -1,7 +1,8 @@
+import * as z from 'zod/mini';
+
 import type { Language, Quote } from '@/domain/contract';
 import { changesOf, WIDGET_ROWS, widgetReplySchema, type SnapshotRow } from '@/domain/widgets';
 import { presentRow } from '@/presenters/snapshot';
-import * as z from 'zod/mini';
 
 import type { RelayPlugin } from '../context';
 import { codesParameter } from './codes';

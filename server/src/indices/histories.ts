@@ -1,7 +1,8 @@
+import * as z from 'zod/mini';
+
 import { pointSchema, type IndexSymbol, type SeriesPoint } from '@/domain/contract';
 import { mergePoints, periodStart } from '@/domain/series';
 import { kstDate, MINUTE } from '@/domain/time';
-import * as z from 'zod/mini';
 
 import { createIndexBars, tradedCloses } from './indexBars';
 import { memoLast } from './memo';

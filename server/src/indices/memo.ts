@@ -1,5 +1,6 @@
-import { SECOND } from '@/domain/time';
 import { LRUCache } from 'lru-cache';
+
+import { SECOND } from '@/domain/time';
 
 import type { Clock } from '../clock';
 

@@ -1,9 +1,10 @@
+import * as z from 'zod/mini';
+
 import { ageOf, isCurrent, isFinal, lastAsLatest, latestHours } from '@/domain/age';
 import type { Flows, GoneReason, Market } from '@/domain/contract';
 import { previousTradingDay } from '@/domain/market';
 import { isUnbroken } from '@/domain/series';
 import { kstDate, type IsoDate } from '@/domain/time';
-import * as z from 'zod/mini';
 
 import { createFreezeGuard } from './freezeGuard';
 import { unlessNull } from './instruments';
