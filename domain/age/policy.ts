@@ -63,7 +63,7 @@ export function movesFrom(kind: FigureKind, at: number): number {
   return Math.max(at, hoursFrom(rule.market, at - (rule.settling ?? 0)).start);
 }
 
-const closeOn = (kind: FigureKind, date: IsoDate): number =>
+export const closeOn = (kind: FigureKind, date: IsoDate): number =>
   hoursOn(marketOf(kind), date)?.end ?? kstInstant(date) + DAY;
 
 /** Whether a read of that date's figure came when it could no longer change. */

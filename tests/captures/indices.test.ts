@@ -101,6 +101,8 @@ it('appends Monday’s close to a Nasdaq history that still ends on Friday, in N
   const monday = {
     ...row,
     closePriceRaw: '22800.10',
+    highPriceRaw: '22850.00',
+    lowPriceRaw: '22600.00',
     localTradedAt: '2026-11-23T17:15:59-05:00',
     marketStatus: 'CLOSE',
   };

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { lastEnded, type MovingKind } from '@/domain/age';
+import { closeOn, lastEnded, type FigureKind, type MovingKind } from '@/domain/age';
 import type { Market, SeriesPoint } from '@/domain/contract';
 import { percentChange, roundTo } from '@/domain/numbers';
 import { kstDate, MINUTE, shiftDate } from '@/domain/time';
@@ -27,6 +27,8 @@ import type { Runtime } from '../runtime';
 import type { Held } from '../store/types';
 
 const RECENT_DAYS = 14;
+
+type InstrumentKind = MovingKind & FigureKind;
 
 /** Null when the row is reset for the next session, and the last one's close cannot be had. */
 export type HeldRow = Held<InstrumentRow | null>;
@@ -78,11 +80,12 @@ async function sessionOf(
   return null;
 }
 
-function createToSession({ clock }: Runtime, kind: MovingKind, recall: Recall): ToSession {
+function createToSession({ clock }: Runtime, kind: InstrumentKind, recall: Recall): ToSession {
   const unlessFrozen = createFreezeGuard<InstrumentRow>(clock, kind, ({ date, value, volume, isTrading, asOf }) => ({
     figures: [value, volume, isTrading],
     tradingOn: isTrading ? date : null,
-    struckAt: asOf,
+    // A session recalled from a history has only its date.
+    struckAt: asOf ?? closeOn(kind, date),
   }));
   return async (row, previous, warn) => {
     const session = await sessionOf(row, previous?.value, recall, warn);
@@ -96,7 +99,7 @@ export function createInstruments(runtime: Runtime, histories: Histories): Instr
 
   function single(
     name: string,
-    kind: MovingKind,
+    kind: InstrumentKind,
     fetchRow: (warn: Warn) => Promise<InstrumentRow>,
     recall: Recall,
   ): LastGood<InstrumentRow | null> {

@@ -94,6 +94,20 @@ describe.each([false, true])('rows frozen inside a fresh envelope (restamped: %s
   });
 });
 
+it('takes a US close from its history when the row has been frozen since before the open', async () => {
+  const { index, late, market, clock, truth } = await start('2026-10-14 22:25');
+  market.fail(PATHS.usIndices, { frozenAt: clock.now() });
+  await late();
+  expect(await late('2026-10-15 10:00')).toEqual([]);
+  expect(await index('SP500')).toMatchObject({ date: '2026-10-14', value: truth('.INX', '2026-10-14') });
+});
+
+it('does not take a reset row that froze with its history for the latest US session', async () => {
+  const { read, market, clock } = await start('2026-11-19 18:07');
+  for (const path of [PATHS.usStocks, PATHS.usHistory]) market.fail(path, { frozenAt: clock.now(), restamped: true });
+  expect((await read('/today', '2026-11-20 08:00')).semi).toMatchObject({ nvdaPct: null, muPct: null });
+});
+
 it('follows the portal on a late open and a holiday that the calendar lacks', async () => {
   const { index, late, market, clock } = await start('2026-10-20 08:40', { holidays: ['2026-10-21'] });
   const open = market.fail('/domestic/index/', { frozenAt: clock.now(), restamped: true });
