@@ -11,6 +11,8 @@ export interface Pace {
 }
 
 const QUOTE_PACE: Pace = { trading: 7 * SECOND, closed: MINUTE };
+/** A stock's net buying changes once a day, at no fixed time of the evening. */
+export const STOCK_FLOWS_REFRESH = 10 * MINUTE;
 const LONGEST_BACKOFF = 30 * SECOND;
 /** The app knows the relay's time to about a second, so no turn comes sooner than this. */
 const CLOCK_MARGIN = SECOND;

@@ -1,12 +1,9 @@
 import * as z from 'zod/mini';
 
 import { rowsOf, stockFlowsSchema } from '@/domain/contract';
-import { MINUTE } from '@/domain/time';
+import { STOCK_FLOWS_REFRESH } from '@/domain/refresh';
 import { createOnDemandResource } from '@/services/quotes/onDemandResource';
 import { askRelay } from '@/services/relay/ask';
-
-/** They change once a day, at no fixed time of the evening. */
-const REFRESH = 10 * MINUTE;
 
 export const stockFlowsResource = createOnDemandResource({
   name: 'stock-flows',
@@ -15,5 +12,5 @@ export const stockFlowsResource = createOnDemandResource({
     const reply = await askRelay(`/stock-flows?codes=${codes.join(',')}`, rowsOf(stockFlowsSchema));
     return { ...reply, data: reply.data.map((flows) => ({ ...flows, askedAt: reply.askedAt })) };
   },
-  dueAt: ({ askedAt }) => askedAt + REFRESH,
+  dueAt: ({ askedAt }) => askedAt + STOCK_FLOWS_REFRESH,
 });

@@ -44,3 +44,11 @@ test('a renamed investor is named, and is null rather than 0', async () => {
   expect(days[0]).toMatchObject({ instNet: null, foreignNet: expect.any(Number) });
   expect((await relay.source('fundamentals')).lastProblem.message).toContain('organPureBuyQuant');
 });
+
+test('flows that would turn late before the phone asks again are read anew for its reply', async () => {
+  const { clock, market, quotes, relay } = await startOnSample('2026-10-14 10:00');
+  await quotes(A);
+  market.fail('/integration', { delay: 1500 });
+  clock.set('2026-10-14 11:59');
+  expect((await relay.get(`/stock-flows?codes=${A}`)).body).toMatchObject([{ fetchedAt: '2026-10-14T11:59:00+09:00' }]);
+});
