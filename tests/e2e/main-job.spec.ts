@@ -9,7 +9,7 @@ test('on the real relay and the sample market: search, add, and see a moving pri
   try {
     await page.goto(demo.url);
     await page.getByRole('button', { name: 'Search' }).first().click();
-    await page.locator('input').fill('005930');
+    await page.getByRole('textbox').fill('005930');
     await page
       .getByRole('button', { name: /삼성전자/ })
       .first()

@@ -35,7 +35,8 @@ test('a headline stays text, opens its article, and offline says "No connection"
 
   await context.setOffline(true);
   await expect(page.getByText(/^Offline, last updated/)).toBeVisible();
-  await headline.click();
+  // So soon on the same spot, it would be the second of a double tap.
+  await headline.click({ position: { x: 10, y: 10 } });
   await expect(page.getByText('No connection')).toBeVisible();
 });
 

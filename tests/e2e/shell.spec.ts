@@ -24,7 +24,7 @@ test('a double tap is one action, whatever comes under the finger', async ({ pag
   const close = page.getByRole('button', { name: 'Close', exact: true });
   await doubleTap(page, row(page), () => close.waitFor());
   await page.waitForTimeout(500);
-  await expect(page.getByRole('button', { name: 'Pause', exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Pause cycling' })).toBeVisible();
 
   await doubleTap(page, close, () => row(page).waitFor());
   await page.waitForTimeout(500);
