@@ -6,7 +6,7 @@ import { cardCode, endCard, startCard } from '@/services/liveCard/card';
 
 import { LiveCardButton } from './LiveCardButton';
 
-export function LiveCardToggle(_props: { onNotice?: (text: string) => void }): ReactNode {
+export function LiveCardToggle(): ReactNode {
   const on = useValue(cardCode) !== null;
 
   function toggle(): void {

@@ -1,5 +1,5 @@
 import type { Session } from '@/domain/contract';
-import { kstDate, kstInstant, type IsoDate } from '@/domain/time';
+import { kstDate, kstInstant, MINUTE, type IsoDate } from '@/domain/time';
 
 import { dayKind, isTradingDay, nextTradingDay, previousTradingDay, type DayKind } from './calendar';
 
@@ -28,6 +28,9 @@ const HOURS: Record<DayKind, [TradingSession, string, string][]> = {
     ['AFTER', '16:40', '20:00'],
   ],
 };
+
+/** KRX's after-market opens this long after NXT's. */
+export const KRX_EVENING_DELAY = 20 * MINUTE;
 
 /** In order; empty on a closed day. */
 export function tradingWindows(date: IsoDate): TradingWindow[] {

@@ -1,4 +1,4 @@
-import { regularWindow, tradingWindows } from '@/domain/market';
+import { KRX_EVENING_DELAY, regularWindow, tradingWindows } from '@/domain/market';
 import { kstDate, MINUTE, SECOND } from '@/domain/time';
 
 import type { QuotedRange } from './bars';
@@ -11,8 +11,6 @@ export const FROZEN_AFTER = 20 * SECOND;
 const LONGEST_QUIET = MINUTE;
 /** An auction ends at a random moment, and NXT's main session starts half a minute late. */
 const BELL_MARGIN = MINUTE;
-/** KRX's after-market opens this long after NXT's. */
-const KRX_EVENING_DELAY = 20 * MINUTE;
 /** A row's high and low can trail its price by a trade, but a jump this large would have paused the stock. */
 const FAR_OUTSIDE = 0.1;
 

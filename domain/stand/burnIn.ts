@@ -1,9 +1,9 @@
 import { MINUTE } from '@/domain/time';
 
-/** How far the picture may wander from its centre, in points. */
+/** How far the content may wander from its centre, in points. */
 export const MAX_SHIFT = 4;
 
-/** Two periods with no common factor, so the picture covers an area rather than a line. */
+/** Two periods with no common factor, so the content covers an area rather than a line. */
 export function burnInShift(now: number): { x: number; y: number } {
   const minute = Math.floor(now / MINUTE);
   const along = (period: number): number => Math.round(MAX_SHIFT * Math.sin((2 * Math.PI * minute) / period)) + 0;

@@ -1,9 +1,6 @@
 import type { Quote } from '@/domain/contract';
-import { phaseAt, type TradingWindow } from '@/domain/market';
+import { KRX_EVENING_DELAY, phaseAt, type TradingWindow } from '@/domain/market';
 import { MINUTE } from '@/domain/time';
-
-/** KRX's after-market opens this long after NXT's. */
-const KRX_EVENING_DELAY = 20 * MINUTE;
 
 /** The part of a window in which this stock trades. An ETF has only the regular session, and KRX no pre-market. */
 function ownHours(window: TradingWindow, { kind, onNxt, venue }: Quote): TradingWindow | null {
