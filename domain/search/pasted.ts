@@ -58,10 +58,15 @@ function isHeader(line: string): boolean {
 function readUnderHeader(index: SearchIndex, header: string, lines: string[]): PastedList {
   const { code, name, width } = headingsOf(header);
   const separator = separatorOf(header);
-  const items = lines
-    .map((line) => cellsOf(line, separator))
-    .map((cells) => itemOf(index, cells[name] ?? '', cells[code] ?? '', true))
-    .filter(({ text }) => fold(text) && !TOTAL.test(fold(text)));
+  const columns = cellsOf(header, separator).length;
+  function readLine(line: string): ListItem[] {
+    const cells = cellsOf(line, separator);
+    // A line typed under the table has no columns, or has stocks beyond them.
+    const isRow = cells.length > 1 && !cells.slice(columns).some((cell) => itemOf(index, cell, cell, false).stock);
+    if (!isRow) return readCells(index, cellsOf(line, SEPARATORS));
+    return [itemOf(index, cells[name] ?? '', cells[code] ?? '', true)];
+  }
+  const items = lines.flatMap(readLine).filter(({ text }) => fold(text) && !TOTAL.test(fold(text)));
   return { items, unreadColumns: width - [code, name].filter((place) => place >= 0).length };
 }
 

@@ -30,6 +30,8 @@ describe('a pasted list', () => {
       'no header, and figures that look like codes',
       '삼성전자\t105560\t270\nSK하이닉스\t748000\t660\nKODEX 200\t78480\t100',
     ],
+    ['a line typed under a table', '번호\t종목코드\n1\t005930\nSK하이닉스, KODEX 200'],
+    ['more stocks in a line than the table has columns', '종목명,수량\n삼성전자,SK하이닉스,069500'],
     ['a Markdown table', '| 종목 | 비중 |\n|---|---|\n| 삼성전자 | 50 |\n| SK하이닉스 | 30 |\n| KODEX 200 | 20 |'],
   ])('is read with %s', (_, text) => expect(read(text)).toEqual(THREE));
 
