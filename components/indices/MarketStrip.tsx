@@ -30,6 +30,9 @@ export const MarketStrip = memo(function MarketStrip(props: MarketStripProps): R
   const heads = texts.map(({ age, value, changePct }) => ({ CURRENT: changePct, LATE: value, GONE: '' })[age.state]);
   const cell = width / SYMBOLS.length;
   const headSize = fitSize(texts.map(({ name }, at) => name + heads[at]).join(''), width - 3 * space.small, labelSize);
+  const figureSize = Math.min(
+    ...texts.map(({ value, day }) => fitSize(value, cell - space.small - (day ? headSize * 2.8 : 0), valueSize)),
+  );
   const [upper, lower] = [{ height: lineHeight(labelSize) }, { height: lineHeight(valueSize) }];
 
   return (
@@ -51,7 +54,7 @@ export const MarketStrip = memo(function MarketStrip(props: MarketStripProps): R
               </Sized>
             ) : (
               <>
-                <Sized figure size={fitSize(value, cell - (day ? headSize * 3.4 : 0), valueSize)}>
+                <Sized figure size={figureSize}>
                   {value}
                 </Sized>
                 {day && (

@@ -36,11 +36,11 @@ export function TabBar({ state, navigation, insets, banner }: BottomTabBarProps 
     <View role="navigation" style={[styles.dock, { bottom: insets.bottom + space.gap }]}>
       {banner && <View style={[styles.backing, { bottom: -insets.bottom - space.gap }]} />}
       {banner && (
-        <View testID="ad-banner" style={styles.banner}>
+        <View testID="ad-banner" style={[styles.column, styles.banner]}>
           <LocalAdSlot label={t.ad} textColor={colors.secondary} nonPersonalised />
         </View>
       )}
-      <View role="tablist" style={styles.bar}>
+      <View role="tablist" style={[styles.column, styles.bar]}>
         <BlurView tint="dark" intensity={40} style={StyleSheet.absoluteFill} />
         {TABS.map((name) => {
           const selected = state.routes[state.index]?.name === name;
@@ -74,13 +74,14 @@ export function TabBar({ state, navigation, insets, banner }: BottomTabBarProps 
 const styles = StyleSheet.create({
   dock: {
     position: 'absolute',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: size.column,
+    left: 0,
+    right: 0,
+    alignItems: 'center',
     paddingHorizontal: space.card,
     gap: space.small,
     pointerEvents: 'box-none',
   },
+  column: { width: '100%', maxWidth: size.column - 2 * space.card },
   // Keeps scrolled text from showing in the gaps around the banner.
   backing: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.page },
   banner: {
