@@ -9,7 +9,7 @@ import { listingTableSchema } from '@/domain/listing';
 import { fullListing } from '@/server/sample';
 
 import { tempDir } from '../relay/support';
-import { runToEnd, startCommand } from '../support/commands';
+import { localSources, runToEnd, startCommand } from '../support/commands';
 
 const BUILT = 'dist/server/cli.mjs';
 const cli = (...args) => [process.execPath, BUILT, ...args];
