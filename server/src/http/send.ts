@@ -7,6 +7,8 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 export const JSON_TYPE = 'application/json; charset=utf-8';
 /** Below this, gzip saves less than a packet. */
 const GZIP_FROM_BYTES = 1024;
+/** At a bell some thousand replies are packed at once, and zlib's default state is 256 kB for each. */
+const SMALL_STATE = { windowBits: 13, memLevel: 5, chunkSize: 4000 };
 
 interface Encoded {
   plain: Buffer;
@@ -51,5 +53,5 @@ export function sendCached(reply: FastifyReply, value: object): FastifyReply {
 
 /** Sends JSON bytes that were made for this request alone. */
 export function sendOnce(reply: FastifyReply, json: Buffer): FastifyReply {
-  return send(reply, json, gzip);
+  return send(reply, json, (plain) => gzip(plain, SMALL_STATE));
 }
