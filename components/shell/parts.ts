@@ -4,7 +4,7 @@ import * as all from './laterParts';
 
 // A phone's bundle is one file, so every part is there from the start. See `parts.web.ts`.
 
-export { startAppWideWork } from '@/services/app/appWideWork';
+export { startAppWideWork as startParts } from '@/services/app/appWideWork';
 
 export const parts = createObservable<typeof all | 'FAILED' | undefined>(all);
 

@@ -1,4 +1,5 @@
 import { online } from '@/services/app/state';
+import { askAheadForLadders } from '@/services/stand/ladders';
 import { createObservable } from '@/services/state/observable';
 
 import type * as Parts from './laterParts';
@@ -15,7 +16,7 @@ async function reloadOnce(): Promise<void> {
   location.reload();
 }
 
-export async function loadParts(): Promise<void> {
+async function importParts(): Promise<void> {
   try {
     parts.set(await import('./laterParts'));
   } catch (error) {
@@ -26,14 +27,21 @@ export async function loadParts(): Promise<void> {
   sessionStorage.removeItem(RELOADED);
 }
 
+let isWorking = false;
+
+/** A screen calls it once it is drawn. App-wide work is in the chunk, and starts then. */
+export async function loadParts(): Promise<void> {
+  await importParts();
+  const loaded = parts.get();
+  if (typeof loaded !== 'object' || isWorking) return;
+  isWorking = true;
+  loaded.startAppWideWork();
+}
+
 online.subscribe(() => online.get() && parts.get() === 'FAILED' && void loadParts());
 
-/** Its code is in the later chunk, so it starts once a screen has asked for that. */
-export function startAppWideWork(): void {
-  const stop = parts.subscribe(() => {
-    const loaded = parts.get();
-    if (typeof loaded !== 'object') return;
-    stop();
-    loaded.startAppWideWork();
-  });
+/** Only the Watchlist can be drawn without the chunk, so a page that opens elsewhere asks for it at once. */
+export function startParts(): void {
+  if (location.pathname === '/stand') askAheadForLadders(new URLSearchParams(location.search).get('code') ?? '');
+  if (location.pathname !== '/') void importParts();
 }

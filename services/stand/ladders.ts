@@ -1,12 +1,13 @@
 import * as z from 'zod/mini';
 
-import { pivotSchema, rowsOf, type Pivot } from '@/domain/contract';
+import { parseCode, pivotSchema, rowsOf, type Pivot } from '@/domain/contract';
 import { nextLadderRefresh } from '@/domain/stand';
 import { failureOf } from '@/integrations/relay/client';
 import type { HeldLadder } from '@/presenters/ladder';
-import { createOnDemandResource } from '@/services/quotes/onDemandResource';
+import { createOnDemandResource, firstCode } from '@/services/quotes/onDemandResource';
 import { askRelay, type Reply } from '@/services/relay/ask';
 import type { Resource } from '@/services/relay/queryClient';
+import { refresh } from '@/services/relay/resources';
 import { TURN } from '@/services/relay/turn';
 
 /** One stock's ladder: all that a relay without `/pivots` offers, and the form in which the first release saved it. */
@@ -38,3 +39,9 @@ export const laddersResource = createOnDemandResource<HeldLadder>({
   },
   dueAt: (ladder) => nextLadderRefresh(ladder, ladder.askedAt, TURN),
 });
+
+/** So that Stand mode's first frame has its ladder. */
+export function askAheadForLadders(linkedCode: string): void {
+  firstCode.set(parseCode(linkedCode));
+  void refresh(laddersResource);
+}
