@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { MovingView, useReducedMotion } from '@/integrations/device/motion';
 
 const GLIDE = {
   transitionProperty: 'transform',
-  transitionDuration: 600,
+  transitionDuration: '600ms',
   transitionTimingFunction: 'ease-out',
 } as const;
 
 /** Travels to a new `transform`, which needs neither layout nor the JavaScript thread. */
 export function Gliding({ style, ...props }: ViewProps): ReactNode {
-  return <Animated.View {...props} style={[style, !useReducedMotion() && GLIDE]} />;
+  return <MovingView {...props} style={[style, !useReducedMotion() && GLIDE]} />;
 }

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { colors, radius } from '@/constants/theme';
+import { keyframes, MovingView, useReducedMotion } from '@/integrations/device/motion';
 
-const FADE = { from: { opacity: 0.2 }, to: { opacity: 0 } };
+const FADE = keyframes({ from: { opacity: 0.2 }, to: { opacity: 0 } });
 
 /** A wash behind the price that fades once after each change: red for a tick up, blue for a tick down. */
 export function PriceCue({ code, price }: { code: string; price: number | null }): ReactNode {
@@ -16,13 +16,14 @@ export function PriceCue({ code, price }: { code: string; price: number | null }
   }
   if (seen.step === 0 || reducedMotion) return null;
   return (
-    <Animated.View
+    <MovingView
       key={price}
       testID="price-cue"
       style={[
         styles.cue,
         { backgroundColor: seen.step > 0 ? colors.up : colors.down },
-        { animationName: FADE, animationDuration: 1400, animationTimingFunction: 'ease-out' },
+        FADE,
+        { animationDuration: '1400ms', animationTimingFunction: 'ease-out' },
       ]}
     />
   );

@@ -1,19 +1,18 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { colors } from '@/constants/theme';
 import type { Cycle } from '@/hooks/useCycle';
+import { keyframes, MovingView, useReducedMotion } from '@/integrations/device/motion';
 
-const FILL = { from: { transform: [{ translateX: '-100%' }] }, to: { transform: [{ translateX: '0%' }] } } as const;
+const FILL = keyframes({ from: { transform: 'translateX(-100%)' }, to: { transform: 'translateX(0%)' } });
 
 /** One segment a stock or page. The current one fills as its time runs out, off the JavaScript thread. */
 export const ProgressStrip = memo(function ProgressStrip({ cycle }: { cycle: Cycle }): ReactNode {
   const reducedMotion = useReducedMotion();
   const { count, index, stay, durationMs, running, paused } = cycle;
   const filling = {
-    animationName: FILL,
-    animationDuration: durationMs,
+    animationDuration: `${durationMs}ms`,
     animationTimingFunction: 'linear',
     animationPlayState: running ? 'running' : 'paused',
   } as const;
@@ -22,10 +21,10 @@ export const ProgressStrip = memo(function ProgressStrip({ cycle }: { cycle: Cyc
       {Array.from({ length: count > 1 ? count : 0 }, (_, segment) => (
         <View key={segment} style={[styles.segment, segment <= index && styles.reached]}>
           {segment === index && (
-            <Animated.View
+            <MovingView
               key={stay}
               testID="cycle-progress"
-              style={[styles.fill, paused && styles.paused, !reducedMotion && filling]}
+              style={[styles.fill, paused && styles.paused, !reducedMotion && FILL, filling]}
             />
           )}
         </View>

@@ -128,3 +128,33 @@ test.describe('by touch', () => {
     await expect(page.getByTestId('stand-next')).toHaveText(/^9\/12 · Next/);
   });
 });
+
+test('the browser itself fills the progress bar and glides the marker, and a pause holds the bar', async ({
+  page,
+  context,
+}) => {
+  await watch(context, '005930', '000660');
+  await page.goto('/stand');
+  const bar = page.getByTestId('cycle-progress');
+  const offset = () => bar.evaluate((element) => new DOMMatrix(getComputedStyle(element).transform).e);
+  const first = await offset();
+  expect(first).toBeLessThan(0);
+  await expect.poll(offset).toBeGreaterThan(first);
+  await expect(bar).toHaveCSS('animation-duration', '15s');
+  await expect(page.getByTestId('zone-marker')).toHaveCSS('transition-duration', '0.6s');
+  await page.keyboard.press('Space');
+  await expect(bar).toHaveCSS('animation-play-state', 'paused');
+});
+
+test('a page that opens at Stand mode asks for its ladders once, the linked stock first, before its code has come', async ({
+  app,
+  page,
+  context,
+}) => {
+  await watch(context, '005930', '000660');
+  const asked = page.waitForResponse(/\/pivots\?/);
+  await page.route(/laterParts/, (route) => asked.then(() => route.continue()));
+  await page.goto('/stand?code=000660');
+  await expect(page.getByTestId('zone-marker')).toBeVisible();
+  expect(app.requestsTo('/pivots')).toEqual(['/pivots?codes=000660,005930']);
+});
