@@ -22,12 +22,13 @@ const ROW_HEIGHT = { least: 33, most: 52 };
 const FOOT_HEIGHT = 15;
 const CHANGE_WIDTH = 60;
 
-function text(content: string, fontSize: number, color: string): JSX.Element {
+/** A name is cut in the middle, since a fund's ends with what sets it apart. */
+function text(content: string, fontSize: number, color: string, truncate: 'END' | 'MIDDLE' = 'END'): JSX.Element {
   return (
     <TextWidget
       text={content}
       maxLines={1}
-      truncate="END"
+      truncate={truncate}
       // The launcher fixes the size, so larger text would cut a price short.
       allowFontScaling={false}
       style={{ fontSize, color: color as HexColor, fontWeight: fontSize > 12 ? 'bold' : 'normal' }}
@@ -46,7 +47,7 @@ function single({ url, sample, looks }: SnapshotRow, { colors }: Snapshot, width
       {...opens(url, shown.spoken, sample)}
       style={{ flex: 1, width: 'match_parent', justifyContent: 'center' }}
     >
-      {text(shown.name, 14, colors.text)}
+      {text(shown.name, 14, colors.text, 'MIDDLE')}
       {text(shown.price, fitSize(shown.price, width, 30), shown.color)}
       {text(shown.changePct, 15, shown.color)}
       {text(shown.label, 10, shown.labelColor)}
@@ -64,7 +65,7 @@ function line({ code, url, sample, looks }: SnapshotRow, { colors }: Snapshot, h
       style={{ height, width: 'match_parent', justifyContent: 'center' }}
     >
       <FlexWidget style={{ width: 'match_parent', flexDirection: 'row', alignItems: 'center', flexGap: 6 }}>
-        <FlexWidget style={{ flex: 1, width: 0 }}>{text(shown.name, 13, colors.text)}</FlexWidget>
+        <FlexWidget style={{ flex: 1, width: 0 }}>{text(shown.name, 13, colors.text, 'MIDDLE')}</FlexWidget>
         {text(shown.price, height < 38 ? 15 : 17, shown.color)}
         <FlexWidget style={{ width: CHANGE_WIDTH, alignItems: 'flex-end' }}>
           {text(shown.changePct, fitSize(shown.changePct, CHANGE_WIDTH, 13), shown.color)}
