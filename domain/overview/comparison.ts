@@ -44,12 +44,13 @@ function regularChange(quote: Quote, date: IsoDate | null, now: number): StockCh
   if (readAt === null) return null;
   const { session, latest } = phaseAt(readAt);
   if (latest.date !== date) return null;
-  const { code, changePct, prevClose, regularClose } = quote;
+  const { code, changePct, prevClose, regularClose, asOf } = quote;
   if (session === 'REGULAR') {
     const hasOpened = quote.session === 'REGULAR' || quote.status === 'HALTED';
     return hasOpened && changePct !== null ? { code, pct: changePct, age: quoteAge(quote, now) } : null;
   }
-  if (!prevClose || !regularClose || isBetweenDays(readAt)) return null;
+  const isOfEarlierDay = asOf !== null && kstDate(Date.parse(asOf)) < date;
+  if (!prevClose || !regularClose || isOfEarlierDay || isBetweenDays(readAt)) return null;
   // A close ages as the index's does, not as a live price.
   return { code, pct: percentChange(prevClose, regularClose), age: ageOf('koreanIndex', readAt, now) };
 }

@@ -44,6 +44,12 @@ describe('my stocks against KOSPI', () => {
     (time) => expect(compare([closed(time), closed(time, null)], time)).toMatchObject({ lead: 1.5, counted: [2] }),
   );
 
+  test('a close from an earlier day is left out, however lately it was read', () => {
+    const time = at('15:55');
+    const old = { ...closed(time, 90), session: 'CLOSED', asOf: kstIso(at('20:00', '2026-09-29')) };
+    expect(compare([old, { ...closed(time), asOf: kstIso(time) }], time)).toMatchObject({ counted: [2] });
+  });
+
   test('on a weekend morning Friday’s closes stand, whenever each was read', () => {
     const [read, time] = [at('16:00', '2026-10-02'), at('08:30', '2026-10-03')];
     expect(compare([closed(read)], time, { date: '2026-10-02' })).toMatchObject({ lead: 1.5, age: 'CURRENT' });
