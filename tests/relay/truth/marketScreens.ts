@@ -37,9 +37,9 @@ function limits(name, now, truth) {
   return {
     within,
     // A Korean source that froze while the market was closed looks like a holiday. Its figure keeps its date.
-    hides: (source, since) =>
+    hides: (source, since, from) =>
       source in lulls &&
-      ((isKorean && sessionAt(since) !== 'REGULAR') ||
+      ((isKorean && sessionAt(from) !== 'REGULAR') ||
         busyMinutes((at) => truth.isBusy(name, at), since, now - within) <= lulls[source] + 1),
   };
 }

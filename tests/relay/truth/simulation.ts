@@ -17,7 +17,7 @@ import { startRelay, testClock } from '../support';
  * - `truth(at)`, what it should show for that instant;
  * - `claims`, the time that it says it is of, unless that is now;
  * - `within`, how old it may be while unmarked. These limits are the test's own, and not the policy's;
- * - `hides(source, since)`, whether a source that has been frozen since then cannot yet be told from a quiet market.
+ * - `hides(source, since, from)`, whether a source that has been frozen since then cannot be told from a quiet market.
  */
 const SCREENS = Object.entries({ ...STOCK_SCREENS, ...MARKET_SCREENS });
 const PATHS = [...new Set(SCREENS.flatMap(([, { paths }]) => paths))];
@@ -30,12 +30,12 @@ export async function simulate({ faults, looks }) {
   /** Each stands still at `from`. The relay has been able to see that `since` then, or since another fault ended. */
   const freezes = [];
   const truth = createTruth(market.world, looks, freezes);
-  const [replies, found] = [{}, { untrue: [], marked: [], checked: 0 }];
+  const [replies, askedAt, found] = [{}, {}, { untrue: [], marked: [], checked: 0 }];
 
   function isTrue({ shown, truth: truthAt, within = 0, hides = () => false, claims }, shownAt) {
     const now = claims ?? shownAt;
     const unnoticed = freezes.filter(
-      ({ source, since, to }) => since <= now && now <= to + within && hides(source, since),
+      ({ source, since, from, to }) => since <= now && now <= to + within && hides(source, since, from),
     );
     // The clock stands still between looks, so nothing was read at any other instant.
     const instants = [
@@ -62,7 +62,7 @@ export async function simulate({ faults, looks }) {
   }
 
   function check([screen, { figures }], now, isAwake) {
-    for (const figure of figures(replies, now, truth)) {
+    for (const figure of figures(replies, now, truth, askedAt)) {
       const what = `${kstIso(now)} ${screen}: ${figure.name}`;
       if (figure.late || figure.shown === null) {
         if (isAwake) found.marked.push(`${what} is ${figure.shown === null ? '—' : 'late'}`);
@@ -79,7 +79,7 @@ export async function simulate({ faults, looks }) {
     await Promise.all(
       PATHS.map(async (path) => {
         const { status, body } = await relay.get(path);
-        if (status === 200) replies[path] = body;
+        if (status === 200) [replies[path], askedAt[path]] = [body, now];
         else if (status !== 503) found.untrue.push(`${kstIso(now)} ${path} is a ${status}`);
       }),
     );

@@ -39,10 +39,10 @@ function priceAt(truth, { code, venue }, at) {
 const eachStock = (paths, figures) => ({
   paths: [QUOTES, ...paths],
   nextAsk: nextQuoteAsk,
-  figures: (replies, now, truth) =>
+  figures: (replies, now, truth, askedAt) =>
     STOCKS.flatMap((stock) => {
       const quote = rowOf(replies[QUOTES], stock.code);
-      const shown = quote ? figures({ ...stock, stock, quote, replies, now, truth }) : { shown: null };
+      const shown = quote ? figures({ ...stock, stock, quote, replies, now, truth, askedAt }) : { shown: null };
       return [shown].flat().map((figure) => ({ ...figure, name: `${stock.code} ${figure.name ?? ''}` }));
     }),
 });
@@ -51,7 +51,12 @@ const eachStock = (paths, figures) => ({
 function widgetFigure(row, { code, now, truth }, within) {
   const look = row?.looks.findLast(({ from }) => from <= now);
   const onEither = (at) => ['NXT', 'KRX'].map((venue) => formatNumber(priceAt(truth, { code, venue }, at).price));
-  const truthAt = (at) => onEither(at).find((price) => price === look.price) ?? onEither(at);
+  // It shows its time, so the last session's price is true until the next one opens.
+  const sinceClose = (at) => (phaseAt(at).session === 'CLOSED' ? [at, phaseAt(at).start] : [at]);
+  const truthAt = (at) =>
+    sinceClose(at)
+      .flatMap(onEither)
+      .find((price) => price === look.price) ?? onEither(at);
   return { shown: look?.price ?? null, late: look?.delayed, truth: truthAt, ...quoteLimits(now, within) };
 }
 
@@ -69,10 +74,10 @@ export const STOCK_SCREENS = {
       : [live, { name: 'official close', shown: quote.regularClose, truth: close }];
   }),
 
-  ladder: eachStock([PIVOTS], ({ code, quote, replies, now, truth }) => {
+  ladder: eachStock([PIVOTS], ({ code, quote, replies, now, truth, askedAt }) => {
     const pivot = rowOf(replies[PIVOTS], code);
     const { rungs, place } = presentLadder(
-      { ladder: pivot && { ...pivot, askedAt: now }, failing: false },
+      { ladder: pivot && { ...pivot, askedAt: askedAt[PIVOTS] }, failing: false },
       quote,
       now,
       'en',
