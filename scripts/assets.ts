@@ -14,11 +14,10 @@ const FIGURE_CHARACTERS = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ .,:%/+-−–—
 
 const VECTOR_ICONS = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';
 const ICON_NAMES =
-  `angle-down angle-left angle-right angle-up arrow-left bars bell bolt chain-broken check chevron-right clock-o
-  close cog desktop exchange exclamation-circle external-link hourglass-o info-circle line-chart minus
-  newspaper-o pause play plug plus search star star-o sun-o times-circle wifi
-  th-large square-o share share-square-o sort pencil minus-circle plus-circle check-circle caret-down caret-up
-  arrow-up trash-o clipboard undo lock`.split(/\s+/);
+  `angle-down angle-left angle-right angle-up arrow-left arrow-up bars bell bolt caret-down check clipboard
+  clock-o close cog desktop exchange exclamation-circle external-link hourglass-o line-chart minus minus-circle
+  newspaper-o pause play plus search share share-square-o sort square-o star star-o sun-o th-large times-circle
+  wifi`.split(/\s+/);
 
 /** A rising arrow on a pivot ladder. */
 function mark({

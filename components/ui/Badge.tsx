@@ -16,11 +16,6 @@ interface BadgeProps {
 
 const lineHeightOf = (fontSize: number): number => Math.round(fontSize * 1.4);
 
-/** With its padding and border, for a row that keeps its height whether or not it holds one. */
-export function badgeHeight(fontSize: number): number {
-  return lineHeightOf(fontSize) + 4;
-}
-
 export function Badge({ label, tone = 'secondary', fontSize }: BadgeProps): ReactNode {
   return (
     <View style={[styles.badge, styles[tone]]}>

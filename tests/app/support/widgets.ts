@@ -18,7 +18,7 @@ export function widgetView(widgetFamily: string, at = Date.now()) {
 }
 
 /** Starts the app's process with no screen, as the system does for a task. */
-export function wakeHeadless(entry: string) {
+function wakeHeadless(entry: string) {
   quit();
   device.appState = 'background';
   jest.requireActual(entry);
