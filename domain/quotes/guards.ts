@@ -1,5 +1,5 @@
 import { KRX_EVENING_DELAY, regularWindow, tradingWindows } from '@/domain/market';
-import { kstDate, MINUTE, SECOND } from '@/domain/time';
+import { kstDate, kstInstant, MINUTE, SECOND } from '@/domain/time';
 
 import type { QuotedRange } from './bars';
 import { CLOSING_AUCTION } from './settling';
@@ -42,4 +42,11 @@ export function mustHaveTraded({ krx, nxt }: Venues, since: number, now: number)
 export function missedTheOpen(since: number, now: number): boolean {
   const start = regularWindow(kstDate(now))?.start;
   return start !== undefined && since < start && now > start + BELL_MARGIN + FROZEN_AFTER;
+}
+
+/** No day's session runs then, whatever the calendar lacks. So the row froze earlier, and only its stamp is new. */
+export function tradesAtNight({ krx: { state, tradedAt } }: Venues): boolean {
+  if (tradedAt === null || (state !== 'REGULAR' && state !== 'AFTER')) return false;
+  const date = kstDate(tradedAt);
+  return tradedAt < kstInstant(date, '08:00') || tradedAt > kstInstant(date, '20:00') + BELL_MARGIN;
 }

@@ -45,6 +45,15 @@ test('rows that froze before the relay first read them are dated by their own st
   expect((await quote(THIN)).fetchedAt).toBe(`${DAY}T10:00:00+09:00`);
 });
 
+test('restamped rows that froze unseen in the evening are not taken for its last prices', async () => {
+  const { clock, market, quote } = await startOnSample(`${DAY} 16:00`);
+  const before = await quote(THIN);
+  clock.set(`${DAY} 17:44`);
+  market.fail(QUOTE_CALLS, { frozenAt: clock.now(), restamped: true });
+  clock.set(`${DAY} 23:00`);
+  expect(await quote(THIN)).toMatchObject({ price: before.price, fetchedAt: before.fetchedAt });
+});
+
 const paused = Object.fromEntries(BUSIEST_STOCKS.map((code) => [code, { kind: 'paused' as const, on: DAY }]));
 
 test.each<[string, string, string, Partial<SampleOptions>]>([

@@ -1,11 +1,12 @@
 import * as z from 'zod/mini';
 
 import { phaseAt } from '@/domain/market';
-import { FROZEN_AFTER, missedTheOpen, mustHaveTraded } from '@/domain/quotes';
+import { FROZEN_AFTER, missedTheOpen, mustHaveTraded, tradesAtNight } from '@/domain/quotes';
 import { kstDate, SECOND } from '@/domain/time';
 
 import type { StoredQuote } from './storedQuote';
 import type { LastGood } from '../cache/lastGood';
+import { SourceError } from '../errors';
 import type { DailyBar } from '../providers/portal/dailyBars';
 import type { QuoteReply, QuoteRow } from '../providers/portal/quotes';
 import type { Runtime } from '../runtime';
@@ -56,6 +57,7 @@ export function createFreezeCheck(
     const venues = busiest.flatMap(({ krx, nxt }) => (nxt ? [krx, nxt] : [krx]));
     const figures = venues.map(({ price, volume }) => `${price} ${volume}`).join();
     const isStill = last?.figures === figures && !reply.rows.some((row) => hasMovedSince(last.at, row));
+    if (!isStill && busiest.some(tradesAtNight)) throw new SourceError('its rows are of a session that has ended');
     // Rows that were frozen before this relay first saw them can still give themselves away by their stamps.
     const newestStamp = Math.max(...venues.map(({ tradedAt }) => tradedAt ?? Infinity));
     const at = Math.min(isStill ? last.at : clock.now(), newestStamp);
