@@ -70,3 +70,15 @@ test.each<[string, string, string, Partial<SampleOptions>]>([
   expect(await quote(THIN)).toMatchObject({ price, volume, fetchedAt: `${DAY}T${to}:00+09:00` });
   expect((await relay.source('quotes')).lastProblem).toBeNull();
 });
+
+test('a line whose bars froze with the quotes ends there, and never runs on flat', async () => {
+  const { clock, market, quote, relay } = await startOnSample(`${DAY} 17:02`);
+  const points = async ({ get } = relay) => (await get(`/intraday?codes=${THIN}`)).body[0].points;
+  await quote(THIN);
+  const lift = market.fail('', { frozenAt: clock.now() });
+  clock.set(`${DAY} 21:00`);
+  expect((await points()).at(-1).time).toBe('17:02');
+  lift();
+  clock.set(`${DAY} 22:00`);
+  expect(await points()).toEqual(await points((await startOnSample(`${DAY} 22:00`)).relay));
+});

@@ -1,7 +1,15 @@
 import * as z from 'zod/mini';
 
 import type { Intraday, Venue } from '@/domain/contract';
-import { extendLine, isWhole, lineFromBars, lineVenues, lineWindows, type MinuteClose } from '@/domain/intraday';
+import {
+  extendLine,
+  isWhole,
+  lineFromBars,
+  lineVenues,
+  MARK_STEP,
+  lineWindows,
+  type MinuteClose,
+} from '@/domain/intraday';
 import { stopEarly } from '@/domain/quotes';
 import { kstDate, kstIso } from '@/domain/time';
 
@@ -17,9 +25,9 @@ import type { Held, Table } from '../store/types';
 /** Bars are needed only until a line has been made of them, here or on another relay. */
 const MOST_DAYS_OF_BARS = 100;
 
-/** No mark has gone by since they were read. */
+/** No mark has gone by since they were read, nor so long that the quote they were checked against is another. */
 function areUpToDate(held: Held<unknown>, now: number): boolean {
-  return !isAhead(held, now) && isWhole({ fetchedAt: kstIso(held.fetchedAt) }, now);
+  return !isAhead(held, now) && now - held.fetchedAt < MARK_STEP && isWhole({ fetchedAt: kstIso(held.fetchedAt) }, now);
 }
 
 /** A line is filled from minute bars when it is first asked for. From then on quotes extend it, until they leave a gap. */
@@ -57,8 +65,10 @@ export function createLines({ cache, clock, portal }: Runtime, quotes: Table<Sto
     const missing = days.filter(({ held }) => !held || !areUpToDate(held, now)).map(({ key }) => key);
     if (missing.length === 0) {
       const bars = Object.fromEntries(days.map(({ venue, held }) => [venue, held!.value]));
-      const readAt = Math.min(now, ...days.map(({ held }) => held!.fetchedAt));
-      watch.line = extendLine(lineFromBars(quote, bars, days.length > 0 ? readAt : quote.readAt), toQuote(quote));
+      // Past the last bar, only the quote can vouch that nothing has traded.
+      const knownUntil = Math.max(quote.readAt, ...days.map(({ held }) => held!.value.at(-1)?.at ?? 0));
+      const readAt = Math.min(now, knownUntil, ...days.map(({ held }) => held!.fetchedAt));
+      watch.line = extendLine(lineFromBars(quote, bars, readAt), toQuote(quote));
     }
     return missing;
   }
