@@ -20,6 +20,12 @@
       #root {
         display: flex;
       }
+      /* Text takes its room as on a phone: it shrinks only if told to, and then a long word breaks. */
+      :where([dir='auto']) {
+        flex-shrink: 0;
+        min-width: 0;
+        max-width: 100%;
+      }
     </style>
   </head>
   <body>

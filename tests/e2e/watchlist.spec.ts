@@ -96,7 +96,7 @@ test('a stock added to a long list is confirmed and brought into view', async ({
 });
 
 test('on a narrow screen two funds that differ in their last word are shown whole', async ({ page, context }) => {
-  await page.setViewportSize({ width: 280, height: 700 });
+  await page.setViewportSize({ width: 260, height: 700 });
   await watch(context, '423920', '381180', '005930');
   await openEditable(page);
   for (const name of [page.getByText(/반도체레버리지\(합성\)$/), page.getByText(/반도체나스닥$/)]) {
@@ -105,6 +105,7 @@ test('on a narrow screen two funds that differ in their last word are shown whol
       (text) => text.scrollHeight > text.clientHeight || text.scrollWidth > text.clientWidth,
     );
     expect(cut).toBe(false);
+    await expect(name.locator('+ *'), 'its price').toBeInViewport({ ratio: 1 });
   }
 });
 
