@@ -1,13 +1,10 @@
-import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactNode } from 'react';
 
-import glyphs from '@/assets/fonts/Icons.json';
-import face from '@/assets/fonts/Icons.ttf';
+import type glyphs from '@/assets/fonts/Icons.json';
 import { colors, type Tone } from '@/constants/theme';
+import { Glyph } from '@/integrations/device/Glyph';
 
 export type IconName = keyof typeof glyphs;
-
-const Glyph = createIconSet(glyphs, 'Icons', face);
 
 interface IconProps {
   name: IconName;

@@ -1,11 +1,10 @@
-import { FontDisplay, loadAsync } from 'expo-font';
 import type { TextStyle } from 'react-native';
 
 import face from '@/assets/fonts/Inter-Bold.ttf';
 import { FIGURE_FONT } from '@/constants/theme';
 
 // Figures show in the system font until the face arrives, and stay in it if it never does.
-loadAsync(FIGURE_FONT, { uri: face, display: FontDisplay.SWAP }).catch(() => undefined);
+document.fonts.add(new FontFace(FIGURE_FONT, `url(${face})`, { display: 'swap' }));
 
 export const figureFont: TextStyle & { fontSynthesis: string } = {
   fontFamily: `${FIGURE_FONT}, system-ui, sans-serif`,
