@@ -3,21 +3,13 @@ import { onTestFinished } from 'vitest';
 import { ageOf } from '@/domain/age';
 import { startSampleMarket } from '@/server/sample';
 
-import { startRelay, testClock } from '../support';
+import { SOURCES, startRelay, testClock } from '../support';
 
 export const PATHS = {
-  kospi: '/realtime/domestic/index/',
-  kospiBars: '/chart/domestic/index/',
-  usIndices: '/worldstock/index/',
-  usStocks: '/worldstock/stock/',
-  usHistory: /^\/index\/|\/chart\/foreign\//,
-  fx: '/marketindex/exchange/',
-  fxHistory: 'category=exchange',
-  oil: '/marketindex/energy/',
-  oilHistory: 'category=energy',
-  turnover: '/priceTop/',
+  ...SOURCES,
+  kospi: SOURCES.koreanIndices,
+  kospiBars: SOURCES.indexBars,
   flows: '/api/index/KOSPI/integration',
-  trend: '/trend/daily',
 };
 
 export const figure = (text) => Number(String(text).replaceAll(',', ''));

@@ -2,30 +2,7 @@ import fc from 'fast-check';
 
 import { DAY, HOUR, kstInstant, MINUTE, SECOND } from '@/domain/time';
 
-/** Every source of the portal, by a part of its path. */
-export const SOURCES = {
-  quotes: '/realtime/domestic/stock/',
-  minuteBars: '/minute',
-  fundamentals: /\/api\/stock\/\w+\/integration/,
-  stockBars: /domestic\/item\/\w+\/day/,
-  listing: '/marketValue/',
-  koreanIndices: '/realtime/domestic/index/',
-  indexBars: '/chart/domestic/index/',
-  usIndices: '/worldstock/index/',
-  usStocks: '/worldstock/stock/',
-  usHistory: /^\/index\/|\/chart\/foreign\//,
-  fx: '/marketindex/exchange/',
-  fxHistory: 'category=exchange',
-  oil: '/marketindex/energy/',
-  oilHistory: 'category=energy',
-  turnover: '/priceTop/',
-  flows: /\/api\/index\/\w+\/integration/,
-  trend: '/trend/daily',
-  treasury2y: 'KR2YT',
-  treasury3y: 'KR3YT',
-  treasury10y: 'KR10YT',
-  corporate3y: 'KFIA',
-};
+import { SOURCES } from '../support';
 
 /** When some market opens, closes, settles or is reset, in KST, in summer or in winter. */
 export const BOUNDARIES =

@@ -6,10 +6,10 @@ import { kstIso } from '@/domain/time';
 import { startSampleMarket } from '@/server/sample';
 
 import { MARKET_SCREENS } from './marketScreens';
-import { scenarios, SOURCES } from './scenarios';
+import { scenarios } from './scenarios';
 import { STOCK_SCREENS } from './stockScreens';
 import { createTruth } from './truth';
-import { startRelay, testClock } from '../support';
+import { SOURCES, startRelay, testClock } from '../support';
 
 /**
  * A screen has the `paths` that it asks for, its `nextAsk`, and its `figures` as the presenters give them:
