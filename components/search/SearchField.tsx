@@ -1,11 +1,12 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { colors, radius, size, space, typeScale } from '@/constants/theme';
 import { useMessages } from '@/contexts/language';
 import { searchMessages } from '@/locales/search';
+import { textWidth } from '@/presenters/textFit';
 
 const MOST_LINES = 3;
 
@@ -13,6 +14,11 @@ export function SearchField({ value, onChange }: { value: string; onChange: (tex
   const t = useMessages(searchMessages);
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
+  const room = Math.min(useWindowDimensions().width, size.column) - 2 * (space.gutter + size.target);
+  const lines = value
+    .trim()
+    .split('\n', MOST_LINES)
+    .reduce((sum, line) => sum + 1 + Math.floor(textWidth(line, typeScale.heading.fontSize) / room), 0);
   const clear = (): void => {
     onChange('');
     input.current?.focus();
@@ -31,7 +37,7 @@ export function SearchField({ value, onChange }: { value: string; onChange: (tex
         onBlur={() => setFocused(false)}
         // A one-line field would drop the line breaks of a pasted list.
         multiline
-        numberOfLines={Math.min(MOST_LINES, value.trim().split('\n', MOST_LINES).length)}
+        numberOfLines={Math.min(MOST_LINES, lines)}
         submitBehavior="blurAndSubmit"
         blurOnSubmit
         autoFocus={value === ''}

@@ -100,3 +100,11 @@ test('ten stocks go in with one paste and one tap, and their link only offers th
   await expect(other.getByText('0/30', { exact: true })).toBeVisible();
   await other.close();
 });
+
+test('the field grows to show a list that wraps', async ({ page }) => {
+  await page.goto('/search');
+  const input = page.getByRole('textbox');
+  await input.fill('삼성전자, 000660, 케이티앤지, 카카오, KODEX 200, 기아');
+  await expect.poll(() => input.evaluate((text) => text.scrollHeight - text.clientHeight)).toBe(0);
+  expect((await input.boundingBox())!.height).toBeGreaterThan(60);
+});
