@@ -32,6 +32,11 @@ const HOURS: Record<DayKind, [TradingSession, string, string][]> = {
 /** KRX's after-market opens this long after NXT's. */
 export const KRX_EVENING_DELAY = 20 * MINUTE;
 
+/** From a full day's first open to its last close, whatever the calendar says of that date. */
+export function fullDayHours(date: IsoDate): { start: number; end: number } {
+  return { start: kstInstant(date, HOURS.NORMAL[0]![1]), end: kstInstant(date, HOURS.NORMAL.at(-1)![2]) };
+}
+
 /** In order; empty on a closed day. */
 export function tradingWindows(date: IsoDate): TradingWindow[] {
   if (!isTradingDay(date)) return [];

@@ -1,5 +1,5 @@
-import { KRX_EVENING_DELAY, regularWindow, tradingWindows } from '@/domain/market';
-import { kstDate, kstInstant, MINUTE, SECOND } from '@/domain/time';
+import { fullDayHours, KRX_EVENING_DELAY, regularWindow, tradingWindows } from '@/domain/market';
+import { kstDate, MINUTE, SECOND } from '@/domain/time';
 
 import type { QuotedRange } from './bars';
 import { CLOSING_AUCTION } from './settling';
@@ -47,6 +47,6 @@ export function missedTheOpen(since: number, now: number): boolean {
 /** No day's session runs then, whatever the calendar lacks. So the row froze earlier, and only its stamp is new. */
 export function tradesAtNight({ krx: { state, tradedAt } }: Venues): boolean {
   if (tradedAt === null || (state !== 'REGULAR' && state !== 'AFTER')) return false;
-  const date = kstDate(tradedAt);
-  return tradedAt < kstInstant(date, '08:00') || tradedAt > kstInstant(date, '20:00') + BELL_MARGIN;
+  const { start, end } = fullDayHours(kstDate(tradedAt));
+  return tradedAt < start || tradedAt > end + BELL_MARGIN;
 }
